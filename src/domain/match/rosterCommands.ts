@@ -1,0 +1,59 @@
+import { acceptCommand, type CommandResult, type Refusal, refuseCommand } from './commandResult';
+import { getClockTime, insertEvent } from './eventCommands';
+import type { Match } from './match';
+import { findPlayerState, type MatchReplay, replayMatch } from './replay';
+import type { MatchPlayer } from './setup';
+
+export type RosterCommand =
+  /** Adds a late arrival to the roster, or brings back a player who left. */
+  | { type: 'logArrival'; player: MatchPlayer }
+  | { type: 'logDeparture'; playerId: string }
+  | { type: 'setShirtNumber'; playerId: string; shirtNumber: number };
+
+function checkShirtNumber(
+  replay: MatchReplay,
+  { playerId, shirtNumber }: Omit<MatchPlayer, 'name'>,
+): Refusal | null {
+  const holder = replay.players.find(
+    (player) => player.shirtNumber === shirtNumber && player.playerId !== playerId,
+  );
+  return holder ? refuseCommand('shirtNumberTaken', holder.playerId) : null;
+}
+
+export function applyRosterCommand(
+  match: Match,
+  command: RosterCommand,
+  nowMs: number,
+): CommandResult {
+  const replay = replayMatch(match, nowMs);
+  if (command.type === 'setShirtNumber') {
+    const { playerId, shirtNumber } = command;
+    const roster = match.roster.map((entry) =>
+      entry.playerId === playerId ? { ...entry, shirtNumber } : entry,
+    );
+    return checkShirtNumber(replay, command) ?? acceptCommand({ ...match, roster });
+  }
+  if (match.state === 'setup') return refuseCommand('matchNotStarted');
+  if (match.state === 'finished') return refuseCommand('notApplicable');
+
+  const { playerId } = command.type === 'logArrival' ? command.player : command;
+  const player = findPlayerState(replay, playerId);
+  const fields = { playerId, ...getClockTime(match, nowMs) };
+  if (command.type === 'logDeparture') {
+    return player?.isAvailable
+      ? insertEvent(match, { type: 'playerDeparture', ...fields })
+      : refuseCommand('playerAbsent', playerId);
+  }
+  if (player?.isAvailable) return refuseCommand('playerAlreadyPresent', playerId);
+  if (player) return insertEvent(match, { type: 'playerArrival', ...fields });
+
+  const { shirtNumber, name } = command.player;
+  const roster = [
+    ...match.roster.filter((entry) => entry.playerId !== playerId),
+    { playerId, shirtNumber, name, isLateArrival: true },
+  ];
+  return (
+    checkShirtNumber(replay, command.player) ??
+    insertEvent({ ...match, roster }, { type: 'playerArrival', ...fields })
+  );
+}

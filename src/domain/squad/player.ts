@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const MIN_SHIRT_NUMBER = 1;
+export const MAX_SHIRT_NUMBER = 99;
+export const MAX_NAME_LENGTH = 40;
+
+export const idSchema = z.string().min(1);
+export const shirtNumberSchema = z.int().min(MIN_SHIRT_NUMBER).max(MAX_SHIRT_NUMBER);
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+
+export const playerSchema = z.object({
+  id: idSchema,
+  shirtNumber: shirtNumberSchema,
+  name: nameSchema,
+  deleted: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+
+export type Player = z.infer<typeof playerSchema>;
+export type PlayerIdentity = Pick<Player, 'shirtNumber' | 'name'>;
+
+export function normalizeName(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a key that is equal for names differing only in case, spacing or normalisation. */
+export function getNameKey(name: string): string {
+  return normalizeName(name).toLowerCase();
+}
+
+/** Returns null unless text is an integer in [minimum, maximum]; leading zeros are accepted. */
+export function parseInteger(text: string, minimum: number, maximum: number): number | null {
+  if (!/^\d+$/.test(text.trim())) return null;
+  const value = Number(text);
+  return value >= minimum && value <= maximum ? value : null;
+}
+
+export function parseShirtNumber(text: string): number | null {
+  return parseInteger(text.replace(/^\s*#/, ''), MIN_SHIRT_NUMBER, MAX_SHIRT_NUMBER);
+}
+
+export function sortByShirtNumber<T extends PlayerIdentity>(players: readonly T[]): T[] {
+  return [...players].sort((left, right) => left.shirtNumber - right.shirtNumber);
+}
+
+export function getActivePlayers(players: readonly Player[]): Player[] {
+  return sortByShirtNumber(players.filter((player) => !player.deleted));
+}
+
+export function formatPlayer(player: PlayerIdentity): string {
+  return `${player.shirtNumber} ${player.name}`;
+}

@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+import duration from 'dayjs/plugin/duration';
+
+dayjs.extend(duration);
+
+/** 468 gives "7:48". Minutes do not roll over into hours. */
+export function formatDuration(totalSec: number): string {
+  const value = dayjs.duration(Math.round(totalSec), 'seconds');
+  return `${Math.floor(value.asMinutes())}:${value.format('ss')}`;
+}
+
+/** 468 gives "07:48". */
+export function formatClock(totalSec: number): string {
+  return formatDuration(totalSec).padStart(5, '0');
+}
+
+/** 13260 gives "3:41". */
+export function formatHoursAndMinutes(totalSec: number): string {
+  const value = dayjs.duration(totalSec, 'seconds');
+  return `${Math.floor(value.asHours())}:${value.format('mm')}`;
+}
+
+/** 468 gives "00:07:48". */
+export function formatTimestamp(totalSec: number): string {
+  const seconds = dayjs.duration(totalSec, 'seconds').format('ss');
+  return `${formatHoursAndMinutes(totalSec)}:${seconds}`.padStart(8, '0');
+}
+
+/** Returns the YYYY-MM-DD date of epochMs in the device's time zone. */
+export function formatLocalDate(epochMs: number): string {
+  return dayjs(epochMs).format('YYYY-MM-DD');
+}
