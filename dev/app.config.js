@@ -1,0 +1,14 @@
+const { version } = require('../package.json');
+
+const BACKGROUND_COLOR = '#121619';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Sevenline',
+  slug: 'sevenline-dev',
+  version,
+  platforms: ['web'],
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  web: { bundler: 'metro', favicon: '../assets/favicon.png', themeColor: BACKGROUND_COLOR },
+};
