@@ -93,9 +93,13 @@ function finishAtHalftime(match: Match, nowMs: number): Match {
 
 function setHalfDuration(match: Match, half: number, durationSec: number): CommandResult {
   if (match.halfDurationsSec[half - 1] === undefined) return refuseCommand('notApplicable');
-  if (!Number.isInteger(durationSec) || durationSec < 0) return refuseCommand('timeOutsideHalf');
+  if (!Number.isSafeInteger(durationSec) || durationSec < 0) {
+    return refuseCommand('timeOutsideHalf');
+  }
   return acceptCommand({
     ...match,
+    // The clock of a finished match shows the duration of its last half.
+    clockSec: half === match.currentHalf ? durationSec : match.clockSec,
     halfDurationsSec: match.halfDurationsSec.map((currentSec, halfIndex) =>
       halfIndex === half - 1 ? durationSec : currentSec,
     ),
@@ -124,6 +128,7 @@ export function applyClockCommand(
       return insertEvent(stoppedMatch, { type: 'timeout', half, clockSec });
     }
     case 'adjustClock':
+      if (!Number.isSafeInteger(command.deltaSec)) return refuseCommand('notApplicable');
       return acceptCommand(
         setElapsedMs(match, Math.max(0, elapsedMs + command.deltaSec * 1000), nowMs),
       );
