@@ -1,5 +1,5 @@
 import type { MatchEvent } from './events';
-import type { Match } from './match';
+import { type Match, matchSchema } from './match';
 import type { EventConflict } from './replayState';
 
 export type RefusalReason =
@@ -33,4 +33,10 @@ export function acceptCommand(match: Match, event?: MatchEvent): Acceptance {
 
 export function refuseCommand(reason: RefusalReason, playerId: string | null = null): Refusal {
   return { ok: false, reason, playerId };
+}
+
+/** Refuses a result whose match could be saved but would be rejected by matchSchema when read. */
+export function validateResult(result: CommandResult): CommandResult {
+  const isUnreadable = result.ok && !matchSchema.safeParse(result.match).success;
+  return isUnreadable ? refuseCommand('notApplicable') : result;
 }

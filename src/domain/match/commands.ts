@@ -1,5 +1,5 @@
 import { applyClockCommand, type ClockCommand } from './clockCommands';
-import type { CommandResult } from './commandResult';
+import { type CommandResult, validateResult } from './commandResult';
 import { applyEventCommand, type EventCommand } from './eventCommands';
 import { applyLineupCommand, type LineupCommand } from './lineupCommands';
 import type { Match } from './match';
@@ -18,15 +18,16 @@ export function applyCommand(match: Match, command: Command, nowMs: number): Com
     case 'restoreEvent':
       return applyEventCommand(match, command, nowMs);
     case 'movePlayer':
+      return applyLineupCommand(match, command, nowMs);
     case 'moveSlot':
     case 'setFormation':
-      return applyLineupCommand(match, command, nowMs);
+      return validateResult(applyLineupCommand(match, command, nowMs));
     case 'logArrival':
     case 'logDeparture':
     case 'setShirtNumber':
-      return applyRosterCommand(match, command, nowMs);
+      return validateResult(applyRosterCommand(match, command, nowMs));
     case 'updateSetup':
-      return updateSetup(match, command.setup);
+      return validateResult(updateSetup(match, command.setup));
     default:
       return applyClockCommand(match, command, nowMs);
   }

@@ -1,0 +1,80 @@
+import {
+  applyCommands,
+  createArrivalCommand,
+  createMatchInState,
+  createMoveCommand,
+  createStartedMatch,
+  getEventTimes,
+  getPlayerState,
+  getPlayerTimes,
+  toEpochMs,
+} from '@test/matchFixtures';
+
+import { applyCommand, type Command } from './commands';
+import { replayMatch } from './replay';
+
+const DEPARTURE_COMMAND: Command = { type: 'logDeparture', playerId: 'p2' };
+
+test('a late arrival has no time before arriving', () => {
+  const match = createStartedMatch([
+    [300, createArrivalCommand(11)],
+    [400, createMoveCommand('p11', 'field1')],
+  ]);
+  expect(getPlayerTimes(match, ['p11'], 450)).toEqual([[50, 100]]);
+});
+
+test('a departure empties the slot and stops both times until the player returns', () => {
+  const match = createStartedMatch([[100, DEPARTURE_COMMAND]]);
+  expect(replayMatch(match, toEpochMs(400)).lineup.field1).toBeUndefined();
+  expect(getPlayerTimes(match, ['p2'], 400)).toEqual([[100, 0]]);
+  const laterMatch = applyCommands(match, [[400, createArrivalCommand(2)]]);
+  expect(getPlayerTimes(laterMatch, ['p2'], 450)).toEqual([[100, 50]]);
+  expect(laterMatch.roster).toEqual(match.roster);
+});
+
+test('arrivals and departures at half-time are stamped 0:00 of the next half', () => {
+  const match = applyCommands(createMatchInState('halftime'), [
+    [310, createArrivalCommand(11)],
+    [320, DEPARTURE_COMMAND],
+  ]);
+  expect(getEventTimes(match)).toEqual([
+    ['playerArrival', 2, 0],
+    ['playerDeparture', 2, 0],
+  ]);
+});
+
+test('deleting a late arrival removes the player, who can arrive again', () => {
+  const match = createStartedMatch([
+    [100, createArrivalCommand(11)],
+    [110, { type: 'deleteEvent', eventId: 'e1' }],
+  ]);
+  expect(replayMatch(match, toEpochMs(200)).players).toHaveLength(10);
+  const laterMatch = applyCommands(match, [[200, createArrivalCommand(11)]]);
+  expect(laterMatch.roster).toHaveLength(11);
+  expect(getPlayerTimes(laterMatch, ['p11'], 230)).toEqual([[0, 30]]);
+});
+
+test('setShirtNumber keeps the slot and time of the player', () => {
+  const match = createStartedMatch([
+    [100, { type: 'setShirtNumber', playerId: 'p2', shirtNumber: 33 }],
+  ]);
+  expect(getPlayerState(match, 'p2', 150)).toMatchObject({
+    shirtNumber: 33,
+    slotId: 'field1',
+    courtSec: 150,
+  });
+});
+
+test.each<[Command, string, string]>([
+  [createArrivalCommand(7), 'playerAlreadyPresent', 'p7'],
+  [DEPARTURE_COMMAND, 'playerAbsent', 'p2'],
+  [{ type: 'setShirtNumber', playerId: 'p3', shirtNumber: 7 }, 'shirtNumberTaken', 'p7'],
+  [
+    { type: 'logArrival', player: { playerId: 'p11', shirtNumber: 2, name: 'Kim' } },
+    'shirtNumberTaken',
+    'p2',
+  ],
+])('%j is refused with %s', (command, reason, playerId) => {
+  const match = createStartedMatch([[100, DEPARTURE_COMMAND]]);
+  expect(applyCommand(match, command, toEpochMs(200))).toEqual({ ok: false, reason, playerId });
+});
