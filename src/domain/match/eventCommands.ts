@@ -3,6 +3,7 @@ import { acceptCommand, type Acceptance, type CommandResult, refuseCommand } fro
 import {
   type CountedEventType,
   type EventDraft,
+  eventSchema,
   type EventTime,
   getEventPlayerId,
   type MatchEvent,
@@ -64,6 +65,7 @@ export function getLastPlayedTime(match: Match, nowMs: number): EventTime {
 
 function isWithinHalf(match: Match, { half, clockSec }: EventTime, nowMs: number): boolean {
   return (
+    Number.isInteger(half) &&
     half >= 1 &&
     half <= match.currentHalf &&
     Number.isInteger(clockSec) &&
@@ -77,7 +79,16 @@ function saveEvent(match: Match, event: MatchEvent, nowMs: number): CommandResul
   if (event.type === 'save' && getLineupAt(match, event, event).goalkeeper !== event.playerId) {
     return refuseCommand('saveByFieldPlayer', event.playerId);
   }
-  return upsertEvent(match, event);
+  // Parsing drops the fields of another type that a draft copied from the edited event.
+  return upsertEvent(match, eventSchema.parse(event));
+}
+
+function restoreEvent(match: Match, event: MatchEvent, nowMs: number): CommandResult {
+  if (findEvent(match, event.id)) return refuseCommand('notApplicable');
+  if (!isWithinHalf(match, event, nowMs)) return refuseCommand('timeOutsideHalf');
+  // Undoing a clock command since the deletion can have given the sequence to another event.
+  const isSequenceTaken = match.events.some(({ sequence }) => sequence === event.sequence);
+  return upsertEvent(match, isSequenceTaken ? { ...event, sequence: match.nextSequence } : event);
 }
 
 export function applyEventCommand(
@@ -95,9 +106,7 @@ export function applyEventCommand(
     case 'addEvent':
       return saveEvent(match, createEvent(match, command.draft), nowMs);
     case 'restoreEvent':
-      return isWithinHalf(match, command.event, nowMs)
-        ? upsertEvent(match, command.event)
-        : refuseCommand('timeOutsideHalf');
+      return restoreEvent(match, command.event, nowMs);
     case 'editEvent':
     case 'deleteEvent': {
       const event = findEvent(match, command.eventId);
