@@ -32,7 +32,8 @@ export type BenchOrder = readonly (string | null)[];
 
 /**
  * Updates order to hold exactly benchIds without moving a card that stays: a card that leaves
- * becomes a gap, and a card that joins takes the newest gap. Returns order itself if unchanged.
+ * becomes a gap, and a card that joins takes an index vacated in this update, or else the first
+ * gap. Returns order itself if unchanged.
  */
 export function reconcileBenchOrder(order: BenchOrder, benchIds: readonly string[]): BenchOrder {
   const joiningIds = benchIds.filter((playerId) => !order.includes(playerId));
