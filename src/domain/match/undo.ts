@@ -1,6 +1,8 @@
+import { getSlotIds } from '../formations/formation';
 import { type ClockCommand, isClockCommand } from './clockCommands';
 import type { Command } from './commands';
 import type { MatchEvent } from './events';
+import { filterLineup } from './lineup';
 import type { LineupCommand } from './lineupCommands';
 import type { Match } from './match';
 import { getFormationFields, getMatchFormation } from './setup';
@@ -59,7 +61,13 @@ function isUndoable({ command, appliedAtMs }: UndoEntry, match: Match, nowMs: nu
 }
 
 export function findUndoStep(match: Match, history: UndoHistory, nowMs: number): UndoStep | null {
-  const entry = history.filter((candidate) => isUndoable(candidate, match, nowMs)).at(-1);
+  // A device time that moved backwards can fall in the window of an older clock entry, whose
+  // snapshot would discard the clock commands after it.
+  const latestClockEntry = history.filter(({ command }) => isClockCommand(command)).at(-1);
+  const entry = history
+    .filter((candidate) => candidate === latestClockEntry || !isClockCommand(candidate.command))
+    .filter((candidate) => isUndoable(candidate, match, nowMs))
+    .at(-1);
   const event = match.events.reduce<MatchEvent | null>(
     (latest, candidate) => (latest && latest.sequence > candidate.sequence ? latest : candidate),
     null,
@@ -71,7 +79,12 @@ export function findUndoStep(match: Match, history: UndoHistory, nowMs: number):
 }
 
 function revertEntry(match: Match, { command, before, after }: UndoEntry): Match {
-  if (command.type === 'movePlayer') return { ...match, startingLineup: before.startingLineup };
+  if (command.type === 'movePlayer') {
+    // A starter in the snapshot may have left the roster since.
+    const playerIds = match.roster.map((entry) => entry.playerId);
+    const startingLineup = filterLineup(before.startingLineup, getSlotIds(match.format), playerIds);
+    return { ...match, startingLineup };
+  }
   if (!isClockCommand(command)) {
     return { ...match, ...getFormationFields(getMatchFormation(before)) };
   }
@@ -94,7 +107,7 @@ export function applyUndoStep(
   if (step.kind === 'command') {
     return {
       match: revertEntry(match, step.entry),
-      history: history.slice(0, history.indexOf(step.entry)),
+      history: history.filter((entry) => entry !== step.entry),
     };
   }
   const events = match.events.filter((event) => event.id !== step.event.id);
