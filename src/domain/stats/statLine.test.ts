@@ -1,0 +1,29 @@
+import { createEventCounts } from '../match/events';
+import {
+  countGoals,
+  getCourtShare,
+  getSevenConversion,
+  getShootingRatio,
+  sumStatLines,
+} from './statLine';
+
+test.each([
+  [{ goal: 3, miss: 1, sevenGoal: 1, sevenMiss: 1 }, 4, 2 / 3, 0.5],
+  [{ goal: 2 }, 2, 1, null],
+  [{ sevenMiss: 2 }, 0, 0, 0],
+  [{ save: 5, twoMin: 1 }, 0, null, null],
+])('%j gives %i goals, shooting ratio %s and 7m conversion %s', (counts, ...expected) => {
+  const line = { ...sumStatLines([]), counts: { ...createEventCounts(), ...counts } };
+  expect([countGoals(line), getShootingRatio(line), getSevenConversion(line)]).toEqual(expected);
+});
+
+test.each([
+  [900, 300, 0.75],
+  [0, 300, 0],
+  [0, 0, null],
+])(
+  '%i s on court and %i s on the bench give a court share of %s',
+  (courtSec, benchSec, expected) => {
+    expect(getCourtShare({ ...sumStatLines([]), courtSec, benchSec })).toBe(expected);
+  },
+);
