@@ -114,6 +114,10 @@ export function compareMatches(left: Match, right: Match): number {
   return (right.startedAt ?? right.createdAt) - (left.startedAt ?? left.createdAt);
 }
 
+export function getUnfinishedIds(matches: Iterable<Match>): string[] {
+  return [...matches].flatMap((match) => (match.state === 'finished' ? [] : match.id)).sort();
+}
+
 export function findRosterEntry(match: Match, playerId: string | null): RosterEntry | undefined {
   return match.roster.find((entry) => entry.playerId === playerId);
 }

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { SCHEMA_VERSION } from '@/domain/backup/schemaVersion';
+import { formationSchema } from '@/domain/formations/formation';
+import { settingsSchema } from '@/domain/settings';
+import { playerSchema } from '@/domain/squad/player';
+
+export const COLLECTION_NAMES = ['players', 'formations', 'settings'] as const;
+/** The record that lists the unfinished matches. It is a cache, rebuilt at every launch. */
+export const INDEX_RECORD_NAME = 'unfinished';
+
+export const playersRecordSchema = z.object({ players: z.array(playerSchema) });
+export const formationsRecordSchema = z.object({ formations: z.array(formationSchema) });
+export const settingsRecordSchema = z.object({ settings: settingsSchema });
+export const indexRecordSchema = z.object({ matchIds: z.array(z.string()) });
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
+export type Collections = z.infer<typeof playersRecordSchema> &
+  z.infer<typeof formationsRecordSchema> &
+  z.infer<typeof settingsRecordSchema>;
+
+export function getMatchRecordName(matchId: string): string {
+  return `match:${matchId}`;
+}
+
+/** Returns what recordName holds, or undefined for the index and for an unknown name. */
+export function getRecordKind(recordName: string): CollectionName | 'match' | undefined {
+  return ([...COLLECTION_NAMES, 'match'] as const).find((kind) =>
+    recordName.startsWith(`${kind}:`),
+  );
+}
+
+/** Returns "players:1", or the first later revision that is not in takenNames. */
+export function getFreeRecordName(name: CollectionName, takenNames: readonly string[]): string {
+  let revision = 1;
+  while (takenNames.includes(`${name}:${revision}`)) revision += 1;
+  return `${name}:${revision}`;
+}
+
+export function serializeRecord(fields: object): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...fields });
+}

@@ -1,0 +1,81 @@
+import type { KeyValueStorage } from '../services';
+
+const RETRY_INTERVAL_MS = 3000;
+
+interface KeyState {
+  /** null removes the key. */
+  value: string | null;
+  version: number;
+  isStored: boolean;
+  hasFailed: boolean;
+  inFlightCount: number;
+  retryTimer?: ReturnType<typeof setInterval>;
+}
+
+export interface WriteQueue {
+  /** Starts the write at once and repeats it until it succeeds. A null value removes key. */
+  writeValue(key: string, value: string | null): void;
+  hasPendingWrites(): boolean;
+  /** Returns the number of writeValue calls so far. */
+  getWriteCount(): number;
+}
+
+/** onFailureChange reports whether any key's write was rejected or exceeded RETRY_INTERVAL_MS. */
+export function createWriteQueue(
+  storage: KeyValueStorage,
+  onFailureChange: (hasFailure: boolean) => void,
+): WriteQueue {
+  const states = new Map<string, KeyState>();
+  let writeCount = 0;
+
+  function setFailed(state: KeyState, hasFailed: boolean): void {
+    if (state.hasFailed === hasFailed) return;
+    state.hasFailed = hasFailed;
+    onFailureChange([...states.values()].some((candidate) => candidate.hasFailed));
+  }
+
+  async function attemptWrite(key: string, state: KeyState): Promise<void> {
+    const { value, version } = state;
+    state.isStored = false;
+    state.inFlightCount += 1;
+    state.retryTimer ??= setInterval(() => {
+      setFailed(state, true);
+      void attemptWrite(key, state);
+    }, RETRY_INTERVAL_MS);
+    try {
+      await (value === null ? storage.multiRemove([key]) : storage.setItem(key, value));
+      if (version === state.version) {
+        clearInterval(state.retryTimer);
+        state.retryTimer = undefined;
+        state.isStored = true;
+        setFailed(state, false);
+      } else if (state.isStored) {
+        // This older value completed after the newest one and may have replaced it.
+        void attemptWrite(key, state);
+      }
+    } catch {
+      if (!state.isStored) setFailed(state, true);
+    }
+    state.inFlightCount -= 1;
+    if (state.isStored && state.inFlightCount === 0) states.delete(key);
+  }
+
+  return {
+    writeValue(key, value) {
+      const state = states.get(key) ?? {
+        value,
+        version: 0,
+        isStored: false,
+        hasFailed: false,
+        inFlightCount: 0,
+      };
+      writeCount += 1;
+      state.value = value;
+      state.version = writeCount;
+      states.set(key, state);
+      void attemptWrite(key, state);
+    },
+    hasPendingWrites: () => [...states.values()].some((state) => !state.isStored),
+    getWriteCount: () => writeCount,
+  };
+}
