@@ -30,3 +30,8 @@ export function formatTimestamp(totalSec: number): string {
 export function formatLocalDate(epochMs: number): string {
   return dayjs(epochMs).format('YYYY-MM-DD');
 }
+
+/** Returns the latest 1 August on or before date; handball seasons begin after the summer. */
+export function getSeasonStartDate(date: string): string {
+  return `${dayjs(date).subtract(7, 'month').year()}-08-01`;
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { normalizeName, parseInteger } from '../squad/player';
+
+export type FormErrorCode =
+  | 'numberOutOfRange'
+  | 'numberTaken'
+  | 'nameEmpty'
+  | 'nameTooLong'
+  | 'formationNameTaken'
+  | 'halfLengthOutOfRange'
+  | 'tooFewPlayers'
+  | 'goalkeeperMissing'
+  | 'slotsEmpty'
+  | 'timeInvalid'
+  | 'playerMissing'
+  | 'slotsEqual';
+
+/** Returns the translated message of a validation error. */
+export type DescribeError = (
+  code: FormErrorCode,
+  values?: Record<string, string | number>,
+) => string;
+
+/** Turns the input into the result of parse, or reports message when that is null. */
+export function createNumberField<Input>(parse: (input: Input) => number | null, message: string) {
+  return z.custom<Input>().transform(parse).pipe(z.number(message));
+}
+
+export function createOptionalNameField(limit: number, describeError: DescribeError) {
+  return z.string().overwrite(normalizeName).max(limit, describeError('nameTooLong', { limit }));
+}
+
+export function createNameField(limit: number, describeError: DescribeError) {
+  return createOptionalNameField(limit, describeError).min(1, describeError('nameEmpty'));
+}
+
+/** A time is typed in two inputs, because a number pad has no colon. */
+export interface TimeText {
+  minutes: string;
+  seconds: string;
+}
+
+const MAX_MINUTES = 9999;
+
+export function toTimeText(totalSec: number): TimeText {
+  return {
+    minutes: String(Math.floor(totalSec / 60)),
+    seconds: String(totalSec % 60).padStart(2, '0'),
+  };
+}
+
+/** Returns the total seconds, or null if invalid. One empty part counts as 0. */
+export function parseTimeText({ minutes, seconds }: TimeText): number | null {
+  if ((minutes + seconds).trim() === '') return null;
+  const minuteCount = parseInteger(minutes.trim() || '0', 0, MAX_MINUTES);
+  const secondCount = parseInteger(seconds.trim() || '0', 0, 59);
+  return minuteCount === null || secondCount === null ? null : minuteCount * 60 + secondCount;
+}
+
+export function createTimeField(describeError: DescribeError) {
+  return createNumberField(parseTimeText, describeError('timeInvalid'));
+}
