@@ -1,0 +1,69 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import { sizes } from '@/theme';
+
+import { layout } from '../ui/layout';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+/** A change later than this after a touch began is not attributed to that touch. */
+const MAX_TAP_AGE_MS = 700;
+
+/**
+ * When a tap opens or closes an overlay or a screen, absorbs further touches at that point for
+ * DOUBLE_TAP_INTERVAL_MS. The second tap of a double tap would hit whatever has appeared there.
+ */
+export function DoubleTapGuard({ children }: { children: ReactNode }) {
+  const { overlays } = useApp();
+  const navigation = useContext(NavigationContainerRefContext);
+  const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
+  const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function blockLastTouch(): void {
+      const { left, top, startedAtMs } = lastTouch.current;
+      if (Math.abs(Date.now() - startedAtMs) > MAX_TAP_AGE_MS) return;
+      setPosition({ left, top });
+      clearTimeout(timer);
+      timer = setTimeout(() => setPosition(null), DOUBLE_TAP_INTERVAL_MS);
+    }
+    const unsubscribeOverlays = overlays.subscribe(blockLastTouch);
+    const unsubscribeNavigation = navigation?.addListener('state', blockLastTouch);
+    return () => {
+      unsubscribeOverlays();
+      unsubscribeNavigation?.();
+      clearTimeout(timer);
+    };
+  }, [overlays, navigation]);
+
+  function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
+    lastTouch.current = {
+      left: nativeEvent.pageX,
+      top: nativeEvent.pageY,
+      startedAtMs: Date.now(),
+    };
+    return false;
+  }
+
+  return (
+    <View onStartShouldSetResponderCapture={recordTouch} style={[layout.fill, styles.root]}>
+      {children}
+      {position && (
+        <View testID="double-tap-guard" collapsable={false} style={[styles.blocker, position]} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { overflow: 'hidden' },
+  blocker: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    margin: -sizes.touchTarget / 2,
+  },
+});

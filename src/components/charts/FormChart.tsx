@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect, Text } from 'react-native-svg';
+
+import { colors, fonts } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+
+export const FORM_MATCH_COUNT = 5;
+
+const CHART_HEIGHT = 116;
+const VALUE_HEIGHT = 22;
+const BAR_WIDTH = 34;
+const COLUMN_PERCENT = 100 / FORM_MATCH_COUNT;
+
+/** Draws up to FORM_MATCH_COUNT columns, in the order given. */
+export function FormChart({ columns }: { columns: { label: string; value: number }[] }) {
+  const maxValue = Math.max(3, ...columns.map(({ value }) => value));
+  return (
+    <View
+      testID="form-chart"
+      accessible
+      role="img"
+      aria-label={columns.map(({ label, value }) => `${label}: ${value}`).join(', ')}
+    >
+      <Svg width="100%" height={CHART_HEIGHT}>
+        {columns.map(({ value }, columnIndex) => {
+          const height = Math.max(2, (value / maxValue) * (CHART_HEIGHT - VALUE_HEIGHT));
+          const x = `${(columnIndex + 0.5) * COLUMN_PERCENT}%`;
+          return (
+            <G key={columnIndex}>
+              <Rect
+                x={x}
+                y={CHART_HEIGHT - height}
+                width={BAR_WIDTH}
+                height={height}
+                transform={`translate(${-BAR_WIDTH / 2} 0)`}
+                fill={value > 0 ? colors.accent : colors.inputBorder}
+              />
+              <Text
+                x={x}
+                y={CHART_HEIGHT - height - 6}
+                textAnchor="middle"
+                fill={colors.textPrimary}
+                fontFamily={fonts.bold}
+                fontSize={14}
+              >
+                {String(value)}
+              </Text>
+            </G>
+          );
+        })}
+      </Svg>
+      <View style={styles.labels}>
+        {columns.map(({ label }, columnIndex) => (
+          <AppText key={columnIndex} variant="caption" numberOfLines={1} style={styles.label}>
+            {label}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexDirection: 'row', marginTop: 6 },
+  label: { width: `${COLUMN_PERCENT}%`, paddingHorizontal: 2, textAlign: 'center' },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isBelowEvenShare } from '@/domain/match/fairTime';
+import type { PlayerState } from '@/domain/match/replayState';
+import { getRatio } from '@/domain/stats/statLine';
+import { formatDuration } from '@/domain/time';
+import { joinParts } from '@/hooks/useFormatters';
+import { colors, fontScaleLimits } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { ArrowDownIcon, HandIcon } from '../ui/icons';
+import { layout } from '../ui/layout';
+import { Bar } from './Bar';
+
+interface PlayingTimeRowProps {
+  label: string;
+  player: PlayerState;
+  /** The time that the whole bar stands for. */
+  scaleSec: number;
+}
+
+/** A player's court time in one match, with a marker where equal turns would have put it. */
+export function PlayingTimeRow({ label, player, scaleSec }: PlayingTimeRowProps) {
+  const { t } = useTranslation();
+  const { courtSec, goalkeeperSec, evenShareSec } = player;
+  const isBelowShare = isBelowEvenShare(player);
+  const time = formatDuration(courtSec);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={joinParts(
+        label,
+        time,
+        goalkeeperSec > 0 && t('match.goalkeeper'),
+        isBelowShare && t('match.belowShare'),
+      )}
+      style={layout.row}
+    >
+      <AppText variant="caption" color="textPrimary" numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      <Bar
+        ratio={getRatio(courtSec, scaleSec)}
+        goalkeeperRatio={getRatio(goalkeeperSec, scaleSec)}
+        markerRatio={evenShareSec && getRatio(goalkeeperSec + evenShareSec, scaleSec)}
+        color={isBelowShare ? 'warning' : 'accent'}
+      />
+      <View style={styles.value}>
+        {isBelowShare && <ArrowDownIcon size={12} strokeWidth={3} color={colors.warning} />}
+        {!isBelowShare && goalkeeperSec > 0 && <HandIcon size={12} color={colors.goalkeeper} />}
+        <AppText
+          variant="caption"
+          color="textPrimary"
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
+        >
+          {time}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: '27%' },
+  value: {
+    width: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 3,
+  },
+});

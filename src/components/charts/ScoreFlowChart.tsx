@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { getHalfStartSec } from '@/domain/match/clock';
+import type { Match } from '@/domain/match/match';
+import type { MatchReplay, Score } from '@/domain/match/replay';
+import { createRange } from '@/domain/math';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { colors, fonts } from '@/theme';
+
+const PLOT_HEIGHT = 92;
+const CHART_HEIGHT = PLOT_HEIGHT + 18;
+const MIN_LABEL_DISTANCE = 30;
+
+export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchReplay }) {
+  const { t } = useTranslation();
+  const [size, handleLayout] = useLayoutSize();
+  const width = size?.width ?? 0;
+  const getX = (matchSec: number) => 1 + (matchSec / Math.max(1, replay.matchSec)) * (width - 2);
+  const getY = (goalCount: number) =>
+    PLOT_HEIGHT - (goalCount / Math.max(1, replay.ownScore, replay.oppScore)) * (PLOT_HEIGHT - 2);
+
+  function getStepPath(team: keyof Score): string {
+    const steps = replay.entries
+      .filter((entry, index) => entry[team] !== (replay.entries[index - 1]?.[team] ?? 0))
+      .map((entry) => `H ${getX(entry.matchSec)} V ${getY(entry[team])}`);
+    return `M 0 ${getY(0)} ${steps.join(' ')} H ${width}`;
+  }
+
+  const breaksSec = createRange(match.currentHalf - 1).map((half) =>
+    getHalfStartSec(match, half + 1),
+  );
+  const ticksSec = [0, ...breaksSec, replay.matchSec];
+  const renderTick = (matchSec: number, tickIndex: number) => {
+    const isLast = tickIndex === ticksSec.length - 1;
+    const distance = Math.min(
+      getX(matchSec) - getX(ticksSec[tickIndex - 1] ?? 0),
+      width - getX(matchSec),
+    );
+    if (tickIndex > 0 && !isLast && distance < MIN_LABEL_DISTANCE) return null;
+    const anchor = tickIndex === 0 ? 'start' : 'middle';
+    return (
+      <Text
+        key={tickIndex}
+        x={getX(matchSec)}
+        y={CHART_HEIGHT - 3}
+        textAnchor={isLast ? 'end' : anchor}
+        fill={colors.textSecondary}
+        fontFamily={fonts.regular}
+        fontSize={11}
+      >
+        {`${Math.round(matchSec / 60)}′`}
+      </Text>
+    );
+  };
+
+  return (
+    <View
+      testID="score-flow"
+      accessible
+      role="img"
+      aria-label={t('summary.scoreFlow')}
+      onLayout={handleLayout}
+      style={styles.chart}
+    >
+      {size && (
+        <Svg width={width} height={CHART_HEIGHT}>
+          <Path
+            d={[
+              `M 0 ${PLOT_HEIGHT} H ${width}`,
+              ...breaksSec.map((matchSec) => `M ${getX(matchSec)} 0 V ${PLOT_HEIGHT}`),
+            ].join(' ')}
+            stroke={colors.border}
+          />
+          <G fill="none" strokeWidth={2}>
+            <Path d={getStepPath('oppScore')} stroke={colors.opponent} strokeDasharray={[3, 2]} />
+            <Path d={getStepPath('ownScore')} stroke={colors.accent} />
+          </G>
+          {ticksSec.map(renderTick)}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, alignSelf: 'stretch' } });

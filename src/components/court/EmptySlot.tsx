@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Rect } from '@/domain/board/geometry';
+import type { SlotId } from '@/domain/formations/formation';
+import { joinParts } from '@/hooks/useFormatters';
+import { colors, sizes } from '@/theme';
+
+import { getSlotLabel } from '../match/labels';
+import { PlusIcon } from '../ui/icons';
+import { layout } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
+import { CardText, getDetailFontSize } from './CardFace';
+
+interface EmptySlotProps {
+  slotId: SlotId;
+  rect: Rect;
+  testID: string;
+  children?: ReactNode;
+  onPress(): void;
+}
+
+export function EmptySlot({ slotId, rect, children, ...props }: EmptySlotProps) {
+  const { t } = useTranslation();
+  const color = slotId === 'goalkeeper' ? 'goalkeeperText' : 'textSecondary';
+  return (
+    <Tappable
+      label={joinParts(getSlotLabel(t, slotId), t('match.emptySlot'))}
+      style={[layout.centered, styles.slot, rect, { borderColor: colors[color] }]}
+      {...props}
+    >
+      {slotId === 'goalkeeper' ? (
+        <CardText variant="label" color={color} fontSize={getDetailFontSize(rect.width) + 3}>
+          {t('match.goalkeeperShort')}
+        </CardText>
+      ) : (
+        <PlusIcon size={sizes.icon} color={colors[color]} />
+      )}
+      {children}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { position: 'absolute', borderWidth: sizes.border, borderStyle: 'dashed' },
+});

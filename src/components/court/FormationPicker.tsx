@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useData } from '@/context/appContext';
+import {
+  COURT_SIZE_M,
+  getGoalArcPath,
+  GOAL_AREA_RADIUS_M,
+} from '@/domain/formations/courtGeometry';
+import type { Formation, Slot } from '@/domain/formations/formation';
+import { getFormations } from '@/domain/formations/presets';
+import { type ColorName, colors, fontScaleLimits, spacing } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { Choice } from '../ui/Choice';
+import { Grid } from '../ui/Grid';
+import { layout } from '../ui/layout';
+
+const DOT_RADIUS_M = 1.2;
+/** The thumbnail starts this far from the centre line, unless a slot is nearer. */
+const DEFAULT_TOP_M = 6.5;
+
+export function FormationThumbnail({ slots, color }: { slots: Slot[]; color: ColorName }) {
+  const topM = Math.min(
+    DEFAULT_TOP_M,
+    ...slots.map((slot) => slot.y * COURT_SIZE_M - DOT_RADIUS_M),
+  );
+  const viewBox = [-DOT_RADIUS_M, topM, COURT_SIZE_M + 2 * DOT_RADIUS_M, COURT_SIZE_M - topM];
+  return (
+    <Svg aria-hidden width={56} height={34} viewBox={viewBox.join(' ')}>
+      <Path
+        d={getGoalArcPath(GOAL_AREA_RADIUS_M)}
+        fill="none"
+        stroke={colors.courtLine}
+        strokeWidth={0.35}
+      />
+      {slots.map(
+        ({ slotId, x, y, isGoalkeeper }) =>
+          !isGoalkeeper && (
+            <Circle
+              key={slotId}
+              cx={x * COURT_SIZE_M}
+              cy={y * COURT_SIZE_M}
+              r={DOT_RADIUS_M}
+              fill={colors[color]}
+            />
+          ),
+      )}
+    </Svg>
+  );
+}
+
+interface FormationPickerProps {
+  selected: Formation;
+  onSelect(formation: Formation): void;
+}
+
+/** Offers the presets and custom formations of the selected formation's format. */
+export function FormationPicker({ selected, onSelect }: FormationPickerProps) {
+  const { t } = useTranslation();
+  const customFormations = useData((state) => state.formations);
+  return (
+    <View role="radiogroup" aria-label={t('setup.formation')}>
+      <Grid columnCount={4}>
+        {getFormations(selected.format, customFormations).map((formation) => {
+          const isSelected = formation.id === selected.id;
+          const color = isSelected ? 'accent' : 'textPrimary';
+          return (
+            <Choice
+              key={formation.id}
+              testID={`formation-${formation.name}`}
+              role="radio"
+              label={formation.name}
+              isChecked={isSelected}
+              onPress={() => onSelect(formation)}
+              style={[layout.centered, styles.option]}
+            >
+              <FormationThumbnail slots={formation.slots} color={color} />
+              <AppText
+                variant="smallLabel"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={fontScaleLimits.fixed}
+              >
+                {formation.name}
+              </AppText>
+            </Choice>
+          );
+        })}
+      </Grid>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { gap: 2, paddingVertical: 6, paddingHorizontal: spacing.tiny },
+});

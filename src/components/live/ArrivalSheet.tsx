@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApp, useData } from '@/context/appContext';
+import { findPlayerState } from '@/domain/match/replay';
+import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
+import { getActivePlayers } from '@/domain/squad/player';
+import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
+
+import { PlayerPicker } from '../match/PlayerPicker';
+import { ShirtNumberSheet } from '../match/ShirtNumberSheet';
+import { PlayerSheet } from '../squad/PlayerSheet';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { PlusIcon } from '../ui/icons';
+import { Sheet } from '../ui/Sheet';
+import { useLiveCommands } from './useLiveCommands';
+
+/** Lists the players who left the match and the squad players who are not in it. */
+export function ArrivalSheet({ matchId }: MatchProps) {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const { runLiveCommand } = useLiveCommands(matchId);
+  const replay = useReplay(useMatch(matchId));
+  const squad = useData((state) => state.players);
+  const absentPlayers: MatchPlayer[] = [
+    ...replay.players.filter((player) => !player.isAvailable),
+    ...getActivePlayers(squad)
+      .filter(({ id }) => !findPlayerState(replay, id))
+      .map(toMatchPlayer),
+  ];
+
+  function addArrival(player: MatchPlayer): void {
+    const logArrival = (shirtNumber: number) =>
+      runLiveCommand({ type: 'logArrival', player: { ...player, shirtNumber } });
+    const isNumberTaken = replay.players.some(
+      ({ playerId, shirtNumber }) =>
+        shirtNumber === player.shirtNumber && playerId !== player.playerId,
+    );
+    if (isNumberTaken)
+      openOverlay(
+        <ShirtNumberSheet player={player} players={replay.players} onSave={logArrival} />,
+      );
+    else logArrival(player.shirtNumber);
+  }
+
+  return (
+    <Sheet title={t('live.lateArrival')}>
+      {absentPlayers.length === 0 && (
+        <AppText color="textSecondary">{t('live.nobodyAbsent')}</AppText>
+      )}
+      <PlayerPicker
+        options={absentPlayers.map((player) => ({ ...player, onSelect: () => addArrival(player) }))}
+      />
+      <Button
+        testID="add-match-player"
+        icon={PlusIcon}
+        label={t('squad.addPlayer')}
+        onPress={() =>
+          openOverlay(
+            <PlayerSheet isSingleEntry onAdded={(player) => addArrival(toMatchPlayer(player))} />,
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Rect } from '@/domain/board/geometry';
+import { isClockCommandAllowed } from '@/domain/match/clockCommands';
+import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
+
+import { Button } from '../ui/Button';
+import { PauseIcon, PlayIcon, PlusIcon, TimerIcon } from '../ui/icons';
+import { layout } from '../ui/layout';
+import { useLiveCommands } from './useLiveCommands';
+
+const TOGGLE_TYPES = ['stop', 'resume', 'start'] as const;
+
+export const ClockControls = memo(function ClockControls({
+  matchId,
+  rect,
+}: MatchProps & { rect: Rect }) {
+  const { t } = useTranslation();
+  const { runLiveCommand } = useLiveCommands(matchId);
+  const state = useMatchValue(matchId, (match) => match.state);
+  const toggleType = TOGGLE_TYPES.find((type) => isClockCommandAllowed(type, state)) ?? 'start';
+  const isStacked = rect.height > rect.width / 2;
+  return (
+    <View style={[styles.controls, !isStacked && styles.row, rect]}>
+      <Button
+        testID="call-timeout"
+        isCompact
+        icon={TimerIcon}
+        label={t('live.timeout')}
+        disabled={!isClockCommandAllowed('callTimeout', state)}
+        onPress={() => runLiveCommand({ type: 'callTimeout' })}
+        style={layout.fill}
+      />
+      <Button
+        testID="toggle-clock"
+        isCompact
+        variant={toggleType === 'stop' ? 'primary' : 'solid'}
+        icon={toggleType === 'stop' ? PauseIcon : PlayIcon}
+        label={t(`live.${toggleType}`)}
+        onPress={() => runLiveCommand({ type: toggleType })}
+        style={layout.fill}
+      />
+      <Button
+        testID="log-opponent-goal"
+        isCompact
+        variant="opponent"
+        icon={PlusIcon}
+        label={t('live.oppGoal')}
+        onPress={() => runLiveCommand({ type: 'logEvent', details: { type: 'oppGoal' } })}
+        style={layout.fill}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', gap: 6 },
+  row: { flexDirection: 'row' },
+});

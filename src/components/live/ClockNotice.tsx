@@ -1,0 +1,124 @@
+import type { TFunction } from 'i18next';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+
+import type { Rect } from '@/domain/board/geometry';
+import { getClockPhase, getOvertimeSec, getTimeoutRemainingSec } from '@/domain/match/clock';
+import { getLeastPlayed } from '@/domain/match/fairTime';
+import type { Match } from '@/domain/match/match';
+import { formatScore } from '@/domain/match/replay';
+import { getCachedReplay } from '@/domain/match/replayCache';
+import { formatPlayer } from '@/domain/squad/player';
+import { formatDuration } from '@/domain/time';
+import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
+import { colors, spacing } from '@/theme';
+
+import { AppText, type AppTextProps } from '../ui/AppText';
+import { layout } from '../ui/layout';
+import { PHASE_STYLES } from './phaseStyles';
+
+const LEAST_PLAYED_COUNT = 3;
+
+const PULSE_ANIMATION = {
+  animationName: {
+    from: { backgroundColor: colors.errorText },
+    to: { backgroundColor: colors.textPrimary },
+  },
+  animationDuration: '600ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
+
+function getHeadline(t: TFunction, match: Match, nowMs: number): string {
+  switch (getClockPhase(match, nowMs)) {
+    case 'setup':
+      return t('live.setupHint');
+    case 'paused':
+      return t('live.clockStopped');
+    case 'timeout':
+      return `${t('phases.timeout')} ${formatDuration(getTimeoutRemainingSec(match, nowMs))}`;
+    case 'timeoutExpired':
+      return t('live.resumeHint');
+    case 'overtime':
+      return `${t('phases.overtime')} +${formatDuration(getOvertimeSec(match, nowMs))}`;
+    case 'halftime':
+      return `${t('phases.halftime')} ${formatScore(getCachedReplay(match, nowMs))}`;
+    default:
+      return '';
+  }
+}
+
+function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
+  const { t } = useTranslation();
+  const text = useMatchValue(matchId, (match, nowMs) => getHeadline(t, match, nowMs));
+  return (
+    <AppText allowFontScaling={false} style={layout.centeredText} {...props}>
+      {text}
+    </AppText>
+  );
+}
+
+function LeastPlayed({ matchId }: MatchProps) {
+  const { t } = useTranslation();
+  const players = useReplayValue(matchId, (replay) =>
+    getLeastPlayed(replay.players, LEAST_PLAYED_COUNT).map(formatPlayer).join(', '),
+  );
+  return (
+    <AppText
+      testID="least-played"
+      variant="smallLabel"
+      color="background"
+      numberOfLines={1}
+      allowFontScaling={false}
+    >
+      {t('live.leastPlayed', { players })}
+    </AppText>
+  );
+}
+
+/** Names every phase but "running" in rect, and frames courtRect while the clock stands still. */
+export const ClockNotice = memo(function ClockNotice({
+  matchId,
+  rect,
+  courtRect,
+}: MatchProps & { rect: Rect; courtRect: Rect }) {
+  const phase = useMatchValue(matchId, getClockPhase);
+  const isMotionReduced = useReducedMotion();
+  if (phase === 'running' || phase === 'finished') return null;
+  const { color, isFilled } = PHASE_STYLES[phase];
+  return (
+    <>
+      {phase !== 'setup' && (
+        <View style={[styles.layer, styles.frame, courtRect, { borderColor: colors[color] }]} />
+      )}
+      <View
+        testID="clock-notice"
+        style={[
+          styles.layer,
+          styles.notice,
+          layout.centered,
+          rect,
+          isFilled && { backgroundColor: colors[color] },
+        ]}
+      >
+        {phase === 'timeoutExpired' && !isMotionReduced && (
+          <Animated.View style={[StyleSheet.absoluteFill, PULSE_ANIMATION]} />
+        )}
+        <Headline
+          matchId={matchId}
+          variant={phase === 'setup' ? 'body' : 'heading'}
+          color={isFilled ? 'background' : color}
+        />
+        {phase === 'halftime' && <LeastPlayed matchId={matchId} />}
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', pointerEvents: 'none' },
+  frame: { borderWidth: 2 },
+  notice: { paddingHorizontal: spacing.small },
+});

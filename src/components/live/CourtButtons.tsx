@@ -1,0 +1,106 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import type { Rect } from '@/domain/board/geometry';
+import { getFormatLabel } from '@/domain/formations/formation';
+import { getClockPhase, isHalfInProgress, isLastHalf } from '@/domain/match/clock';
+import { getMatchFormation } from '@/domain/match/setup';
+import { joinParts } from '@/hooks/useFormatters';
+import { type MatchProps, useMatch, useMatchValue } from '@/hooks/useMatch';
+import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
+
+import { FormationPicker } from '../court/FormationPicker';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ChevronDownIcon, FlagIcon, SaveIcon } from '../ui/icons';
+import { layout } from '../ui/layout';
+import { useCloseThen } from '../ui/OverlayHost';
+import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
+import { SaveFormationSheet } from './SaveFormationSheet';
+import { useEndHalf } from './useEndHalf';
+import { useLiveCommands } from './useLiveCommands';
+
+function FormationSheet({ matchId }: MatchProps) {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const { runLiveCommand } = useLiveCommands(matchId);
+  const closeThen = useCloseThen();
+  return (
+    <Sheet title={t('setup.formation')} caption={t('live.formationHint')}>
+      <FormationPicker
+        selected={getMatchFormation(useMatch(matchId))}
+        onSelect={(formation) =>
+          closeThen(() => runLiveCommand({ type: 'setFormation', formation }))
+        }
+      />
+      <Button
+        testID="save-formation"
+        icon={SaveIcon}
+        label={t('live.saveFormation')}
+        onPress={() => openOverlay(<SaveFormationSheet matchId={matchId} />)}
+      />
+    </Sheet>
+  );
+}
+
+export const CourtButtons = memo(function CourtButtons({
+  matchId,
+  rect,
+}: MatchProps & { rect: Rect }) {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const { requestEnd } = useEndHalf(matchId);
+  const formationLabel = useMatchValue(matchId, (match) =>
+    joinParts(getFormatLabel(match.format), match.formationName),
+  );
+  const isFinalHalf = useMatchValue(matchId, isLastHalf);
+  const canEndHalf = useMatchValue(matchId, isHalfInProgress);
+  const isOvertime = useMatchValue(
+    matchId,
+    (match, nowMs) => getClockPhase(match, nowMs) === 'overtime',
+  );
+  return (
+    <View style={[styles.buttons, rect]}>
+      <Tappable
+        testID="change-formation"
+        label={joinParts(formationLabel, t('live.changeFormation'))}
+        onPress={() => openOverlay(<FormationSheet matchId={matchId} />)}
+        style={[layout.box, layout.row, layout.shrink, styles.button]}
+      >
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
+          style={layout.shrink}
+        >
+          {formationLabel}
+        </AppText>
+        <ChevronDownIcon size={sizes.smallIcon} color={colors.textPrimary} />
+      </Tappable>
+      <Button
+        testID="end-half"
+        isCompact
+        variant={isOvertime ? 'solid' : 'secondary'}
+        icon={FlagIcon}
+        label={t(isFinalHalf ? 'live.fullTime' : 'live.halfTime')}
+        disabled={!canEndHalf}
+        onPress={() => requestEnd('endHalf')}
+        style={styles.button}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
+  button: { height: sizes.touchTarget, paddingHorizontal: spacing.panel },
+});

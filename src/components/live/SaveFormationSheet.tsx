@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApp } from '@/context/appContext';
+import { getMatchFormation } from '@/domain/match/setup';
+import type { MatchProps } from '@/hooks/useMatch';
+import { createId } from '@/services/createId';
+
+import { FormationNameSheet } from '../match/FormationNameSheet';
+
+export function SaveFormationSheet({ matchId }: MatchProps) {
+  const { t } = useTranslation();
+  const { getMatch, runCommand } = useApp();
+  const [draft] = useState(() => ({
+    ...getMatchFormation(getMatch(matchId)),
+    id: createId(),
+    name: '',
+  }));
+  return (
+    <FormationNameSheet
+      title={t('live.saveFormation')}
+      formation={draft}
+      onSaved={(formation) => runCommand(matchId, { type: 'setFormation', formation })}
+    />
+  );
+}

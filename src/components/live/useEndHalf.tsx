@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApp } from '@/context/appContext';
+import { getElapsedSec, isClockForgotten, isLastHalf, shouldOfferTrim } from '@/domain/match/clock';
+import { isClockCommandAllowed } from '@/domain/match/clockCommands';
+import { formatClock } from '@/domain/time';
+
+import { Dialog } from '../ui/Dialog';
+import { useLiveCommands } from './useLiveCommands';
+
+type EndCommandType = 'endHalf' | 'endMatch';
+
+/** The questions that precede the end of a half or of the match. */
+export function useEndHalf(matchId: string) {
+  const { t } = useTranslation();
+  const { getMatch, openOverlay, ticker } = useApp();
+  const { runLiveCommand } = useLiveCommands(matchId);
+  const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));
+
+  function offerTrim(type: EndCommandType, nowMs: number, onKeep?: () => void): void {
+    const match = getMatch(matchId);
+    const elapsed = formatClock(getElapsedSec(match, nowMs));
+    const length = formatClock(match.halfLengthSec);
+    openOverlay(
+      <Dialog
+        title={t(isFinal(type) ? 'live.endTitle' : 'live.overtimeTitle')}
+        message={t('live.overtimeMessage', { elapsed, length })}
+        confirmLabel={t('live.endAt', { time: length })}
+        cancelLabel={t('live.keepTime', { time: elapsed })}
+        onConfirm={() => runLiveCommand({ type, isTrimmed: true })}
+        onCancel={onKeep}
+      />,
+    );
+  }
+
+  function requestEnd(type: EndCommandType): void {
+    if (!isClockCommandAllowed(type, getMatch(matchId).state)) return;
+    const nowMs = ticker.syncTime();
+    const runEnd = () => runLiveCommand({ type });
+    if (shouldOfferTrim(getMatch(matchId), nowMs)) return offerTrim(type, nowMs, runEnd);
+    if (!isFinal(type)) return runEnd();
+    openOverlay(
+      <Dialog
+        title={t('live.endTitle')}
+        message={t('live.endMessage')}
+        confirmLabel={t('live.endMatch')}
+        onConfirm={runEnd}
+      />,
+    );
+  }
+
+  function offerTrimIfForgotten(): void {
+    const nowMs = ticker.syncTime();
+    if (isClockForgotten(getMatch(matchId), nowMs)) offerTrim('endHalf', nowMs);
+  }
+
+  return { requestEnd, offerTrimIfForgotten };
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApp, useData } from '@/context/appContext';
+import { type Formation, getFormatLabel } from '@/domain/formations/formation';
+import { createFormationNameField } from '@/domain/forms/formationForm';
+import { useDescribeError } from '@/hooks/useDescribeError';
+
+import { SingleFieldSheet } from '../ui/SingleFieldSheet';
+
+interface FormationNameSheetProps {
+  title: string;
+  formation: Formation;
+  onSaved?(formation: Formation): void;
+}
+
+/** Saves formation as a custom formation, under the name that the coach enters. */
+export function FormationNameSheet({ title, formation, onSaved }: FormationNameSheetProps) {
+  const { t } = useTranslation();
+  const { saveFormation, showToast } = useApp();
+  const customFormations = useData((state) => state.formations);
+  return (
+    <SingleFieldSheet
+      title={title}
+      caption={getFormatLabel(formation.format)}
+      label={t('common.name')}
+      initialText={formation.name}
+      schema={createFormationNameField(formation, customFormations, useDescribeError())}
+      onSave={(name) => {
+        saveFormation({ ...formation, name });
+        onSaved?.({ ...formation, name });
+        showToast({ message: t('live.formationSaved', { name }) });
+      }}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApp } from '@/context/appContext';
+import { findEvent } from '@/domain/match/eventCommands';
+import { getLineupAt } from '@/domain/match/replay';
+import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
+import { useAppNavigation } from '@/navigation/routes';
+
+import { Button } from '../ui/Button';
+import { PencilIcon } from '../ui/icons';
+import { useCloseThen } from '../ui/OverlayHost';
+import { Sheet } from '../ui/Sheet';
+import { PlayerPicker } from './PlayerPicker';
+
+export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
+  const { t } = useTranslation();
+  const { runCommand } = useApp();
+  const navigation = useAppNavigation();
+  const closeThen = useCloseThen();
+  const match = useMatch(matchId);
+  const { players } = useReplay(match);
+  const event = findEvent(match, eventId);
+  if (!event || !('playerId' in event)) return null;
+  const courtIds = Object.values(getLineupAt(match, event, event));
+
+  const getOptions = (isOnCourt: boolean) =>
+    players
+      .filter(({ playerId }) => courtIds.includes(playerId) === isOnCourt)
+      .map((player) => ({
+        ...player,
+        onSelect: () =>
+          runCommand(matchId, {
+            type: 'editEvent',
+            eventId,
+            draft: { ...event, playerId: player.playerId },
+          }),
+      }));
+
+  return (
+    <Sheet title={t('match.chooseScorer')}>
+      <PlayerPicker title={t('live.onCourt')} options={getOptions(true)} />
+      <PlayerPicker title={t('live.bench')} options={getOptions(false)} />
+      <Button
+        testID="edit-event"
+        icon={PencilIcon}
+        label={t('timeline.editEvent')}
+        onPress={() => closeThen(() => navigation.navigate('EventEditor', { matchId, eventId }))}
+      />
+    </Sheet>
+  );
+}

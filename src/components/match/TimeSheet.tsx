@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { createTimeField, type TimeText, toTimeText } from '@/domain/forms/fields';
+import { useDescribeError } from '@/hooks/useDescribeError';
+
+import { Button } from '../ui/Button';
+import { Field, FormError } from '../ui/Field';
+import { layout } from '../ui/layout';
+import { useCloseThen } from '../ui/OverlayHost';
+import { Sheet } from '../ui/Sheet';
+import { Input } from '../ui/TextField';
+
+const TIME_PARTS = ['minutes', 'seconds'] as const;
+
+interface TimeFieldsProps {
+  value: TimeText;
+  isInvalid: boolean;
+  onChange(value: TimeText): void;
+}
+
+/** The minutes and seconds inputs, as two children for a row. */
+export function TimeFields({ value, isInvalid, onChange }: TimeFieldsProps) {
+  const { t } = useTranslation();
+  return TIME_PARTS.map((part) => (
+    <Field key={part} label={t(`timeline.${part}`)} style={layout.fill}>
+      <Input
+        testID={`${part}-input`}
+        label={t(`timeline.${part}`)}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={value[part]}
+        isInvalid={isInvalid}
+        onChangeText={(text) => onChange({ ...value, [part]: text })}
+      />
+    </Field>
+  ));
+}
+
+interface TimeSheetProps {
+  title: string;
+  initialSec: number;
+  onSave(totalSec: number): void;
+}
+
+/** Edits the clock or a half's duration. */
+export function TimeSheet({ title, initialSec, onSave }: TimeSheetProps) {
+  const { t } = useTranslation();
+  const closeThen = useCloseThen();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ time: createTimeField(useDescribeError()) })),
+    defaultValues: { time: toTimeText(initialSec) },
+  });
+  return (
+    <Sheet title={title} caption={t('timeline.halfDurationHint')}>
+      <View style={layout.columns}>
+        <Controller
+          control={control}
+          name="time"
+          render={({ field, fieldState }) => (
+            <TimeFields
+              value={field.value}
+              isInvalid={fieldState.invalid}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </View>
+      <FormError message={formState.errors.time?.message} />
+      <Button
+        testID="save-time"
+        variant="primary"
+        label={t('common.save')}
+        onPress={handleSubmit(({ time }) => closeThen(() => onSave(time)))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useApp, useData } from '@/context/appContext';
+import { type Backup, MAX_BACKUP_MB } from '@/domain/backup/backup';
+import { getActivePlayers } from '@/domain/squad/player';
+import { formatLocalDate } from '@/domain/time';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { Dialog, ProgressDialog } from '../ui/Dialog';
+import { DownloadIcon, HistoryIcon, UploadIcon } from '../ui/icons';
+import { ListRow } from '../ui/ListRow';
+import { PanelHeader } from '../ui/Panel';
+
+export function BackupPanel() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const app = useApp();
+  const lastBackupAt = useData((state) => state.settings.lastBackupAt);
+  const restoreAction = useData((state) => state.restoreAction);
+  const runExclusively = useExclusiveAction();
+  const formatInstant = (isoDateTime: string) =>
+    formatDate(formatLocalDate(Date.parse(isoDateTime)));
+
+  function describeContents(
+    { players, formations }: Pick<Backup, 'players' | 'formations'>,
+    matchCount: number,
+  ): string {
+    return [
+      t('common.matchCount', { count: matchCount }),
+      t('common.playerCount', { count: getActivePlayers(players).length }),
+      t('common.formationCount', { count: formations.length }),
+    ].join(', ');
+  }
+
+  async function switchData(
+    switchDataset: () => Promise<void>,
+    messageKey: 'backup.restored' | 'backup.restoreUndone',
+  ) {
+    app.openOverlay(<ProgressDialog message={t('backup.restoring')} />);
+    await runExclusively(async () => {
+      await switchDataset();
+      // The data that is now active may have another language than t.
+      app.showToast({ message: app.i18n.t(messageKey) });
+    }, t('backup.restoreFailed'));
+    app.closeOverlay();
+  }
+
+  async function offerRestore(): Promise<void> {
+    const result = await app.pickBackup();
+    if (!result) return;
+    if (!result.ok)
+      return app.showToast({
+        message: t(`backup.${result.reason}`, { limit: MAX_BACKUP_MB }),
+        isError: true,
+      });
+    const backup = result.value;
+    const state = app.data.getState();
+    const paragraphs = [
+      t('backup.fileContents', {
+        date: formatInstant(backup.createdAt),
+        contents: describeContents(backup, backup.matches.length),
+      }),
+      t('backup.deviceContents', { contents: describeContents(state, state.matches.size) }),
+      t('backup.undoHint'),
+    ];
+    app.openOverlay(
+      <Dialog
+        title={t('backup.restoreTitle')}
+        message={paragraphs.join('\n\n')}
+        confirmLabel={t('backup.confirmRestore')}
+        onConfirm={() => switchData(() => app.restoreBackup(backup), 'backup.restored')}
+      />,
+    );
+  }
+
+  const offerToggle = (action: 'undo' | 'redo') =>
+    app.openOverlay(
+      <Dialog
+        title={t(`backup.${action}Restore`)}
+        caption={t(`backup.${action}RestoreHint`)}
+        message={t('backup.swapHint')}
+        confirmLabel={t(action === 'undo' ? 'common.undo' : 'backup.confirmRestore')}
+        onConfirm={() =>
+          switchData(
+            app.toggleRestore,
+            action === 'undo' ? 'backup.restoreUndone' : 'backup.restored',
+          )
+        }
+      />,
+    );
+
+  return (
+    <View>
+      <PanelHeader title={t('backup.title')} />
+      <ListRow
+        testID="export-backup"
+        icon={UploadIcon}
+        title={t('backup.export')}
+        caption={
+          lastBackupAt
+            ? t('backup.lastBackup', { date: formatInstant(lastBackupAt) })
+            : t('backup.neverBackedUp')
+        }
+        onPress={() => runExclusively(app.exportBackup, t('backup.exportFailed'))}
+      />
+      <ListRow
+        testID="restore-backup"
+        icon={DownloadIcon}
+        title={t('backup.restore')}
+        caption={t('backup.restoreHint')}
+        onPress={() => runExclusively(offerRestore, t('backup.readFailed'))}
+      />
+      {restoreAction && (
+        <ListRow
+          testID={`${restoreAction}-restore`}
+          icon={HistoryIcon}
+          title={t(`backup.${restoreAction}Restore`)}
+          caption={t(`backup.${restoreAction}RestoreHint`)}
+          onPress={() => offerToggle(restoreAction)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,181 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp, useData } from '@/context/appContext';
+import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
+import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useAppNavigation } from '@/navigation/routes';
+import { colors, sizes, spacing } from '@/theme';
+
+import { PlayerPicker } from '../match/PlayerPicker';
+import { ShirtNumberSheet } from '../match/ShirtNumberSheet';
+import { PlayerSheet } from '../squad/PlayerSheet';
+import { AppText } from '../ui/AppText';
+import { Button, IconButton } from '../ui/Button';
+import { Choice } from '../ui/Choice';
+import { Grid } from '../ui/Grid';
+import {
+  ClipboardPasteIcon,
+  ShirtIcon,
+  SquareCheckIcon,
+  SquareIcon,
+  UserPlusIcon,
+  UsersIcon,
+} from '../ui/icons';
+import { layout } from '../ui/layout';
+import { Panel } from '../ui/Panel';
+import { Sheet } from '../ui/Sheet';
+
+interface SquadChecklistProps {
+  selectedPlayers: MatchPlayer[];
+  onChange(players: MatchPlayer[]): void;
+  /** Undefined when there is no earlier match. */
+  onReuseLastSquad?(): void;
+}
+
+export function SquadChecklist({
+  selectedPlayers,
+  onChange,
+  onReuseLastSquad,
+}: SquadChecklistProps) {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const navigation = useAppNavigation();
+  // A selected player's entry may carry a number for this match only.
+  const players = getActivePlayers(useData((state) => state.players)).map(
+    (player) =>
+      selectedPlayers.find(({ playerId }) => playerId === player.id) ?? toMatchPlayer(player),
+  );
+  const getOtherPlayers = (player: MatchPlayer) =>
+    selectedPlayers.filter((other) => other !== player);
+  const selectNewPlayer = useStableCallback((player: Player) =>
+    onChange([...selectedPlayers, toMatchPlayer(player)]),
+  );
+
+  const openShirtNumberSheet = (player: MatchPlayer) =>
+    openOverlay(
+      <ShirtNumberSheet
+        player={player}
+        players={selectedPlayers}
+        onSave={(shirtNumber) => onChange([...getOtherPlayers(player), { ...player, shirtNumber }])}
+      />,
+    );
+
+  const openShirtNumberPicker = () =>
+    openOverlay(
+      <Sheet title={t('match.changeNumber')}>
+        <PlayerPicker
+          options={players.map((player) => ({
+            ...player,
+            onSelect: () => openShirtNumberSheet(player),
+          }))}
+        />
+      </Sheet>,
+    );
+
+  function renderCheckbox(player: MatchPlayer) {
+    const isSelected = selectedPlayers.includes(player);
+    const Icon = isSelected ? SquareCheckIcon : SquareIcon;
+    return (
+      <Choice
+        key={player.playerId}
+        testID={`select-player-${player.shirtNumber}`}
+        role="checkbox"
+        label={formatPlayer(player)}
+        isChecked={isSelected}
+        onPress={() =>
+          onChange(isSelected ? getOtherPlayers(player) : [...selectedPlayers, player])
+        }
+        style={[layout.row, styles.checkbox]}
+      >
+        <Icon size={sizes.smallIcon} color={isSelected ? colors.accent : colors.textSecondary} />
+        <AppText
+          color={isSelected ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={1}
+          style={layout.fill}
+        >
+          {formatPlayer(player)}
+        </AppText>
+      </Choice>
+    );
+  }
+
+  const isEmpty = players.length === 0;
+  return (
+    <Panel
+      title={t('tabs.squad')}
+      caption={
+        isEmpty
+          ? ''
+          : t('setup.selectedCount', { selected: selectedPlayers.length, total: players.length })
+      }
+      action={
+        <>
+          {!isEmpty && (
+            <IconButton
+              testID="change-number"
+              icon={ShirtIcon}
+              color="accent"
+              label={t('match.changeNumber')}
+              onPress={openShirtNumberPicker}
+            />
+          )}
+          <IconButton
+            testID="add-match-player"
+            icon={UserPlusIcon}
+            color="accent"
+            label={t('squad.addPlayer')}
+            onPress={() => openOverlay(<PlayerSheet onAdded={selectNewPlayer} />)}
+          />
+        </>
+      }
+    >
+      {isEmpty ? (
+        <>
+          <AppText color="textSecondary">{t('setup.emptySquad')}</AppText>
+          <Button
+            testID="go-to-squad"
+            variant="primary"
+            icon={UsersIcon}
+            label={t('setup.goToSquad')}
+            onPress={() => navigation.navigate('Home', { screen: 'Squad' }, { pop: true })}
+          />
+          <Button
+            testID="paste-squad"
+            icon={ClipboardPasteIcon}
+            label={t('paste.title')}
+            onPress={() => navigation.navigate('ImportSquad')}
+          />
+        </>
+      ) : (
+        <>
+          <View style={layout.columns}>
+            <Button
+              testID="select-all-players"
+              label={t('setup.selectAll')}
+              isCompact
+              onPress={() => onChange(players)}
+              style={layout.fill}
+            />
+            <Button
+              testID="reuse-last-squad"
+              label={t('setup.reuseLastSquad')}
+              isCompact
+              disabled={!onReuseLastSquad}
+              onPress={() => onReuseLastSquad?.()}
+              style={layout.fill}
+            />
+          </View>
+          <Grid columnCount={players.some(({ name }) => name.length > 6) ? 2 : 3}>
+            {players.map(renderCheckbox)}
+          </Grid>
+        </>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { gap: 6, paddingLeft: spacing.small, paddingRight: 2 },
+});

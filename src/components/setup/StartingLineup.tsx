@@ -1,0 +1,132 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import { getCourtLayout, getPreferredCourtHeight, getSlotRect } from '@/domain/board/courtLayout';
+import type { Formation, Slot, SlotId } from '@/domain/formations/formation';
+import { findSlotId, moveInLineup } from '@/domain/match/lineup';
+import type { Lineup } from '@/domain/match/match';
+import type { MatchPlayer } from '@/domain/match/setup';
+import { formatPlayer } from '@/domain/squad/player';
+import { joinParts } from '@/hooks/useFormatters';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme';
+
+import { CardFace } from '../court/CardFace';
+import { CourtFloor } from '../court/CourtFloor';
+import { EmptySlot } from '../court/EmptySlot';
+import { getSlotLabel } from '../match/labels';
+import { PlayerPicker } from '../match/PlayerPicker';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
+
+const GOAL_DEPTH = 10;
+const CLEAR_HEIGHT = 24;
+
+interface StartingLineupProps {
+  formation: Formation;
+  players: MatchPlayer[];
+  lineup: Lineup;
+  onChange(lineup: Lineup): void;
+}
+
+function LineupCourt({
+  width,
+  formation,
+  players,
+  lineup,
+  onChange,
+}: StartingLineupProps & { width: number }) {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const court = useMemo(() => {
+    const height = Math.ceil(getPreferredCourtHeight(width, formation.format, CLEAR_HEIGHT));
+    return getCourtLayout({ left: 0, top: 0, width, height }, formation.format, CLEAR_HEIGHT, 0);
+  }, [width, formation.format]);
+
+  function openPicker(slotId: SlotId): void {
+    const options = players.map((player) => {
+      const currentSlotId = findSlotId(lineup, player.playerId);
+      return {
+        ...player,
+        caption: currentSlotId ? getSlotLabel(t, currentSlotId) : undefined,
+        onSelect: () => onChange(moveInLineup(lineup, player.playerId, slotId)),
+      };
+    });
+    openOverlay(
+      <Sheet title={getSlotLabel(t, slotId)}>
+        {players.length === 0 && (
+          <AppText color="textSecondary">
+            {t('errors.tooFewPlayers', { count: formation.slots.length })}
+          </AppText>
+        )}
+        <PlayerPicker title={t('live.bench')} options={options.filter(({ caption }) => !caption)} />
+        <PlayerPicker
+          title={t('live.onCourt')}
+          options={options.filter(({ caption }) => caption)}
+        />
+      </Sheet>,
+    );
+  }
+
+  function renderSlot(slot: Slot) {
+    const { slotId } = slot;
+    const rect = getSlotRect(court, slot);
+    const player = players.find(({ playerId }) => playerId === lineup[slotId]);
+    const props = { testID: `setup-slot-${slotId}`, onPress: () => openPicker(slotId) };
+    if (!player) return <EmptySlot key={slotId} slotId={slotId} rect={rect} {...props} />;
+    return (
+      <Tappable
+        key={slotId}
+        label={joinParts(getSlotLabel(t, slotId), formatPlayer(player))}
+        style={[styles.card, rect]}
+        {...props}
+      >
+        <CardFace {...player} width={rect.width} isGoalkeeper={slot.isGoalkeeper} />
+      </Tappable>
+    );
+  }
+
+  return (
+    <View style={{ height: court.rect.height + GOAL_DEPTH }}>
+      <CourtFloor rect={court.rect} goalDepth={GOAL_DEPTH} />
+      {formation.slots.map(renderSlot)}
+    </View>
+  );
+}
+
+export function StartingLineup({
+  onFillSlots,
+  ...props
+}: StartingLineupProps & { onFillSlots(): void }) {
+  const { t } = useTranslation();
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <Panel
+      title={t('setup.startingLineup')}
+      action={
+        <Button
+          testID="fill-slots"
+          variant="link"
+          label={t('setup.fillSlots')}
+          onPress={onFillSlots}
+          style={styles.action}
+        />
+      }
+    >
+      <View testID="setup-court" onLayout={handleLayout} style={styles.court}>
+        {size && <LineupCourt width={size.width} {...props} />}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  card: { position: 'absolute' },
+  action: { maxWidth: '50%', paddingHorizontal: spacing.panel },
+});

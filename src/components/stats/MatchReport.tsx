@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getFormatLabel } from '@/domain/formations/formation';
+import type { Match } from '@/domain/match/match';
+import { formatScore, type MatchReplay } from '@/domain/match/replay';
+import { formatPlayer } from '@/domain/squad/player';
+import { getMatchResult } from '@/domain/stats/matchSummary';
+import { formatDuration } from '@/domain/time';
+import { joinParts, useFormatters } from '@/hooks/useFormatters';
+
+import { PlayingTimeRow } from '../charts/PlayingTimeRow';
+import { ScoreFlowChart } from '../charts/ScoreFlowChart';
+import { getMatchTitle } from '../match/labels';
+import { AppText } from '../ui/AppText';
+import { layout } from '../ui/layout';
+import { Panel, PanelHeader } from '../ui/Panel';
+import type { ColumnKey } from './columns';
+import { StatTable } from './StatTable';
+
+// prettier-ignore
+const COLUMN_KEYS: ColumnKey[] = [
+  'goals', 'sevens', 'misses', 'saves', 'twoMin', 'yellow', 'red', 'court', 'bench',
+];
+
+interface ReportProps {
+  match: Match;
+  replay: MatchReplay;
+}
+
+function Result({ match, replay }: ReportProps) {
+  const { t } = useTranslation();
+  const breakScores = replay.halfScores.slice(0, -1).map(formatScore);
+  return (
+    <>
+      <AppText testID="final-score" variant="display">
+        <AppText variant="display" color="accent">
+          {replay.ownScore}
+        </AppText>
+        –
+        <AppText variant="display" color="opponent">
+          {replay.oppScore}
+        </AppText>
+      </AppText>
+      {breakScores.length > 0 && (
+        <AppText testID="half-time-score" variant="caption">
+          {t('summary.halfTimeScore', { score: joinParts(...breakScores) })}
+        </AppText>
+      )}
+      <ScoreFlowChart match={match} replay={replay} />
+    </>
+  );
+}
+
+/** Everything on Summary above the timeline. A match with no goals leads with playing time. */
+export function MatchReport({ match, replay }: ReportProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const hasScore = getMatchResult(replay) !== null;
+  const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
+  return (
+    <View style={layout.sections}>
+      <View style={[layout.box, layout.panelPadding, layout.centered]}>
+        <AppText variant={hasScore ? 'caption' : 'label'} style={layout.centeredText}>
+          {joinParts(getMatchTitle(t, match), formatDate(match.date), getFormatLabel(match.format))}
+        </AppText>
+        {hasScore && <Result match={match} replay={replay} />}
+      </View>
+      <Panel
+        title={t('summary.playingTime')}
+        caption={`| ${t('match.evenShare', { time: formatDuration(replay.evenShareSec) })}`}
+      >
+        {playersByTime.map((player) => (
+          <PlayingTimeRow
+            key={player.playerId}
+            label={formatPlayer(player)}
+            player={player}
+            scaleSec={replay.matchSec}
+          />
+        ))}
+      </Panel>
+      <View>
+        <PanelHeader title={t('summary.players')} />
+        <StatTable rows={replay.players} columnKeys={COLUMN_KEYS} rowTestId="summary-row" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,121 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import type { Match } from '@/domain/match/match';
+import { formatScore, type MatchReplay } from '@/domain/match/replay';
+import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows';
+import { getMatchResult } from '@/domain/stats/matchSummary';
+import { formatClock } from '@/domain/time';
+import { joinParts } from '@/hooks/useFormatters';
+import { spacing } from '@/theme';
+
+import { TimeSheet } from '../match/TimeSheet';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+import { PencilIcon } from '../ui/icons';
+import { layout, LIST_PROPS } from '../ui/layout';
+import { PanelHeader } from '../ui/Panel';
+import { EventRow, SubstitutionGroupRow } from './EventRow';
+
+function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
+  const { t } = useTranslation();
+  const { openOverlay, runCommand, showToast, undoLastStep } = useApp();
+  const { half, durationSec, score } = row;
+  const title = t('match.half', { half });
+  if (durationSec === null)
+    return <PanelHeader title={title} caption={t(`phases.${match.state}`)} />;
+  const label = t('timeline.halfDuration', { half });
+
+  function saveDuration(totalSec: number): void {
+    runCommand(match.id, { type: 'setHalfDuration', half, durationSec: totalSec });
+    showToast({
+      message: joinParts(label, formatClock(totalSec)),
+      onUndo: () => undoLastStep(match.id),
+    });
+  }
+
+  return (
+    <PanelHeader
+      title={title}
+      caption={joinParts(formatClock(durationSec), getMatchResult(score) && formatScore(score))}
+      action={
+        <IconButton
+          testID={`edit-half-${half}`}
+          icon={PencilIcon}
+          color="textSecondary"
+          label={label}
+          onPress={() =>
+            openOverlay(<TimeSheet title={label} initialSec={durationSec} onSave={saveDuration} />)
+          }
+        />
+      }
+    />
+  );
+}
+
+interface TimelineListProps {
+  match: Match;
+  replay: MatchReplay;
+  order: 'newestFirst' | 'oldestFirst';
+  header?: ReactElement;
+}
+
+export function TimelineList({ match, replay, order, header }: TimelineListProps) {
+  const { t } = useTranslation();
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const rows = useMemo(
+    () => getTimelineRows(match, replay, order, expandedKeys),
+    [match, replay, order, expandedKeys],
+  );
+
+  function toggleGroup(key: string): void {
+    setExpandedKeys((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
+  }
+
+  function renderRow({ item: row, index }: { item: TimelineRow; index: number }) {
+    switch (row.kind) {
+      case 'half':
+        return (
+          <View style={(index > 0 || !!header) && styles.section}>
+            <HalfHeader match={match} row={row} />
+          </View>
+        );
+      case 'event':
+        return <EventRow match={match} entry={row.entry} isNested={row.isNested} />;
+      case 'group':
+        return (
+          <SubstitutionGroupRow
+            match={match}
+            entries={row.entries}
+            isExpanded={row.isExpanded}
+            onPress={() => toggleGroup(row.key)}
+          />
+        );
+      case 'empty':
+        return (
+          <AppText color="textSecondary" style={[layout.box, layout.attached, layout.panelPadding]}>
+            {t('timeline.noEvents')}
+          </AppText>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      testID="timeline"
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.panel } });

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import { joinParts, useFormatters } from '@/hooks/useFormatters';
+
+import { Field, type FieldProps, FieldValue } from './Field';
+import { CalendarDaysIcon } from './icons';
+import { PickerSheet } from './PickerSheet';
+import { Tappable } from './Tappable';
+
+interface DateFieldProps extends FieldProps {
+  /** A local YYYY-MM-DD date. */
+  date: string;
+  onChange(date: string): void;
+}
+
+export function DateField({ label, date, style, onChange }: DateFieldProps) {
+  const { services, openOverlay } = useApp();
+  const { formatDate, language } = useFormatters();
+  // The element is kept in state, because Android's dialog resets when its props change.
+  const [dialog, setDialog] = useState<ReactElement | null>(null);
+
+  const renderPicker = (selectedDate: string, onSelect: (date: string) => void) => (
+    <services.DatePicker
+      date={selectedDate}
+      label={label}
+      language={language}
+      onSelect={onSelect}
+      onDismiss={() => setDialog(null)}
+    />
+  );
+
+  function openPicker(): void {
+    if (Platform.OS === 'android') {
+      setDialog(
+        renderPicker(date, (selectedDate) => {
+          setDialog(null);
+          onChange(selectedDate);
+        }),
+      );
+    } else {
+      openOverlay(
+        <PickerSheet
+          title={label}
+          initialValue={date}
+          renderPicker={renderPicker}
+          onConfirm={onChange}
+        />,
+      );
+    }
+  }
+
+  return (
+    <Field label={label} style={style}>
+      <Tappable testID="date-field" label={joinParts(label, formatDate(date))} onPress={openPicker}>
+        {({ pressed }) => (
+          <FieldValue text={formatDate(date)} icon={CalendarDaysIcon} isPressed={pressed} />
+        )}
+      </Tappable>
+      {dialog}
+    </Field>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { LoadingState } from './EmptyState';
+import { layout } from './layout';
+import { Backdrop, useCloseThen } from './OverlayHost';
+import { Sheet } from './Sheet';
+
+interface DialogProps {
+  title: string;
+  caption?: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm(): void;
+  /** Runs for the cancel button only; closing the dialog in any other way chooses nothing. */
+  onCancel?(): void;
+}
+
+export function Dialog({
+  title,
+  caption,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const closeThen = useCloseThen();
+  return (
+    <Sheet isDialog title={title} caption={caption}>
+      <AppText>{message}</AppText>
+      <View style={layout.columns}>
+        <Button
+          testID="dialog-cancel"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={() => closeThen(onCancel)}
+          style={layout.fill}
+        />
+        <Button
+          testID="dialog-confirm"
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => closeThen(onConfirm)}
+          style={layout.fill}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+/** Blocks all input until the caller closes it. */
+export function ProgressDialog({ message }: { message: string }) {
+  return (
+    <Backdrop isBlocking>
+      <View style={[layout.box, styles.progress]}>
+        <LoadingState message={message} />
+      </View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { margin: 'auto', minWidth: 200 } });

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import type { IconComponent } from './icons';
+import { layout } from './layout';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon: Icon, title, message, children }: EmptyStateProps) {
+  return (
+    <ScrollView contentContainerStyle={[layout.centered, styles.container]}>
+      <View style={[layout.box, layout.centered, styles.icon]}>
+        <Icon size={32} strokeWidth={1.5} color={colors.accent} />
+      </View>
+      <AppText role="heading" variant="metric" style={layout.centeredText}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" style={[layout.centeredText, styles.column]}>
+        {message}
+      </AppText>
+      {children && <View style={[layout.stack, styles.column]}>{children}</View>}
+    </ScrollView>
+  );
+}
+
+export function LoadingState({ message }: { message?: string }) {
+  const { t } = useTranslation();
+  const text = message ?? t('common.loading');
+  return (
+    <View testID="loading" style={[layout.centered, styles.container]}>
+      <ActivityIndicator aria-label={text} color={colors.accent} />
+      <AppText color="textSecondary">{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, gap: spacing.panel, padding: spacing.section },
+  icon: {
+    width: 72,
+    height: 72,
+    marginBottom: spacing.tiny,
+    backgroundColor: colors.accentSurface,
+  },
+  column: { width: '100%', maxWidth: 300 },
+});

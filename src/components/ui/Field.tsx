@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors, sizes, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { type IconComponent, TriangleAlertIcon } from './icons';
+import { layout } from './layout';
+
+export interface FieldProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label above an input. Fields in one row align at the bottom when a label wraps. */
+export function Field({ label, style, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="caption">{label}</AppText>
+      {children}
+    </View>
+  );
+}
+
+interface FieldValueProps {
+  text: string;
+  icon: IconComponent;
+  isPressed?: boolean;
+}
+
+/** The face of a field whose value is chosen in a picker. */
+export function FieldValue({ text, icon: Icon, isPressed }: FieldValueProps) {
+  return (
+    <View style={[fieldStyles.input, layout.row, isPressed && styles.pressed]}>
+      <AppText variant="input" numberOfLines={1} style={layout.fill}>
+        {text}
+      </AppText>
+      <Icon size={sizes.smallIcon} color={colors.textPrimary} />
+    </View>
+  );
+}
+
+export function FormError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  if (!message) return null;
+  return (
+    <View role="alert" style={layout.row}>
+      <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />
+      <AppText testID="form-error" color="errorText" style={layout.fill}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  input: {
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.panel,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.inputSurface,
+  },
+  shirtNumber: { width: 88 },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.tiny, justifyContent: 'flex-end' },
+  pressed: { backgroundColor: colors.pressedSurface },
+});

@@ -1,0 +1,87 @@
+import { createContext, type ReactNode, useCallback, useContext } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import { useStoreState } from '@/context/store';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { colors } from '@/theme';
+
+import { layout } from './layout';
+
+const OverlayIdContext = createContext<number | null>(null);
+
+/**
+ * Returns a function that closes the enclosing overlay and then runs action. It does nothing once
+ * that overlay has closed, so a double tap acts once.
+ */
+export function useCloseThen(): (action?: () => void) => void {
+  const { overlays } = useApp();
+  const overlayId = useContext(OverlayIdContext);
+  return (action) => {
+    if (overlays.getState()?.id !== overlayId) return;
+    overlays.closeOverlay();
+    action?.();
+  };
+}
+
+interface BackdropProps {
+  children: ReactNode;
+  /** Ignores the back button and taps outside the content. */
+  isBlocking?: boolean;
+  /** A tap outside the content only closes the keyboard. */
+  hasUnsavedInput?: boolean;
+}
+
+export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProps) {
+  const { closeOverlay } = useApp();
+  const requestClose = useCallback(() => {
+    if (!isBlocking) closeOverlay();
+    return true;
+  }, [isBlocking, closeOverlay]);
+  useAndroidBack(requestClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    >
+      <Pressable
+        testID="backdrop"
+        accessible={false}
+        tabIndex={-1}
+        onPress={hasUnsavedInput ? Keyboard.dismiss : requestClose}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Draws the open sheet or dialog above children, in the same native window. A Modal would need its
+ * own gesture root on Android, and iOS cannot present one while another is closing.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const overlay = useStoreState(useApp().overlays);
+  return (
+    <>
+      <View
+        collapsable={false}
+        importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
+        style={layout.fill}
+      >
+        {children}
+      </View>
+      {overlay && (
+        <OverlayIdContext key={overlay.id} value={overlay.id}>
+          {overlay.element}
+        </OverlayIdContext>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop, overflow: 'hidden' },
+});

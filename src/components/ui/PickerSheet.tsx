@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { useCloseThen } from './OverlayHost';
+import { Sheet } from './Sheet';
+
+interface PickerSheetProps<Value> {
+  title: string;
+  initialValue: Value;
+  renderPicker(value: Value, setValue: (value: Value) => void): ReactNode;
+  onConfirm(value: Value): void;
+}
+
+/** Hosts a wheel or calendar, whose intermediate values must not reach the form. */
+export function PickerSheet<Value>({
+  title,
+  initialValue,
+  renderPicker,
+  onConfirm,
+}: PickerSheetProps<Value>) {
+  const { t } = useTranslation();
+  const closeThen = useCloseThen();
+  const [value, setValue] = useState(initialValue);
+  return (
+    <Sheet title={title}>
+      {renderPicker(value, setValue)}
+      <Button
+        testID="confirm-picker"
+        variant="primary"
+        label={t('common.done')}
+        onPress={() => closeThen(() => onConfirm(value))}
+      />
+    </Sheet>
+  );
+}

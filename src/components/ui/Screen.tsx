@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/theme';
+
+import { Header, type HeaderProps } from './Header';
+import { layout } from './layout';
+import { ToastOutlet } from './ToastOutlet';
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The content takes the whole width and renders its own ToastOutlet. */
+  isFullBleed?: boolean;
+}
+
+/** The frame of every screen: header, safe areas, keyboard avoidance and the toast. */
+export function Screen({ children, footer, isFullBleed, ...headerProps }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+  const widthStyle = !isFullBleed && layout.page;
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isFullBleed && !headerProps.isTab}
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+        <View style={widthStyle}>
+          <Header {...headerProps} />
+        </View>
+      </View>
+      <View style={[layout.fill, sideInsets, !footer && { paddingBottom: bottomInset }]}>
+        <View style={[layout.fill, widthStyle]}>
+          {children}
+          {!isFullBleed && <ToastOutlet style={styles.toast} />}
+        </View>
+      </View>
+      {footer && (
+        <View style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
+          <View style={[layout.page, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ScrollContent({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.pagePadding, layout.sections]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    backgroundColor: colors.headerSurface,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  footer: {
+    backgroundColor: colors.headerSurface,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  footerContent: { gap: spacing.small, paddingHorizontal: spacing.page, paddingVertical: 10 },
+  toast: { position: 'absolute', left: spacing.page, right: spacing.page, bottom: spacing.small },
+});

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useApp } from '@/context/appContext';
+import { colors, sizes, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { XIcon } from './icons';
+import { layout } from './layout';
+import { Backdrop } from './OverlayHost';
+
+const ENTRY_ANIMATION = {
+  animationName: {
+    from: { transform: [{ translateY: 20 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: '120ms',
+  animationTimingFunction: 'ease-out',
+} satisfies CSSAnimationProperties;
+
+export interface SheetProps {
+  title: string;
+  caption?: ReactNode;
+  leading?: ReactNode;
+  action?: ReactNode;
+  /** A dialog is centred; a sheet is at the bottom edge. */
+  isDialog?: boolean;
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  caption,
+  leading,
+  action,
+  isDialog,
+  hasUnsavedInput,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { closeOverlay } = useApp();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Backdrop hasUnsavedInput={hasUnsavedInput}>
+      <View
+        style={[
+          styles.area,
+          { marginTop: insets.top + spacing.small },
+          isDialog && styles.dialogArea,
+        ]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[
+            layout.box,
+            styles.sheet,
+            !isDialog && { paddingBottom: insets.bottom },
+            !isMotionReduced && ENTRY_ANIMATION,
+          ]}
+        >
+          <View style={styles.header}>
+            {leading}
+            <View style={[layout.fill, !!leading && styles.afterLeading]}>
+              <AppText role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </AppText>
+              {!!caption && <AppText variant="caption">{caption}</AppText>}
+            </View>
+            {action}
+            <IconButton
+              testID="close-sheet"
+              icon={XIcon}
+              label={t('common.close')}
+              onPress={closeOverlay}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  dialogArea: { justifyContent: 'center', padding: spacing.page },
+  sheet: { width: '100%', maxWidth: sizes.maxSheetWidth, maxHeight: '100%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.page,
+    paddingRight: spacing.tiny,
+    paddingVertical: 6,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.headerSurface,
+  },
+  afterLeading: { marginLeft: spacing.panel },
+  content: { gap: spacing.panel, padding: spacing.page },
+});

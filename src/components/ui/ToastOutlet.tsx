@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useApp } from '@/context/appContext';
+import { useStoreState } from '@/context/store';
+import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Button, IconButton } from './Button';
+import { TriangleAlertIcon, UndoIcon } from './icons';
+import { layout } from './layout';
+
+/** Shows the toast while its screen is focused. Only its buttons take touches. */
+export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const { toasts } = useApp();
+  const toast = useStoreState(toasts);
+  const isFocused = useIsFocused();
+  if (!toast || !isFocused) return null;
+  const { message, isError, action, onUndo } = toast;
+
+  function runOnce(callback: () => void): void {
+    if (toasts.getState() !== toast) return;
+    toasts.hideToast();
+    callback();
+  }
+
+  const undoProps = onUndo && {
+    testID: 'toast-undo',
+    label: t('common.undo'),
+    onPress: () => runOnce(onUndo),
+  };
+  return (
+    <View testID="toast" role="alert" style={[styles.toast, isError && styles.error, style]}>
+      <View style={[layout.row, layout.fill, layout.untouchable, styles.message]}>
+        {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
+        <AppText
+          variant="smallLabel"
+          numberOfLines={3}
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
+          style={layout.fill}
+        >
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Button
+          testID="toast-action"
+          variant="link"
+          isCompact
+          label={action.label}
+          onPress={() => runOnce(action.onPress)}
+          style={styles.button}
+        />
+      )}
+      {undoProps &&
+        (action ? (
+          <IconButton icon={UndoIcon} color="accent" {...undoProps} />
+        ) : (
+          <Button variant="link" isCompact style={styles.button} {...undoProps} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: sizes.touchTarget + 2 * sizes.border,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.headerSurface,
+    pointerEvents: 'box-none',
+  },
+  error: { borderColor: colors.errorText, backgroundColor: colors.errorSurface },
+  message: {
+    paddingLeft: spacing.panel,
+    paddingRight: spacing.tiny,
+    paddingVertical: spacing.tiny,
+  },
+  button: { maxWidth: '42%', paddingHorizontal: 10 },
+});

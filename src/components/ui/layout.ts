@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, sizes, spacing } from '@/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  doubleFill: { flex: 2 },
+  shrink: { flexShrink: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  centeredText: { textAlign: 'center' },
+  /** Children side by side, centred vertically. */
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  /** Children side by side, at equal height. */
+  columns: { flexDirection: 'row', gap: spacing.small },
+  stack: { gap: spacing.small },
+  sections: { gap: spacing.panel },
+  page: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  pagePadding: { padding: spacing.page },
+  panelPadding: { padding: spacing.panel },
+  box: { borderWidth: sizes.border, borderColor: colors.border, backgroundColor: colors.surface },
+  /** Combined with box, continues the box above it. */
+  attached: { borderTopWidth: 0 },
+  untouchable: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+});
+
+/** The props of a FlashList that is a screen's content. */
+export const LIST_PROPS = {
+  contentContainerStyle: { padding: spacing.page },
+  keyboardShouldPersistTaps: 'handled',
+  // By default the list scrolls past a row that is added at the top.
+  maintainVisibleContentPosition: { disabled: true },
+} as const;

@@ -1,0 +1,149 @@
+import type { UnreadableRecord } from '@/domain/backup/backup';
+import { getUnfinishedIds, type Match } from '@/domain/match/match';
+import type { UndoHistory } from '@/domain/match/undo';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { summarizeMatch } from '@/domain/stats/matchSummary';
+import type { KeyValueStorage } from '@/services/services';
+import { type Dataset, openDataset } from '@/services/storage/dataset';
+import type { Head } from '@/services/storage/keys';
+import type { CollectionName, Collections } from '@/services/storage/records';
+import { createWriteQueue } from '@/services/storage/writeQueue';
+
+import { createStore } from './store';
+
+/** The number of past matches that are parsed between two turns of the event loop. */
+const HISTORY_BATCH_SIZE = 4;
+
+export interface DataState extends Collections {
+  status: 'loading' | 'ready' | 'failed';
+  /** The time of the latest tick or command, in epoch milliseconds. */
+  nowMs: number;
+  matches: ReadonlyMap<string, Match>;
+  unfinishedIds: readonly string[];
+  /** By match id; not stored. */
+  undoHistories: Readonly<Record<string, UndoHistory>>;
+  /** False while matches holds only the unfinished and the newest matches. */
+  isHistoryLoaded: boolean;
+  unreadableRecords: UnreadableRecord[];
+  hasWriteFailure: boolean;
+  /** What swapping the active and the kept dataset would do to the last restore. */
+  restoreAction: 'undo' | 'redo' | null;
+}
+
+export type DataStore = ReturnType<typeof createDataStore>;
+
+export function selectMatch({ matches }: DataState, matchId: string): Match {
+  const match = matches.get(matchId);
+  if (!match) throw new Error(`matchId "${matchId}" is not loaded`);
+  return match;
+}
+
+function getRestoreAction({ datasetId, previousDatasetId }: Head): DataState['restoreAction'] {
+  if (previousDatasetId === null) return null;
+  return previousDatasetId < datasetId ? 'undo' : 'redo';
+}
+
+function indexMatches(matches: Match[]): Pick<DataState, 'matches' | 'unfinishedIds'> {
+  return {
+    matches: new Map(matches.map((match) => [match.id, match])),
+    unfinishedIds: getUnfinishedIds(matches),
+  };
+}
+
+/** Holds the coach's data in memory, and writes every change to storage. */
+export function createDataStore(storage: KeyValueStorage) {
+  const store = createStore<DataState>({
+    status: 'loading',
+    nowMs: Date.now(),
+    players: [],
+    formations: [],
+    settings: DEFAULT_SETTINGS,
+    ...indexMatches([]),
+    undoHistories: {},
+    isHistoryLoaded: false,
+    unreadableRecords: [],
+    hasWriteFailure: false,
+    restoreAction: null,
+  });
+  const { getState } = store;
+  const updateState = (changes: Partial<DataState>) =>
+    store.setState({ ...getState(), ...changes });
+  const writeQueue = createWriteQueue(storage, (hasWriteFailure) =>
+    updateState({ hasWriteFailure }),
+  );
+  // Assigned before status becomes "ready", which precedes every write.
+  let dataset: Dataset;
+  let historyPromise = Promise.resolve();
+
+  async function loadHistory(source: Dataset): Promise<void> {
+    const recordNames = [...source.historyRecordNames];
+    const history: Match[] = [];
+    while (recordNames.length > 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      const batch = await source.readMatches(recordNames.splice(0, HISTORY_BATCH_SIZE));
+      if (source !== dataset) return;
+      // Fills the summary cache now, so that opening Stats replays nothing.
+      for (const match of batch) summarizeMatch(match, getState().nowMs);
+      history.push(...batch);
+    }
+    updateState({
+      ...indexMatches([...history, ...getState().matches.values()]),
+      unreadableRecords: source.getUnreadableRecords(),
+      isHistoryLoaded: true,
+    });
+    source.writeUnfinishedIds(getState().unfinishedIds);
+  }
+
+  /** Replaces the state with the stored data, unless the state has changes that are newer. */
+  async function loadData(): Promise<void> {
+    const hadPendingWrites = writeQueue.hasPendingWrites();
+    const writeCount = writeQueue.getWriteCount();
+    const opened = await openDataset(storage, writeQueue).catch(() => null);
+    const isSameDataset = !opened || opened.head.datasetId === dataset?.head.datasetId;
+    if (isSameDataset && (hadPendingWrites || writeCount !== writeQueue.getWriteCount())) return;
+    if (!opened) return updateState({ status: 'failed' });
+    dataset = opened;
+    updateState({
+      status: 'ready',
+      ...dataset.collections,
+      ...indexMatches(dataset.launchMatches),
+      undoHistories: {},
+      isHistoryLoaded: false,
+      unreadableRecords: dataset.getUnreadableRecords(),
+      restoreAction: getRestoreAction(dataset.head),
+    });
+    historyPromise = loadHistory(dataset);
+  }
+
+  function setCollection<Name extends CollectionName>(name: Name, value: Collections[Name]): void {
+    dataset.writeCollection(name, value);
+    updateState({ [name]: value });
+  }
+
+  /** A null match deletes it. */
+  function setMatch(matchId: string, match: Match | null, undoHistory: UndoHistory = []): void {
+    dataset.writeMatch(matchId, match);
+    const state = getState();
+    const matches = new Map(state.matches);
+    if (match) matches.set(matchId, match);
+    else matches.delete(matchId);
+    const isUnfinished = match !== null && match.state !== 'finished';
+    const isIndexCurrent = state.unfinishedIds.includes(matchId) === isUnfinished;
+    const unfinishedIds = isIndexCurrent ? state.unfinishedIds : getUnfinishedIds(matches.values());
+    dataset.writeUnfinishedIds(unfinishedIds);
+    const undoHistories = { ...state.undoHistories, [matchId]: undoHistory };
+    updateState({ matches, unfinishedIds, undoHistories });
+  }
+
+  return {
+    ...store,
+    loadData,
+    setCollection,
+    setMatch,
+    setNowMs: (nowMs: number) => updateState({ nowMs }),
+    updateSettings: (changes: Partial<Settings>) =>
+      setCollection('settings', { ...getState().settings, ...changes }),
+    waitForHistory: () => historyPromise,
+    hasPendingWrites: writeQueue.hasPendingWrites,
+  };
+}

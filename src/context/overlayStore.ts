@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { createStore } from './store';
+
+interface Overlay {
+  id: number;
+  element: ReactElement;
+}
+
+/** Holds the one open sheet or dialog; opening another replaces it. */
+export function createOverlayStore() {
+  const store = createStore<Overlay | null>(null);
+  let openCount = 0;
+
+  return {
+    ...store,
+    openOverlay(element: ReactElement): void {
+      Keyboard.dismiss();
+      openCount += 1;
+      store.setState({ id: openCount, element });
+    },
+    closeOverlay: () => store.setState(null),
+  };
+}

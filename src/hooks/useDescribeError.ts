@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DescribeError } from '@/domain/forms/fields';
+
+export function useDescribeError(): DescribeError {
+  const { t } = useTranslation();
+  // The placeholders depend on code, which the typed signature of t cannot express.
+  return (code, values) => t(`errors.${code}` as 'errors.nameEmpty', { ...values });
+}

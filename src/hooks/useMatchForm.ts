@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useApp } from '@/context/appContext';
+import { type DataState, selectMatch } from '@/context/dataStore';
+import {
+  createMatchFormSchema,
+  getDefaultMatchValues,
+  getMatchValues,
+  type MatchFormValues,
+  normalizeTeam,
+  type TeamValues,
+} from '@/domain/forms/matchForm';
+import { compareMatches, type Match } from '@/domain/match/match';
+import {
+  getMainGoalkeeperId,
+  getReusablePlayers,
+  proposeLineup,
+  proposeNextTeam,
+} from '@/domain/match/proposals';
+import { toMatchPlayer } from '@/domain/match/setup';
+import { getActivePlayers } from '@/domain/squad/player';
+import { formatLocalDate } from '@/domain/time';
+import type { StackParams } from '@/navigation/routes';
+
+import { useDescribeError } from './useDescribeError';
+
+type Params = StackParams['MatchSetup'];
+
+function getInitialValues(
+  state: DataState,
+  { matchId, previousMatchId }: Params,
+  draft: MatchFormValues | null,
+): MatchFormValues {
+  const today = formatLocalDate(Date.now());
+  if (matchId) return getMatchValues(selectMatch(state, matchId));
+  if (previousMatchId) {
+    const match = selectMatch(state, previousMatchId);
+    return {
+      ...getMatchValues(match),
+      ...proposeNextTeam(match, state.players, state.nowMs),
+      opponent: '',
+      date: today,
+    };
+  }
+  if (!draft) return getDefaultMatchValues(today);
+  // The squad and the date may have changed since the draft was left.
+  const players = getActivePlayers(state.players)
+    .filter(({ id }) => draft.players.some(({ playerId }) => playerId === id))
+    .map(toMatchPlayer);
+  return {
+    ...draft,
+    ...normalizeTeam({ ...draft, players }),
+    date: draft.date < today ? today : draft.date,
+  };
+}
+
+function findLastMatch(
+  { matches, settings }: DataState,
+  excludedId: string | undefined,
+): Match | undefined {
+  const candidates = [...matches.values()].filter(({ id }) => id !== excludedId);
+  return (
+    candidates.find(({ id }) => id === settings.lastMatchId) ?? candidates.sort(compareMatches)[0]
+  );
+}
+
+export function useMatchForm(params: Params) {
+  const { data, drafts, getMatch } = useApp();
+  const [{ defaultValues, lastMatch, isStarted }] = useState(() => ({
+    defaultValues: getInitialValues(data.getState(), params, drafts.newMatch.getState()),
+    lastMatch: findLastMatch(data.getState(), params.matchId),
+    isStarted: params.matchId !== undefined && getMatch(params.matchId).state !== 'setup',
+  }));
+  const form = useForm({
+    resolver: zodResolver(createMatchFormSchema(isStarted, useDescribeError())),
+    defaultValues,
+  });
+  const [formation, players, startingLineup] = useWatch({
+    control: form.control,
+    name: ['formation', 'players', 'startingLineup'],
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (params.matchId) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => drafts.newMatch.setState({ ...values }),
+    });
+  }, [subscribe, drafts, params.matchId]);
+
+  function updateTeam(changes: Partial<TeamValues>): void {
+    const team = normalizeTeam({ ...form.getValues(), ...changes });
+    form.setValue('formation', team.formation);
+    form.setValue('players', team.players);
+    form.setValue('startingLineup', team.startingLineup);
+    if (form.formState.isSubmitted) void form.trigger();
+  }
+
+  function fillSlots(): void {
+    const goalkeeperId = lastMatch && getMainGoalkeeperId(lastMatch, data.getState().nowMs);
+    updateTeam({
+      startingLineup: proposeLineup(startingLineup, formation.format, players, goalkeeperId),
+    });
+  }
+
+  function reusePlayers(match: Match): void {
+    const state = data.getState();
+    updateTeam({ players: getReusablePlayers(match, state.players, state.nowMs) });
+  }
+
+  return {
+    form,
+    team: { formation, players, startingLineup },
+    isStarted,
+    updateTeam,
+    fillSlots,
+    reuseLastSquad: lastMatch && (() => reusePlayers(lastMatch)),
+  };
+}

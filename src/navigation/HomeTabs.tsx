@@ -1,0 +1,89 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CalendarDaysIcon, ChartColumnIcon, SettingsIcon, UsersIcon } from '@/components/ui/icons';
+import { layout } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { MatchesScreen } from '@/screens/MatchesScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SquadScreen } from '@/screens/SquadScreen';
+import { StatsScreen } from '@/screens/StatsScreen';
+import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
+
+import type { TabParams } from './routes';
+import { renderScreenScope } from './ScreenScope';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const TABS = [
+  { name: 'Matches', key: 'matches', Icon: CalendarDaysIcon, component: MatchesScreen },
+  { name: 'Squad', key: 'squad', Icon: UsersIcon, component: SquadScreen },
+  { name: 'Stats', key: 'stats', Icon: ChartColumnIcon, component: StatsScreen },
+  { name: 'Settings', key: 'settings', Icon: SettingsIcon, component: SettingsScreen },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View role="tablist" style={[layout.page, styles.tabs]}>
+        {TABS.map(({ name, key, Icon }, tabIndex) => {
+          const isSelected = state.index === tabIndex;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
+            <Tappable
+              key={key}
+              testID={`tab-${key}`}
+              role="tab"
+              aria-selected={isSelected}
+              label={t(`tabs.${key}`)}
+              onPress={() => navigation.navigate(name)}
+              style={[layout.centered, styles.tab]}
+            >
+              <Icon size={22} color={colors[color]} />
+              <AppText
+                variant={isSelected ? 'smallLabel' : 'caption'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={fontScaleLimits.fixed}
+              >
+                {t(`tabs.${key}`)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={renderScreenScope}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.headerSurface,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, height: 58, gap: spacing.tiny },
+});

@@ -1,0 +1,47 @@
+import { type Route, useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+
+import { ScreenDataContext, useApp, useData } from '@/context/appContext';
+import { createStore } from '@/context/store';
+
+interface ScreenScopeProps {
+  route: Route<string>;
+  children: ReactNode;
+}
+
+/** Unmounts the screens of a match that has been deleted, while they animate out. */
+function MatchGuard({ route: { params }, children }: ScreenScopeProps) {
+  const matchId = params && 'matchId' in params ? params.matchId : undefined;
+  const isMissing = useData((state) => typeof matchId === 'string' && !state.matches.has(matchId));
+  return isMissing ? null : children;
+}
+
+/** Keeps a screen that is not focused from re-rendering on commands and ticks. */
+function ScreenScope(props: ScreenScopeProps) {
+  const { data } = useApp();
+  const navigation = useNavigation();
+  const [screenData] = useState(() => createStore(data.getState()));
+
+  useLayoutEffect(() => {
+    function copyState(): void {
+      if (navigation.isFocused()) screenData.setState(data.getState());
+    }
+    copyState();
+    const unsubscribeData = data.subscribe(copyState);
+    const unsubscribeFocus = navigation.addListener('focus', copyState);
+    return () => {
+      unsubscribeData();
+      unsubscribeFocus();
+    };
+  }, [data, navigation, screenData]);
+
+  return (
+    <ScreenDataContext value={screenData}>
+      <MatchGuard {...props} />
+    </ScreenDataContext>
+  );
+}
+
+export function renderScreenScope({ route, children }: ScreenScopeProps): ReactElement {
+  return <ScreenScope route={route}>{children}</ScreenScope>;
+}

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ImportRow } from '@/components/squad/ImportRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Field, FormError } from '@/components/ui/Field';
+import { layout, LIST_PROPS } from '@/components/ui/layout';
+import { PanelHeader } from '@/components/ui/Panel';
+import { Screen } from '@/components/ui/Screen';
+import { Input } from '@/components/ui/TextField';
+import { useApp, useData } from '@/context/appContext';
+import { getActivePlayers } from '@/domain/squad/player';
+import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
+import { reviewSquadList, type RowEdit } from '@/domain/squadList/reviewSquadList';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
+
+export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
+  const { t } = useTranslation();
+  const { addPlayers, showToast, drafts } = useApp();
+  const players = useData((state) => state.players);
+  const [text, setText] = useState(drafts.squadList.getState);
+  const [edits, setEdits] = useState<Record<string, RowEdit>>({});
+  const parsedText = useDeferredValue(text);
+  const parsed = useMemo(() => parseSquadList(parsedText), [parsedText]);
+  const rows = parsed.ok ? reviewSquadList(parsed.rows, edits, getActivePlayers(players)) : [];
+  const newPlayers = rows.flatMap(({ name, status }) =>
+    status.kind === 'new' ? { name, shirtNumber: status.shirtNumber } : [],
+  );
+  const errorCount = rows.filter(({ status }) => status.kind === 'error').length;
+
+  function changeText(nextText: string): void {
+    drafts.squadList.setState(nextText);
+    setText(nextText);
+  }
+
+  function importPlayers(): void {
+    if (!navigation.isFocused()) return;
+    addPlayers(newPlayers);
+    drafts.squadList.setState('');
+    navigation.goBack();
+    showToast({
+      message: t('squad.added', { player: t('common.playerCount', { count: newPlayers.length }) }),
+    });
+  }
+
+  const listHeader = (
+    <View style={layout.sections}>
+      <Field label={t('paste.inputLabel')}>
+        <Input
+          testID="import-text-input"
+          label={t('paste.inputLabel')}
+          placeholder={t('paste.example')}
+          multiline
+          autoFocus={text === ''}
+          value={text}
+          isInvalid={!parsed.ok}
+          onChangeText={changeText}
+          style={styles.textArea}
+        />
+      </Field>
+      {!parsed.ok && <FormError message={t(`paste.${parsed.reason}`, { limit: MAX_LINE_COUNT })} />}
+      {rows.length > 0 ? (
+        <PanelHeader
+          title={t('paste.preview')}
+          caption={t('common.playerCount', { count: newPlayers.length })}
+        />
+      ) : (
+        <AppText color="textSecondary">{t('paste.hint')}</AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('paste.title')}
+      footer={
+        <>
+          {errorCount > 0 && <FormError message={t('paste.errorCount', { count: errorCount })} />}
+          <Button
+            testID="confirm-import"
+            variant="primary"
+            label={
+              newPlayers.length > 0
+                ? t('paste.confirm', { count: newPlayers.length })
+                : t('paste.confirmNone')
+            }
+            disabled={newPlayers.length === 0 || errorCount > 0}
+            onPress={importPlayers}
+          />
+        </>
+      }
+    >
+      <FlashList
+        {...LIST_PROPS}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        renderItem={({ item: row }) => (
+          <ImportRow
+            row={row}
+            edit={edits[row.key]}
+            onEdit={(changes) =>
+              setEdits({ ...edits, [row.key]: { ...edits[row.key], ...changes } })
+            }
+          />
+        )}
+        ListHeaderComponent={listHeader}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  textArea: { height: 124, paddingVertical: spacing.panel, textAlignVertical: 'top' },
+});

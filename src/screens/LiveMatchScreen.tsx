@@ -1,0 +1,81 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
+
+import { Board } from '@/components/live/Board';
+import { LiveMenu } from '@/components/live/LiveMenu';
+import { useEndHalf } from '@/components/live/useEndHalf';
+import { useLiveCommands } from '@/components/live/useLiveCommands';
+import { getMatchTitle } from '@/components/match/labels';
+import { IconButton } from '@/components/ui/Button';
+import { EllipsisVerticalIcon, ListIcon, UndoIcon } from '@/components/ui/icons';
+import { layout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { useApp } from '@/context/appContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMatchValue } from '@/hooks/useMatch';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
+  const { matchId } = route.params;
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const { undoLastStep } = useLiveCommands(matchId);
+  const offerTrimIfForgotten = useStableCallback(useEndHalf(matchId).offerTrimIfForgotten);
+  const [size, handleLayout] = useLayoutSize();
+  const opponent = useMatchValue(matchId, (match) => match.opponent);
+  const isFinished = useMatchValue(matchId, (match) => match.state === 'finished');
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useEffect(() => {
+    if (isFinished) navigation.replace('Summary', { matchId });
+  }, [isFinished, matchId, navigation]);
+
+  useEffect(offerTrimIfForgotten, [offerTrimIfForgotten]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status === 'active') offerTrimIfForgotten();
+      });
+      return () => subscription.remove();
+    }, [offerTrimIfForgotten]),
+  );
+
+  return (
+    <Screen
+      title={getMatchTitle(t, { opponent })}
+      isFullBleed
+      actions={
+        <>
+          <IconButton
+            testID="undo"
+            icon={UndoIcon}
+            label={t('common.undo')}
+            onPress={undoLastStep}
+          />
+          <IconButton
+            testID="open-timeline"
+            icon={ListIcon}
+            label={t('timeline.title')}
+            onPress={() => navigation.navigate('Timeline', { matchId })}
+          />
+          <IconButton
+            testID="match-menu"
+            icon={EllipsisVerticalIcon}
+            label={t('match.menu')}
+            onPress={() => openOverlay(<LiveMenu matchId={matchId} />)}
+          />
+        </>
+      }
+    >
+      <View testID="board" onLayout={handleLayout} style={layout.fill}>
+        {size && <Board matchId={matchId} size={size} />}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormationPicker } from '@/components/court/FormationPicker';
+import { describeRefusal } from '@/components/match/labels';
+import { DetailsFields } from '@/components/setup/DetailsFields';
+import { SquadChecklist } from '@/components/setup/SquadChecklist';
+import { StartingLineup } from '@/components/setup/StartingLineup';
+import { Button } from '@/components/ui/Button';
+import { Field, FormError } from '@/components/ui/Field';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useApp } from '@/context/appContext';
+import { getDefaultFormation } from '@/domain/formations/presets';
+import { useMatchForm } from '@/hooks/useMatchForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { createId } from '@/services/createId';
+
+export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
+  const { matchId, previousMatchId } = route.params;
+  const { t } = useTranslation();
+  const { addMatch, getMatch, runCommand, drafts } = useApp();
+  const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
+    route.params,
+  );
+
+  const saveMatch = form.handleSubmit((setup) => {
+    // The screen loses focus with the first save, so a double tap saves once.
+    if (!navigation.isFocused()) return;
+    if (matchId) {
+      const result = runCommand(matchId, { type: 'updateSetup', setup });
+      if (result.ok) navigation.goBack();
+      else form.setError('halves', { message: describeRefusal(t, getMatch(matchId), result) });
+      return;
+    }
+    const params = { matchId: createId() };
+    addMatch(params.matchId, setup);
+    drafts.newMatch.setState(null);
+    navigation.replace('LiveMatch', params);
+  });
+
+  return (
+    <Screen
+      title={t(matchId ? 'match.edit' : 'matches.newMatch')}
+      footer={
+        <>
+          <FormError message={form.formState.errors.startingLineup?.message} />
+          <Button
+            testID="save-match"
+            variant="primary"
+            label={t('setup.saveMatch')}
+            onPress={saveMatch}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <DetailsFields
+          control={form.control}
+          format={isStarted ? null : team.formation.format}
+          isOpponentFocused={previousMatchId !== undefined}
+          onFormatChange={(format) => updateTeam({ formation: getDefaultFormation(format) })}
+        />
+        {!isStarted && (
+          <>
+            <Field label={t('setup.formation')}>
+              <FormationPicker
+                selected={team.formation}
+                onSelect={(formation) => updateTeam({ formation })}
+              />
+            </Field>
+            <SquadChecklist
+              selectedPlayers={team.players}
+              onChange={(players) => updateTeam({ players })}
+              onReuseLastSquad={reuseLastSquad}
+            />
+            <StartingLineup
+              formation={team.formation}
+              players={team.players}
+              lineup={team.startingLineup}
+              onChange={(startingLineup) => updateTeam({ startingLineup })}
+              onFillSlots={fillSlots}
+            />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

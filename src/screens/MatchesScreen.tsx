@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getMatchTitle } from '@/components/match/labels';
+import { PlayedMatchRow, UnfinishedMatchCard } from '@/components/match/MatchRows';
+import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
+import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { CalendarDaysIcon, PlusIcon } from '@/components/ui/icons';
+import { layout, LIST_PROPS } from '@/components/ui/layout';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { PanelHeader } from '@/components/ui/Panel';
+import { Screen } from '@/components/ui/Screen';
+import { useApp, useData } from '@/context/appContext';
+import type { Match } from '@/domain/match/match';
+import { countResults, summarizeMatch } from '@/domain/stats/matchSummary';
+import { useMatches } from '@/hooks/useMatch';
+import { useAppNavigation } from '@/navigation/routes';
+
+export function MatchesScreen() {
+  const { t } = useTranslation();
+  const { data, openOverlay } = useApp();
+  const navigation = useAppNavigation();
+  const getMenuItems = useMatchMenuItems();
+  const matches = useMatches();
+  const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
+  const hasUnreadableRecords = useData((state) => state.unreadableRecords.length > 0);
+  const playedMatches = matches.filter((match) => match.state === 'finished');
+  const unfinishedMatches = matches
+    .filter((match) => match.state !== 'finished')
+    .sort((left, right) => Number(left.state === 'setup') - Number(right.state === 'setup'));
+
+  const getScore = (match: Match) => summarizeMatch(match, data.getState().nowMs);
+  const getRowProps = (match: Match) => ({
+    match,
+    score: getScore(match),
+    onPress: () =>
+      navigation.navigate(match.state === 'finished' ? 'Summary' : 'LiveMatch', {
+        matchId: match.id,
+      }),
+    onLongPress: () =>
+      openOverlay(<MenuSheet title={getMatchTitle(t, match)} items={getMenuItems(match.id)} />),
+  });
+
+  const resultCounts = countResults(playedMatches.map(getScore));
+  const hasResults = isHistoryLoaded && Object.values(resultCounts).some(Boolean);
+  const listHeader = (
+    <View style={layout.sections}>
+      <UnreadableNotice isDismissible />
+      {unfinishedMatches.map((match) => (
+        <UnfinishedMatchCard key={match.id} {...getRowProps(match)} />
+      ))}
+      {playedMatches.length > 0 && (
+        <PanelHeader
+          title={t('matches.played')}
+          caption={hasResults ? t('matches.record', resultCounts) : ''}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.matches')}
+      footer={
+        <Button
+          testID="new-match"
+          variant="primary"
+          icon={PlusIcon}
+          label={t('matches.newMatch')}
+          onPress={() => navigation.navigate('MatchSetup', {})}
+        />
+      }
+    >
+      {matches.length === 0 && !hasUnreadableRecords ? (
+        <EmptyState
+          icon={CalendarDaysIcon}
+          title={t('matches.emptyTitle')}
+          message={t('matches.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          {...LIST_PROPS}
+          data={playedMatches}
+          keyExtractor={(match) => match.id}
+          renderItem={({ item }) => <PlayedMatchRow {...getRowProps(item)} />}
+          ListHeaderComponent={listHeader}
+          ListFooterComponent={isHistoryLoaded ? null : <LoadingState />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
+import { PlayerSheet } from '@/components/squad/PlayerSheet';
+import { Badge } from '@/components/ui/Badge';
+import { Button, IconButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ClipboardPasteIcon, PencilIcon, PlusIcon, UsersIcon } from '@/components/ui/icons';
+import { layout } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { PanelHeader } from '@/components/ui/Panel';
+import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useApp, useData } from '@/context/appContext';
+import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
+import { useAppNavigation } from '@/navigation/routes';
+import { getRecordKind } from '@/services/storage/records';
+
+export function SquadScreen() {
+  const { t } = useTranslation();
+  const { openOverlay } = useApp();
+  const navigation = useAppNavigation();
+  const players = getActivePlayers(useData((state) => state.players));
+  const isUnreadable = useData((state) =>
+    state.unreadableRecords.some(({ key }) => getRecordKind(key) === 'players'),
+  );
+
+  const renderRow = (player: Player) => (
+    <ListRow
+      key={player.id}
+      testID={`player-row-${player.shirtNumber}`}
+      title={player.name}
+      label={formatPlayer(player)}
+      leading={<Badge value={player.shirtNumber} />}
+      onPress={() => navigation.navigate('PlayerCard', { playerId: player.id })}
+      actions={
+        <IconButton
+          testID={`edit-player-${player.shirtNumber}`}
+          icon={PencilIcon}
+          color="textSecondary"
+          label={`${t('squad.editPlayer')}: ${formatPlayer(player)}`}
+          onPress={() => openOverlay(<PlayerSheet player={player} />)}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.squad')}
+      footer={
+        <View style={layout.columns}>
+          <Button
+            testID="import-squad"
+            icon={ClipboardPasteIcon}
+            label={t('paste.title')}
+            onPress={() => navigation.navigate('ImportSquad')}
+            style={layout.fill}
+          />
+          <Button
+            testID="add-player"
+            variant="primary"
+            icon={PlusIcon}
+            label={t('squad.addPlayer')}
+            onPress={() => openOverlay(<PlayerSheet />)}
+            style={layout.fill}
+          />
+        </View>
+      }
+    >
+      {players.length === 0 && !isUnreadable ? (
+        <EmptyState
+          icon={UsersIcon}
+          title={t('squad.emptyTitle')}
+          message={t('squad.emptyMessage')}
+        />
+      ) : (
+        <ScrollContent>
+          {players.length === 0 ? (
+            <UnreadableNotice />
+          ) : (
+            <View>
+              <PanelHeader title={t('common.playerCount', { count: players.length })} />
+              {players.map(renderRow)}
+            </View>
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
+import { MatchReport } from '@/components/stats/MatchReport';
+import { TimelineList } from '@/components/timeline/TimelineList';
+import { Button, IconButton } from '@/components/ui/Button';
+import {
+  CopyPlusIcon,
+  EllipsisVerticalIcon,
+  FileSpreadsheetIcon,
+  FileTextIcon,
+  ListIcon,
+  RotateCcwIcon,
+  ShareIcon,
+} from '@/components/ui/icons';
+import { layout } from '@/components/ui/layout';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Screen } from '@/components/ui/Screen';
+import { useApp } from '@/context/appContext';
+import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useMatch, useReplay } from '@/hooks/useMatch';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
+  const { matchId } = route.params;
+  const { t } = useTranslation();
+  const { services, openOverlay, runCommand } = useApp();
+  const runExclusively = useExclusiveAction();
+  const getCommonItems = useMatchMenuItems();
+  const match = useMatch(matchId);
+  const replay = useReplay(match);
+
+  function shareCsv(dialect: CsvDialect): void {
+    const text = serializeMatchCsv(match, Date.now(), dialect);
+    void runExclusively(
+      () => services.shareFile({ name: getCsvFileName(match), mimeType: 'text/csv', text }),
+      t('summary.exportFailed'),
+    );
+  }
+
+  function exportCsv(): void {
+    if (getLocales()[0].decimalSeparator !== ',') return shareCsv('comma');
+    openOverlay(
+      <MenuSheet
+        title={t('summary.exportCsv')}
+        items={[
+          {
+            testID: 'csv-comma',
+            icon: FileTextIcon,
+            title: t('summary.csvStandard'),
+            caption: t('summary.csvStandardHint'),
+            onPress: () => shareCsv('comma'),
+          },
+          {
+            testID: 'csv-semicolon',
+            icon: FileSpreadsheetIcon,
+            title: t('summary.csvRegional'),
+            caption: t('summary.csvRegionalHint'),
+            onPress: () => shareCsv('semicolon'),
+          },
+        ]}
+      />,
+    );
+  }
+
+  function reopenMatch(): void {
+    runCommand(matchId, { type: 'reopen' });
+    navigation.replace('LiveMatch', { matchId });
+  }
+
+  const openMenu = () =>
+    openOverlay(
+      <MenuSheet
+        title={t('match.menu')}
+        items={[
+          {
+            testID: 'reopen-match',
+            icon: RotateCcwIcon,
+            title: t('match.reopen'),
+            onPress: reopenMatch,
+          },
+          ...getCommonItems(matchId),
+        ]}
+      />,
+    );
+
+  return (
+    <Screen
+      title={t('summary.title')}
+      actions={
+        <>
+          <IconButton
+            testID="open-timeline"
+            icon={ListIcon}
+            label={t('timeline.title')}
+            onPress={() => navigation.navigate('Timeline', { matchId })}
+          />
+          <IconButton
+            testID="match-menu"
+            icon={EllipsisVerticalIcon}
+            label={t('match.menu')}
+            onPress={openMenu}
+          />
+        </>
+      }
+      footer={
+        <View style={layout.columns}>
+          <Button
+            testID="next-match"
+            icon={CopyPlusIcon}
+            label={t('summary.nextMatch')}
+            onPress={() => navigation.replace('MatchSetup', { previousMatchId: matchId })}
+            style={layout.fill}
+          />
+          <Button
+            testID="export-csv"
+            variant="primary"
+            icon={ShareIcon}
+            label={t('summary.exportCsv')}
+            onPress={exportCsv}
+            style={layout.fill}
+          />
+        </View>
+      }
+    >
+      <TimelineList
+        match={match}
+        replay={replay}
+        order="oldestFirst"
+        header={<MatchReport match={match} replay={replay} />}
+      />
+    </Screen>
+  );
+}
