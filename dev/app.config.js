@@ -10,5 +10,5 @@ module.exports = {
   platforms: ['web'],
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
-  web: { bundler: 'metro', favicon: '../assets/favicon.png', themeColor: BACKGROUND_COLOR },
+  web: { bundler: 'metro', themeColor: BACKGROUND_COLOR },
 };

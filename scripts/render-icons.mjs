@@ -1,8 +1,10 @@
-// Renders every PNG in assets/ from mark.svg and court.svg.
-import { existsSync, readFileSync } from 'node:fs';
+// Renders the icons, splash image and favicon from mark.svg and court.svg.
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './findChromium.cjs';
 
 const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, '../assets');
 
@@ -19,19 +21,8 @@ const OUTPUTS = [
   { fileName: 'adaptive-icon-foreground.png', layers: [MARK], cropUnits: 1536 },
   { fileName: 'adaptive-icon-monochrome.png', layers: [WHITE_MARK], cropUnits: 1536 },
   { fileName: 'splash-icon.png', layers: [MARK], cropUnits: 1024 },
-  { fileName: 'favicon.png', layers: [COURT, MARK], cropUnits: 768, sizePx: 48 },
+  { fileName: '../dev/public/favicon.png', layers: [COURT, MARK], cropUnits: 768, sizePx: 48 },
 ];
-
-function findChromiumExecutable() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .map((directory) => path.join(directory, 'chromium'))
-      .find(existsSync);
-  if (!executablePath) throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set.');
-  return executablePath;
-}
 
 function createLayerHtml({ fileName, sizeUnits, filter = 'none' }, cropUnits) {
   const svgBase64 = readFileSync(path.join(ASSETS_DIRECTORY, fileName), 'base64');
@@ -39,7 +30,7 @@ function createLayerHtml({ fileName, sizeUnits, filter = 'none' }, cropUnits) {
     left: 50%; translate: -50% -50%; width: ${(sizeUnits / cropUnits) * 100}vw; filter: ${filter}">`;
 }
 
-const browser = await chromium.launch({ executablePath: findChromiumExecutable() });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   for (const { fileName, layers, cropUnits, sizePx = 1024 } of OUTPUTS) {
     const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
