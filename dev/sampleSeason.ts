@@ -73,8 +73,8 @@ function createRandomCommand(match: Match, nowMs: number, pickItem: PickItem): C
     if (bench.length === 0) return { type: 'logEvent', details: { type: 'oppGoal' } };
     return {
       type: 'movePlayer',
-      playerId: pickItem(bench.slice(0, 4)).playerId,
-      slotId: pickItem(fieldPlayers.slice(-3)).slotId,
+      playerId: pickItem(bench.slice(0, 2)).playerId,
+      slotId: pickItem(fieldPlayers.slice(-2)).slotId,
     };
   }
   const playerId = type === 'save' ? lineup.goalkeeper! : pickItem(fieldPlayers).playerId;

@@ -33,7 +33,7 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   court: [colors.courtFloorFar, colors.courtFloor],
-  glass: ['rgba(233, 238, 236, 0.2)', 'rgba(233, 238, 236, 0.04)'],
+  glass: ['rgba(88, 103, 98, 0.66)', 'rgba(36, 48, 45, 0.66)'],
   hero: [colors.accentSurface, colors.surface],
   scrollEdge: ['rgba(18, 22, 25, 0)', 'rgba(18, 22, 25, 0.9)'],
 } as const;

@@ -38,9 +38,10 @@ export function Board({ matchId, size }: MatchProps & { size: Size }) {
 
   // The extra cell keeps part of the bench free as its drop zone.
   const cellCount = order.length + 1;
+  const { format, formationId } = match;
   const boardLayout = useMemo(
-    () => getBoardLayout(size, match.format, cellCount),
-    [size, match.format, cellCount],
+    () => getBoardLayout(size, { format, formationId }, cellCount),
+    [size, format, formationId, cellCount],
   );
   const { court, bench } = boardLayout;
   const page = getBenchPage(bench, order, requestedPageIndex);

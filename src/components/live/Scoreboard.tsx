@@ -103,7 +103,7 @@ function TeamScore({
         testID={testID}
         text={String(goalCount)}
         color={color}
-        width={width}
+        width={width - spacing.small}
         height={height}
       />
       <Caption>{t(`live.${name}`)}</Caption>

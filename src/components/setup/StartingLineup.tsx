@@ -43,10 +43,16 @@ function LineupCourt({
 }: StartingLineupProps & { width: number }) {
   const { t } = useTranslation();
   const { openOverlay } = useApp();
+  const { format, id: formationId } = formation;
   const court = useMemo(() => {
-    const height = Math.ceil(getPreferredCourtHeight(width, formation.format, CLEAR_HEIGHT));
-    return getCourtLayout({ left: 0, top: 0, width, height }, formation.format, CLEAR_HEIGHT, 0);
-  }, [width, formation.format]);
+    const height = Math.ceil(getPreferredCourtHeight(width, format, CLEAR_HEIGHT));
+    return getCourtLayout(
+      { left: 0, top: 0, width, height },
+      { format, formationId },
+      CLEAR_HEIGHT,
+      0,
+    );
+  }, [width, format, formationId]);
 
   function openPicker(slotId: SlotId): void {
     const options = players.map((player) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getFormatLabel } from '@/domain/formations/formation';
 import type { Match } from '@/domain/match/match';
@@ -33,7 +33,7 @@ function Result({ match, replay }: ReportProps) {
   const breakScores = replay.halfScores.slice(0, -1).map(formatScore);
   return (
     <>
-      <AppText testID="final-score" variant="display">
+      <AppText testID="final-score" variant="display" style={styles.score}>
         <AppText variant="display" color="accent">
           {replay.ownScore}
         </AppText>
@@ -86,3 +86,5 @@ export function MatchReport({ match, replay }: ReportProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ score: { letterSpacing: 2 } });

@@ -21,12 +21,13 @@ import { type ColumnKey, COLUMNS, formatCell, type StatRow } from './columns';
 import { BodyRow, HeaderRow, type Sort, type TableLayout } from './TableRows';
 
 const CELL_PADDING = 12;
-const SORT_ICON_WIDTH = 12;
+const SORT_ICON_WIDTH = 9;
 
 /** An upper estimate for Inter; Hangul syllables are a full em wide. */
 function estimateTextWidth(text: string, fontSize: number): number {
   const wideCount = text.match(/[\uac00-\ud7afmwMW%]/g)?.length ?? 0;
-  return Math.ceil(fontSize * (0.62 * text.length + 0.38 * wideCount));
+  const narrowCount = text.match(/[ :.,/fijlrt]/g)?.length ?? 0;
+  return Math.ceil(fontSize * (0.65 * text.length + 0.35 * wideCount - 0.26 * narrowCount));
 }
 
 interface StatTableProps {
@@ -64,7 +65,7 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
     }));
     return {
       columns,
-      nameWidth: clamp(measureTexts(rows.map(formatPlayer), 14), 92 * fontScale, 132),
+      nameWidth: clamp(measureTexts(rows.map(formatPlayer), 14), 84 * fontScale, 132),
     };
   }, [rows, columnKeys, fontScale, formatters, t]);
   const tableWidth =
@@ -94,7 +95,7 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
   );
 
   return (
-    <View style={[styles.table, isScrollable && layout.fill]}>
+    <View style={[styles.table, isScrollable ? layout.fill : layout.attached]}>
       <Animated.ScrollView
         testID="stat-table"
         horizontal
@@ -140,7 +141,7 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
 }
 
 const styles = StyleSheet.create({
-  table: { borderWidth: sizes.border, borderTopWidth: 0, borderColor: colors.border },
+  table: { borderWidth: sizes.border, borderColor: colors.border },
   content: { flexGrow: 1 },
   edge: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 20, pointerEvents: 'none' },
   edgeIcon: { height: sizes.touchTarget, backgroundColor: colors.headerSurface },

@@ -24,6 +24,7 @@ interface Column {
 
 export const COLUMNS: Record<ColumnKey, Column> = {
   matches: { getValue: (row) => row.appearances?.length ?? null },
+  goals: { getValue: countGoals },
   court: {
     getValue: (row) => row.courtSec,
     formatValue: (row, { formatTotalTime }) => formatTotalTime(row.courtSec),
@@ -36,7 +37,7 @@ export const COLUMNS: Record<ColumnKey, Column> = {
     getValue: getCourtShare,
     formatValue: (row, { formatPercent }) => formatPercent(getCourtShare(row)),
   },
-  goals: { getValue: countGoals },
+
   sevens: {
     // Sorts by goals, then by conversion.
     getValue(row) {

@@ -9,8 +9,9 @@ import { EVENT_TYPES, type EventDraft, isLineupType, type MatchEvent } from '@/d
 import type { Match } from '@/domain/match/match';
 import { getLineupAt } from '@/domain/match/replay';
 import { createRange } from '@/domain/math';
-import { formatPlayer, sortByShirtNumber } from '@/domain/squad/player';
+import { formatPlayer } from '@/domain/squad/player';
 import { joinParts } from '@/hooks/useFormatters';
+import { useReplay } from '@/hooks/useMatch';
 
 import { getPlayerLabel, getSlotLabel } from '../match/labels';
 import { TimeFields } from '../match/TimeSheet';
@@ -43,6 +44,7 @@ export function EventFields({ control, match, editedEvent }: EventFieldsProps) {
   const player = useField(control, 'playerId');
   const slot = useField(control, 'slotId');
   const otherSlot = useField(control, 'otherSlotId');
+  const { players } = useReplay(match);
   const eventType = type.props.value;
   const isSubstitution = eventType === 'sub';
 
@@ -57,7 +59,7 @@ export function EventFields({ control, match, editedEvent }: EventFieldsProps) {
   }));
   const playerOptions = [
     { value: '', label: t(isSubstitution ? 'timeline.nobody' : 'timeline.notChosen') },
-    ...sortByShirtNumber(match.roster).map((entry) => ({
+    ...players.map((entry) => ({
       value: entry.playerId,
       label: formatPlayer(entry),
     })),

@@ -11,18 +11,21 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color, style, ...props }: AppTextProps) {
   const colorStyle =
     colorStyles[color ?? (variant === 'caption' ? 'textSecondary' : 'textPrimary')];
+  // Inter's tabular figures also widen the hyphen, so text without digits does not use them.
+  const isWordsOnly = typeof props.children === 'string' && !/\d/.test(props.children);
   return (
     <Text
       maxFontSizeMultiplier={fontScaleLimits.flowing}
       {...props}
-      style={[styles.base, styles[variant], colorStyle, style]}
+      style={[styles.base, !isWordsOnly && styles.tabular, styles[variant], colorStyle, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   ...textVariants,
-  base: { fontVariant: ['tabular-nums'], includeFontPadding: false },
+  base: { includeFontPadding: false },
+  tabular: { fontVariant: ['tabular-nums'] },
 });
 
 const colorStyles = StyleSheet.create(

@@ -11,6 +11,8 @@ import { Button, IconButton } from './Button';
 import { TriangleAlertIcon, UndoIcon } from './icons';
 import { layout } from './layout';
 
+const MAX_LARGE_TEXT_LENGTH = 30;
+
 /** Shows the toast while its screen is focused. Only its buttons take touches. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
@@ -36,8 +38,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
       <View style={[layout.row, layout.fill, layout.untouchable, styles.message]}>
         {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
         <AppText
-          variant="smallLabel"
-          numberOfLines={3}
+          variant={message.length > MAX_LARGE_TEXT_LENGTH ? 'smallLabel' : 'label'}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
           style={layout.fill}
         >

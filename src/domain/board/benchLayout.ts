@@ -21,7 +21,12 @@ export interface BenchLayout extends Omit<BenchGrid, 'height'> {
 export function findBenchGrid(size: Size, cellCount: number, maxCardWidth: number): BenchGrid {
   const countColumns = (cardWidth: number) =>
     Math.max(1, Math.floor((size.width + CARD_GAP) / (cardWidth + CARD_GAP)));
-  for (let columnCount = countColumns(maxCardWidth); ; columnCount += 1) {
+  // Slightly smaller cards in one more column look better than wide gaps.
+  for (
+    let columnCount = countColumns(Math.max(MIN_CARD_WIDTH, maxCardWidth * 0.85));
+    ;
+    columnCount += 1
+  ) {
     const cardSize = getCardSize(
       Math.min(maxCardWidth, (size.width + CARD_GAP) / columnCount - CARD_GAP),
     );

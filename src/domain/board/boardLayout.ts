@@ -1,8 +1,8 @@
-import type { Format } from '../formations/formation';
 import { clamp } from '../math';
 import { type BenchLayout, findBenchGrid, getBenchLayout } from './benchLayout';
 import {
   type CourtLayout,
+  type FormationRef,
   getCourtLayout,
   getMinCourtHeight,
   getPreferredCourtHeight,
@@ -46,7 +46,11 @@ function splitColumn(column: Rect, scoreboardHeight: number, controlsHeight: num
   };
 }
 
-function getPhoneRegions({ width, height }: Size, format: Format, benchCellCount: number): Regions {
+function getPhoneRegions(
+  { width, height }: Size,
+  formation: FormationRef,
+  benchCellCount: number,
+): Regions {
   const column = { left: MARGIN, top: 0, width: width - 2 * MARGIN, height };
   const { scoreboard, middle, controls } = splitColumn(
     column,
@@ -57,10 +61,10 @@ function getPhoneRegions({ width, height }: Size, format: Format, benchCellCount
   const benchGrid = findBenchGrid(
     {
       width: middle.width,
-      height: getBenchHeight(getPreferredCourtHeight(middle.width, format, CLEAR_HEIGHT)),
+      height: getBenchHeight(getPreferredCourtHeight(middle.width, formation.format, CLEAR_HEIGHT)),
     },
     benchCellCount,
-    getCourtLayout(middle, format, CLEAR_HEIGHT, CONTROLS_HEIGHT).cardSize.width,
+    getCourtLayout(middle, formation, CLEAR_HEIGHT, CONTROLS_HEIGHT).cardSize.width,
   );
   const spareHeight = middle.height - benchGrid.height;
   const courtHeight = Math.ceil(
@@ -120,14 +124,18 @@ function getUprightTabletRegions({ width, height }: Size): Regions {
 }
 
 /** Positions everything on Live Match within size, so that nothing scrolls. */
-export function getBoardLayout(size: Size, format: Format, benchCellCount: number): BoardLayout {
+export function getBoardLayout(
+  size: Size,
+  formation: FormationRef,
+  benchCellCount: number,
+): BoardLayout {
   const getUprightRegions =
     size.width >= MIN_TABLET_WIDTH ? getUprightTabletRegions : getPhoneRegions;
   const isLandscape = size.width > size.height && size.width >= MIN_LANDSCAPE_WIDTH;
   const regions = isLandscape
     ? getLandscapeRegions(size)
-    : getUprightRegions(size, format, benchCellCount);
-  const court = getCourtLayout(regions.court, format, CLEAR_HEIGHT, CONTROLS_HEIGHT);
+    : getUprightRegions(size, formation, benchCellCount);
+  const court = getCourtLayout(regions.court, formation, CLEAR_HEIGHT, CONTROLS_HEIGHT);
   const getStrip = (offset: number) => ({
     left: court.rect.left + STRIP_INSET,
     top: court.rect.top + offset,

@@ -1,6 +1,6 @@
 import { COURT_SIZE_M } from '../formations/courtGeometry';
 import type { Format } from '../formations/formation';
-import { MAX_PRESET_DEPTH_M, MIN_PRESET_ROW_GAP_M } from '../formations/presets';
+import { getPresetDepthM, MAX_PRESET_DEPTH_M, MIN_PRESET_ROW_GAP_M } from '../formations/presets';
 import { clamp } from '../math';
 import {
   CARD_ASPECT_RATIO,
@@ -17,6 +17,11 @@ const MAX_CARD_WIDTH = 104;
 const MIN_ROW_GAP = 3;
 /** The depth of the deepest preset, in rows of cards. */
 const ROW_COUNT = MAX_PRESET_DEPTH_M / MIN_PRESET_ROW_GAP_M;
+
+export interface FormationRef {
+  format: Format;
+  formationId: string;
+}
 
 export interface CourtLayout {
   /** The visible floor. Its bottom edge is the goal line; the top is cropped if not square. */
@@ -54,7 +59,7 @@ export function getMinCourtHeight(clearHeight: number): number {
 /** Presets leave clearHeight free at the top; a freely placed card leaves controlsHeight. */
 export function getCourtLayout(
   rect: Rect,
-  format: Format,
+  { format, formationId }: FormationRef,
   clearHeight: number,
   controlsHeight: number,
 ): CourtLayout {
@@ -71,7 +76,7 @@ export function getCourtLayout(
     ),
   );
   const depthScale = clamp(
-    (rect.height - clearHeight - cardSize.height / 2) / MAX_PRESET_DEPTH_M,
+    (rect.height - clearHeight - cardSize.height / 2) / getPresetDepthM(format, formationId),
     (cardSize.height + MIN_ROW_GAP) / MIN_PRESET_ROW_GAP_M,
     floorScale,
   );

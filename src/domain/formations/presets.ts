@@ -68,6 +68,14 @@ export function getFormations(
   return [...presets, ...customFormations.filter((formation) => formation.format === format)];
 }
 
+/** Returns how far from the goal line a preset reaches; the maximum for any other formationId. */
+export function getPresetDepthM(format: Format, formationId: string): number {
+  const preset = getFormations(format).find(({ id }) => id === formationId);
+  return preset
+    ? (1 - Math.min(...preset.slots.map(({ y }) => y))) * COURT_SIZE_M
+    : MAX_PRESET_DEPTH_M;
+}
+
 export function getDefaultFormation(format: Format): Formation {
   return getFormations(format)[0]!;
 }

@@ -1,0 +1,22 @@
+import { LANGUAGES } from '@/domain/settings';
+
+import { findClippedTexts } from './support/clipping';
+import { expect, test } from './support/test';
+import { TOURS } from './support/tour';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+for (const language of LANGUAGES) {
+  test(`no label is clipped in ${language} at 360x640`, async ({ app, page }) => {
+    const problems = new Map<string, string>();
+    for (const visitViews of TOURS) {
+      await visitViews(app, language, async (viewName) => {
+        for (const problem of await findClippedTexts(page))
+          problems.set(problem, problems.get(problem) ?? viewName);
+        const directory = process.env.SCREENSHOT_DIRECTORY;
+        if (directory) await page.screenshot({ path: `${directory}/${language}-${viewName}.png` });
+      });
+    }
+    expect(Object.fromEntries(problems)).toEqual({});
+  });
+}
