@@ -12,23 +12,28 @@ import { restoreDataset, swapDatasets } from '@/services/storage/restore';
 import type { DataStore } from './dataStore';
 
 export function createBackupActions(data: DataStore, services: Services) {
+  let isSwitching = false;
+
   async function switchDataset(activate: () => Promise<void>): Promise<void> {
+    // Concurrent switches would write into one dataset, or remove each other's records.
+    if (isSwitching) throw new Error('another dataset switch is in progress');
     // The replaced dataset must be complete, since undoing the restore returns to it.
     if (data.hasPendingWrites()) throw new Error('the active dataset has pending writes');
+    isSwitching = true;
     try {
       await activate();
     } finally {
-      await data.loadData();
+      await data.openActiveDataset();
+      isSwitching = false;
     }
   }
 
   return {
     async exportBackup(): Promise<void> {
-      const hasFailedRead = data
-        .getState()
-        .unreadableRecords.some(({ rawText }) => rawText === null);
-      if (hasFailedRead) await data.loadData();
       await data.waitForHistory();
+      // Retries the failed reads, whose records the backup would otherwise lack.
+      await data.loadData();
+      if (!data.getState().isHistoryLoaded) throw new Error('isHistoryLoaded is false');
       const { players, formations, settings, matches, unreadableRecords } = data.getState();
       const nowMs = Date.now();
       const createdAt = new Date(nowMs).toISOString();

@@ -75,6 +75,15 @@ export function createDataStore(storage: KeyValueStorage) {
   let dataset: Dataset;
   let historyPromise = Promise.resolve();
 
+  function addLoadedMatches(matches: Match[], changes: Partial<DataState>): void {
+    updateState({
+      ...changes,
+      ...indexMatches([...matches, ...getState().matches.values()]),
+      unreadableRecords: dataset.getUnreadableRecords(),
+    });
+    dataset.writeUnfinishedIds(getState().unfinishedIds);
+  }
+
   async function loadHistory(source: Dataset): Promise<void> {
     const recordNames = [...source.historyRecordNames];
     const history: Match[] = [];
@@ -86,22 +95,17 @@ export function createDataStore(storage: KeyValueStorage) {
       for (const match of batch) summarizeMatch(match, getState().nowMs);
       history.push(...batch);
     }
-    updateState({
-      ...indexMatches([...history, ...getState().matches.values()]),
-      unreadableRecords: source.getUnreadableRecords(),
-      isHistoryLoaded: true,
-    });
-    source.writeUnfinishedIds(getState().unfinishedIds);
+    addLoadedMatches(history, { isHistoryLoaded: true });
   }
 
-  /** Replaces the state with the stored data, unless the state has changes that are newer. */
-  async function loadData(): Promise<void> {
-    const hadPendingWrites = writeQueue.hasPendingWrites();
-    const writeCount = writeQueue.getWriteCount();
+  /** Opens the dataset that the head names. If it is the open one, the state is newer and stays. */
+  async function openActiveDataset(): Promise<void> {
+    const previousDataset = dataset;
     const opened = await openDataset(storage, writeQueue).catch(() => null);
-    const isSameDataset = !opened || opened.head.datasetId === dataset?.head.datasetId;
-    if (isSameDataset && (hadPendingWrites || writeCount !== writeQueue.getWriteCount())) return;
+    // A concurrent call has opened a dataset in the meantime.
+    if (dataset !== previousDataset) return;
     if (!opened) return updateState({ status: 'failed' });
+    if (opened.head.datasetId === dataset?.head.datasetId) return updateState({ status: 'ready' });
     dataset = opened;
     updateState({
       status: 'ready',
@@ -113,6 +117,15 @@ export function createDataStore(storage: KeyValueStorage) {
       restoreAction: getRestoreAction(dataset.head),
     });
     historyPromise = loadHistory(dataset);
+  }
+
+  /** Opens the stored data, or retries its failed reads once open. Nothing loaded is read again. */
+  async function loadData(): Promise<void> {
+    if (getState().status !== 'ready') return openActiveDataset();
+    const source = dataset;
+    await source.retryFailedReads((collections, matches) => {
+      if (source === dataset) addLoadedMatches(matches, collections);
+    });
   }
 
   function setCollection<Name extends CollectionName>(name: Name, value: Collections[Name]): void {
@@ -138,6 +151,7 @@ export function createDataStore(storage: KeyValueStorage) {
   return {
     ...store,
     loadData,
+    openActiveDataset,
     setCollection,
     setMatch,
     setNowMs: (nowMs: number) => updateState({ nowMs }),

@@ -3,17 +3,19 @@ import type { z } from 'zod';
 import type { UnreadableRecord } from '@/domain/backup/backup';
 import { parseVersionedJson } from '@/domain/backup/schemaVersion';
 import { type Match, matchSchema } from '@/domain/match/match';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import type { KeyValueStorage } from '../services';
 import { findHead, getRecordKey, type Head, parseRecordKey } from './keys';
 import {
+  COLLECTION_NAMES,
   type CollectionName,
   type Collections,
   formationsRecordSchema,
   getFreeRecordName,
   getMatchRecordName,
   getRecordKind,
+  getRevision,
   INDEX_RECORD_NAME,
   indexRecordSchema,
   playersRecordSchema,
@@ -27,6 +29,7 @@ const LAUNCH_MATCH_COUNT = 8;
 
 export interface Dataset {
   head: Head;
+  /** As read when the dataset was opened. */
   collections: Collections;
   /** The unfinished, last used and newest matches. */
   launchMatches: Match[];
@@ -35,6 +38,11 @@ export interface Dataset {
   /** Omits unreadable matches, and adds them to getUnreadableRecords. */
   readMatches(recordNames: readonly string[]): Promise<Match[]>;
   getUnreadableRecords(): UnreadableRecord[];
+  /**
+   * Reads the "readFailed" records again. onRead runs in the step that makes them writable, so
+   * that no write can overwrite a record before the caller has its contents.
+   */
+  retryFailedReads(onRead: (collections: Collections, matches: Match[]) => void): Promise<void>;
   writeCollection<Name extends CollectionName>(name: Name, value: Collections[Name]): void;
   /** A null match removes the record. */
   writeMatch(matchId: string, match: Match | null): void;
@@ -42,9 +50,41 @@ export interface Dataset {
   writeUnfinishedIds(matchIds: readonly string[]): void;
 }
 
+/** rawText is null if the read failed. */
+type RawRecord = Pick<UnreadableRecord, 'key' | 'rawText'>;
+
+const COLLECTION_SCHEMAS: Record<CollectionName, z.ZodType<Partial<Collections>>> = {
+  players: playersRecordSchema,
+  formations: formationsRecordSchema,
+  settings: settingsRecordSchema,
+};
+
 /** Of several items with one id, the last wins. */
 function mergeById<Item extends { id: string }>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+/** A later revision starts from DEFAULT_SETTINGS, which must not replace earlier values. */
+function mergeSettings(earlier: Settings, later: Settings): Settings {
+  return {
+    ...later,
+    language: later.language === DEFAULT_SETTINGS.language ? earlier.language : later.language,
+    lastMatchId: later.lastMatchId ?? earlier.lastMatchId,
+    lastBackupAt: later.lastBackupAt ?? earlier.lastBackupAt,
+  };
+}
+
+function mergeCollections(recordsByName: ReadonlyMap<string, Partial<Collections>>): Collections {
+  const records = [...recordsByName]
+    .sort(([left], [right]) => getRevision(left) - getRevision(right))
+    .map(([, record]) => record);
+  return {
+    players: mergeById(records.flatMap((record) => record.players ?? [])),
+    formations: mergeById(records.flatMap((record) => record.formations ?? [])),
+    settings: records
+      .flatMap((record) => record.settings ?? [])
+      .reduce(mergeSettings, DEFAULT_SETTINGS),
+  };
 }
 
 /** Reads what the first screen needs. Rejects only if the keys cannot be listed. */
@@ -58,26 +98,42 @@ export async function openDataset(
     .map(parseRecordKey)
     .flatMap((record) => (record?.datasetId === head.datasetId ? record.recordName : []))
     .sort();
-  const unreadableRecords: UnreadableRecord[] = [];
+  // Both maps are keyed by record name.
+  const collectionRecords = new Map<string, Partial<Collections>>();
+  const unreadableRecords = new Map<string, UnreadableRecord>();
 
   const listRecordNames = (kind: ReturnType<typeof getRecordKind>) =>
     recordNames.filter((recordName) => getRecordKind(recordName) === kind);
 
-  async function readRecord<T>(key: string, schema: z.ZodType<T>): Promise<T[]> {
+  async function readRecord(key: string): Promise<RawRecord> {
     try {
-      const rawText = await storage.getItem(getRecordKey(head.datasetId, key));
-      if (rawText === null) throw new Error(`listed record "${key}" has no value`);
-      const result = parseVersionedJson(rawText, schema);
-      if (result.ok) return [result.value];
-      unreadableRecords.push({ key, reason: result.reason, rawText });
+      return { key, rawText: await storage.getItem(getRecordKey(head.datasetId, key)) };
     } catch {
-      unreadableRecords.push({ key, reason: 'readFailed', rawText: null });
+      return { key, rawText: null };
     }
-    return [];
   }
 
-  async function readRecords<T>(names: readonly string[], schema: z.ZodType<T>): Promise<T[]> {
-    return (await Promise.all(names.map((name) => readRecord(name, schema)))).flat();
+  const readRecords = (names: readonly string[]) => Promise.all(names.map(readRecord));
+
+  function parseRecord<T>({ key, rawText }: RawRecord, schema: z.ZodType<T>): T | null {
+    const result = rawText === null ? null : parseVersionedJson(rawText, schema);
+    if (result?.ok) {
+      unreadableRecords.delete(key);
+      return result.value;
+    }
+    unreadableRecords.set(key, { key, reason: result?.reason ?? 'readFailed', rawText });
+    return null;
+  }
+
+  /** Adds the collections among rawRecords to collectionRecords, and returns the matches. */
+  function loadRecords(rawRecords: RawRecord[]): Match[] {
+    return rawRecords.flatMap((rawRecord) => {
+      const kind = getRecordKind(rawRecord.key);
+      if (kind === 'match') return parseRecord(rawRecord, matchSchema) ?? [];
+      const record = kind && parseRecord(rawRecord, COLLECTION_SCHEMAS[kind]);
+      if (record) collectionRecords.set(rawRecord.key, record);
+      return [];
+    });
   }
 
   function writeRecord(recordName: string, fields: object | null): void {
@@ -85,15 +141,16 @@ export async function openDataset(
     writeQueue.writeValue(key, fields && serializeRecord(fields));
   }
 
-  const [playerRecords, formationRecords, settingsRecords, [index]] = await Promise.all([
-    readRecords(listRecordNames('players'), playersRecordSchema),
-    readRecords(listRecordNames('formations'), formationsRecordSchema),
-    readRecords(listRecordNames('settings'), settingsRecordSchema),
-    readRecord(INDEX_RECORD_NAME, indexRecordSchema),
+  const [rawIndex] = await Promise.all([
+    readRecord(INDEX_RECORD_NAME),
+    readRecords(COLLECTION_NAMES.flatMap(listRecordNames)).then(loadRecords),
   ]);
-  const settings = settingsRecords.at(-1)?.settings ?? DEFAULT_SETTINGS;
-  let indexedIds: readonly string[] = index?.matchIds ?? [];
-  const priorityNames = indexedIds.concat(settings.lastMatchId ?? []).map(getMatchRecordName);
+  const collections = mergeCollections(collectionRecords);
+  const index = parseVersionedJson(rawIndex.rawText ?? '', indexRecordSchema);
+  let indexedIds: readonly string[] = index.ok ? index.value.matchIds : [];
+  const priorityNames = indexedIds
+    .concat(collections.settings.lastMatchId ?? [])
+    .map(getMatchRecordName);
   const matchNames = listRecordNames('match').reverse();
   const launchNames = matchNames.filter(
     (name, nameIndex) => nameIndex < LAUNCH_MATCH_COUNT || priorityNames.includes(name),
@@ -101,22 +158,28 @@ export async function openDataset(
 
   return {
     head,
-    collections: {
-      players: mergeById(playerRecords.flatMap((record) => record.players)),
-      formations: mergeById(formationRecords.flatMap((record) => record.formations)),
-      settings,
-    },
-    launchMatches: await readRecords(launchNames, matchSchema),
+    collections,
+    launchMatches: loadRecords(await readRecords(launchNames)),
     historyRecordNames: matchNames.filter((name) => !launchNames.includes(name)),
-    readMatches: (names) => readRecords(names, matchSchema),
-    getUnreadableRecords: () => unreadableRecords.filter(({ key }) => key !== INDEX_RECORD_NAME),
-    // An unreadable revision is never overwritten. If it reads again later, it is merged above.
+    readMatches: (names) => readRecords(names).then(loadRecords),
+    getUnreadableRecords: () => [...unreadableRecords.values()],
+    async retryFailedReads(onRead) {
+      const hasFailedRead = (key: string) => unreadableRecords.get(key)?.reason === 'readFailed';
+      const rawRecords = await readRecords(recordNames.filter(hasFailedRead));
+      // A concurrent retry may have loaded a record, which may have changed since.
+      const matches = loadRecords(rawRecords.filter(({ key }) => hasFailedRead(key)));
+      onRead(mergeCollections(collectionRecords), matches);
+    },
+    // An unreadable revision is never overwritten. value also goes into a higher revision, so that
+    // it wins the merge if the unreadable one is read later.
     writeCollection(name, value) {
-      const writableNames = listRecordNames(name).filter((recordName) =>
-        unreadableRecords.every(({ key }) => key !== recordName),
-      );
-      if (writableNames.length === 0) writableNames.push(getFreeRecordName(name, recordNames));
-      for (const recordName of writableNames) writeRecord(recordName, { [name]: value });
+      const isRevision = (recordName: string) => getRecordKind(recordName) === name;
+      const writableNames = new Set([...collectionRecords.keys()].filter(isRevision));
+      writableNames.add(getFreeRecordName(name, [...unreadableRecords.keys()]));
+      for (const recordName of writableNames) {
+        collectionRecords.set(recordName, { [name]: value });
+        writeRecord(recordName, { [name]: value });
+      }
     },
     writeMatch: (matchId, match) => writeRecord(getMatchRecordName(matchId), match),
     writeUnfinishedIds(matchIds) {

@@ -30,11 +30,15 @@ export function getRecordKind(recordName: string): CollectionName | 'match' | un
   );
 }
 
-/** Returns "players:1", or the first later revision that is not in takenNames. */
+/** Returns 2 for "players:2". */
+export function getRevision(recordName: string): number {
+  return Number(recordName.split(':')[1]) || 0;
+}
+
+/** Returns "players:1", or the revision after the highest in takenNames. */
 export function getFreeRecordName(name: CollectionName, takenNames: readonly string[]): string {
-  let revision = 1;
-  while (takenNames.includes(`${name}:${revision}`)) revision += 1;
-  return `${name}:${revision}`;
+  const revisions = takenNames.filter((taken) => getRecordKind(taken) === name).map(getRevision);
+  return `${name}:${Math.max(0, ...revisions) + 1}`;
 }
 
 export function serializeRecord(fields: object): string {

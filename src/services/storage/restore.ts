@@ -37,12 +37,16 @@ async function activateDataset(
   datasetId: number,
   records: Iterable<[recordName: string, text: string]>,
 ): Promise<void> {
+  const nextHead = { revision: head.revision + 1, datasetId, previousDatasetId: head.datasetId };
   try {
     for (const [recordName, text] of records) {
       await storage.setItem(getRecordKey(datasetId, recordName), text);
     }
-    const nextHead = { revision: head.revision + 1, datasetId, previousDatasetId: head.datasetId };
     await storage.setItem(getHeadKey(nextHead), serializeRecord({}));
+  } catch (error) {
+    // A rejected write of nextHead may still have been applied.
+    await storage.multiRemove([getHeadKey(nextHead)]).catch(() => {});
+    throw error;
   } finally {
     // Keys that remain are never read, and the next activation removes them.
     await removeUnusedKeys(storage).catch(() => {});
@@ -50,10 +54,12 @@ async function activateDataset(
 }
 
 function* serializeRecords(backup: Backup): Generator<[recordName: string, text: string]> {
+  const unreadableNames: string[] = [];
   for (const { key, rawText } of backup.unreadableRecords) {
-    if (rawText !== null) yield [key, rawText];
+    if (rawText === null) continue;
+    unreadableNames.push(key);
+    yield [key, rawText];
   }
-  const unreadableNames = backup.unreadableRecords.map(({ key }) => key);
   for (const name of COLLECTION_NAMES) {
     yield [getFreeRecordName(name, unreadableNames), serializeRecord({ [name]: backup[name] })];
   }
