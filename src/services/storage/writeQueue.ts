@@ -16,8 +16,6 @@ export interface WriteQueue {
   /** Starts the write at once and repeats it until it succeeds. A null value removes key. */
   writeValue(key: string, value: string | null): void;
   hasPendingWrites(): boolean;
-  /** Returns the number of writeValue calls so far. */
-  getWriteCount(): number;
 }
 
 /** onFailureChange reports whether any key's write was rejected or exceeded RETRY_INTERVAL_MS. */
@@ -26,7 +24,6 @@ export function createWriteQueue(
   onFailureChange: (hasFailure: boolean) => void,
 ): WriteQueue {
   const states = new Map<string, KeyState>();
-  let writeCount = 0;
 
   function setFailed(state: KeyState, hasFailed: boolean): void {
     if (state.hasFailed === hasFailed) return;
@@ -49,13 +46,12 @@ export function createWriteQueue(
         state.retryTimer = undefined;
         state.isStored = true;
         setFailed(state, false);
-      } else if (state.isStored) {
-        // This older value completed after the newest one and may have replaced it.
-        void attemptWrite(key, state);
       }
     } catch {
       if (!state.isStored) setFailed(state, true);
     }
+    // An older write that settles after the newest may have replaced it, even if it was rejected.
+    if (version !== state.version && state.isStored) void attemptWrite(key, state);
     state.inFlightCount -= 1;
     if (state.isStored && state.inFlightCount === 0) states.delete(key);
   }
@@ -69,13 +65,11 @@ export function createWriteQueue(
         hasFailed: false,
         inFlightCount: 0,
       };
-      writeCount += 1;
       state.value = value;
-      state.version = writeCount;
+      state.version += 1;
       states.set(key, state);
       void attemptWrite(key, state);
     },
     hasPendingWrites: () => [...states.values()].some((state) => !state.isStored),
-    getWriteCount: () => writeCount,
   };
 }
