@@ -4,6 +4,7 @@ import {
   formatHoursAndMinutes,
   formatLocalDate,
   formatTimestamp,
+  getSeasonStartDate,
 } from './time';
 
 test.each([
@@ -25,4 +26,14 @@ test('formatDuration carries a rounded second into the minutes', () => {
 
 test.each([0, 23])('formatLocalDate gives the local date at hour %i', (hour) => {
   expect(formatLocalDate(new Date(2025, 0, 5, hour, 30).getTime())).toBe('2025-01-05');
+});
+
+test.each([
+  ['2025-07-31', '2024-08-01'],
+  ['2025-08-01', '2025-08-01'],
+  ['2025-12-31', '2025-08-01'],
+  ['2026-01-01', '2025-08-01'],
+  ['2024-02-29', '2023-08-01'],
+])('getSeasonStartDate of %s is %s', (date, expectedDate) => {
+  expect(getSeasonStartDate(date)).toBe(expectedDate);
 });
