@@ -15,22 +15,22 @@ interface Locale {
 
 /* eslint-disable @typescript-eslint/no-require-imports -- require defers evaluation until use. */
 export const LOCALES: Record<Language, Locale> = {
-  cs: { name: 'Čeština', loadModule: () => require('./en') },
-  da: { name: 'Dansk', loadModule: () => require('./en') },
-  de: { name: 'Deutsch', loadModule: () => require('./en') },
+  cs: { name: 'Čeština', loadModule: () => require('./cs') },
+  da: { name: 'Dansk', loadModule: () => require('./da') },
+  de: { name: 'Deutsch', loadModule: () => require('./de') },
   en: { name: 'English', loadModule: () => require('./en') },
-  es: { name: 'Español', loadModule: () => require('./en') },
-  fr: { name: 'Français', loadModule: () => require('./en') },
-  it: { name: 'Italiano', loadModule: () => require('./en') },
-  hu: { name: 'Magyar', loadModule: () => require('./en') },
-  nl: { name: 'Nederlands', loadModule: () => require('./en') },
-  nb: { name: 'Norsk bokmål', loadModule: () => require('./en') },
-  pl: { name: 'Polski', loadModule: () => require('./en') },
-  pt: { name: 'Português', loadModule: () => require('./en') },
-  fi: { name: 'Suomi', loadModule: () => require('./en') },
-  sv: { name: 'Svenska', loadModule: () => require('./en') },
-  el: { name: 'Ελληνικά', loadModule: () => require('./en') },
-  ko: { name: '한국어', loadModule: () => require('./en') },
+  es: { name: 'Español', loadModule: () => require('./es') },
+  fr: { name: 'Français', loadModule: () => require('./fr') },
+  it: { name: 'Italiano', loadModule: () => require('./it') },
+  hu: { name: 'Magyar', loadModule: () => require('./hu') },
+  nl: { name: 'Nederlands', loadModule: () => require('./nl') },
+  nb: { name: 'Norsk bokmål', loadModule: () => require('./nb') },
+  pl: { name: 'Polski', loadModule: () => require('./pl') },
+  pt: { name: 'Português', loadModule: () => require('./pt') },
+  fi: { name: 'Suomi', loadModule: () => require('./fi') },
+  sv: { name: 'Svenska', loadModule: () => require('./sv') },
+  el: { name: 'Ελληνικά', loadModule: () => require('./el') },
+  ko: { name: '한국어', loadModule: () => require('./ko') },
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 
