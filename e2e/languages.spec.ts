@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@/domain/settings';
 
 import { findClippedTexts } from './support/clipping';
+import { saveScreenshot } from './support/screenshots';
 import { expect, test } from './support/test';
 import { TOURS } from './support/tour';
 
@@ -13,8 +14,7 @@ for (const language of LANGUAGES) {
       await visitViews(app, language, async (viewName) => {
         for (const problem of await findClippedTexts(page))
           problems.set(problem, problems.get(problem) ?? viewName);
-        const directory = process.env.SCREENSHOT_DIRECTORY;
-        if (directory) await page.screenshot({ path: `${directory}/${language}-${viewName}.png` });
+        await saveScreenshot(page, `${language}-${viewName}`);
       });
     }
     expect(Object.fromEntries(problems)).toEqual({});

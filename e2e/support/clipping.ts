@@ -17,7 +17,7 @@ export function findClippedTexts(page: Page): Promise<string[]> {
       if (
         !text.trim() ||
         !element.checkVisibility() ||
-        element.closest(`select, svg, ${NAME_SELECTOR}`)
+        element.closest(`select, svg, textarea, ${NAME_SELECTOR}`)
       )
         continue;
       if (

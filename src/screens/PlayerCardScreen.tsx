@@ -42,7 +42,7 @@ export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'
       }
     >
       {isHistoryLoaded && stats ? (
-        <ScrollContent>
+        <ScrollContent isReadOnly>
           <PlayerReport stats={stats} />
         </ScrollContent>
       ) : (

@@ -46,7 +46,7 @@ export function Board({ matchId, size }: MatchProps & { size: Size }) {
   const { court, bench } = boardLayout;
   const page = getBenchPage(bench, order, requestedPageIndex);
   const targets = getDropTargets(boardLayout, match.slots, replay.lineup, page.order);
-  const { controller, sharedTargets, isDropInProgress } = useDragController({
+  const { controller, sharedTargets, isBeingDropped } = useDragController({
     matchId,
     targets,
     court,
@@ -54,7 +54,8 @@ export function Board({ matchId, size }: MatchProps & { size: Size }) {
   });
 
   const openEventSheet = useStableCallback((playerId: string) => {
-    if (!isDropInProgress()) openOverlay(<EventSheet matchId={matchId} playerId={playerId} />);
+    if (!isBeingDropped(playerId))
+      openOverlay(<EventSheet matchId={matchId} playerId={playerId} />);
   });
 
   function renderEmptySlot({ slotId, playerId, rect }: DropTarget) {

@@ -33,8 +33,8 @@ export function useDragController({
   const touches = useRef({
     playerIds: new Set<string>(),
     changedAtMs: -Infinity,
-    isDropping: false,
   });
+  const droppedPlayerId = useRef<string>(undefined);
 
   useEffect(() => sharedTargets.set(targets), [sharedTargets, targets]);
 
@@ -55,8 +55,8 @@ export function useDragController({
   });
 
   const handleDrop = useStableCallback((finalDrag: Drag) => {
-    touches.current.isDropping = true;
-    setTimeout(() => (touches.current.isDropping = false), 0);
+    droppedPlayerId.current = finalDrag.playerId;
+    setTimeout(() => (droppedPlayerId.current = undefined), 0);
     const command = resolveDrop(targets, finalDrag, court);
     if (command === 'courtFull') reportRefusal(t('refusals.courtFull'));
     else if (command) runLiveCommand(command);
@@ -71,6 +71,6 @@ export function useDragController({
     controller,
     sharedTargets,
     /** True for the press event that a mouse sends at the end of a drag. */
-    isDropInProgress: () => touches.current.isDropping,
+    isBeingDropped: (playerId: string) => droppedPlayerId.current === playerId,
   };
 }

@@ -27,6 +27,9 @@ import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 
+/** The longest label that fits a third of a small phone's width. */
+const MAX_NARROW_LABEL_LENGTH = 8;
+
 interface SquadChecklistProps {
   selectedPlayers: MatchPlayer[];
   onChange(players: MatchPlayer[]): void;
@@ -167,7 +170,13 @@ export function SquadChecklist({
               style={layout.fill}
             />
           </View>
-          <Grid columnCount={players.some(({ name }) => name.length > 6) ? 2 : 3}>
+          <Grid
+            columnCount={
+              players.some((player) => formatPlayer(player).length > MAX_NARROW_LABEL_LENGTH)
+                ? 2
+                : 3
+            }
+          >
             {players.map(renderCheckbox)}
           </Grid>
         </>

@@ -16,6 +16,7 @@ export function AppText({ variant = 'body', color, style, ...props }: AppTextPro
   return (
     <Text
       maxFontSizeMultiplier={fontScaleLimits.flowing}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[styles.base, !isWordsOnly && styles.tabular, styles[variant], colorStyle, style]}
     />

@@ -50,9 +50,17 @@ export function Screen({ children, footer, isFullBleed, ...headerProps }: Screen
   );
 }
 
-export function ScrollContent({ children }: { children: ReactNode }) {
+/** isReadOnly content has no control, so the view itself takes the focus for keyboard scrolling. */
+export function ScrollContent({
+  children,
+  isReadOnly,
+}: {
+  children: ReactNode;
+  isReadOnly?: boolean;
+}) {
   return (
     <ScrollView
+      tabIndex={isReadOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.pagePadding, layout.sections]}
     >

@@ -109,7 +109,11 @@ function getUprightTabletRegions({ width, height }: Size): Regions {
   const courtWidth = Math.round(width * 0.66);
   const left = courtWidth + 2 * margin;
   const column = { left, top: 0, width: width - left - margin, height: height - MARGIN };
-  const { scoreboard, middle, controls } = splitColumn(column, 128, 232);
+  const { scoreboard, middle, controls } = splitColumn(
+    column,
+    Math.min(height * 0.14, 128),
+    clamp(height * 0.24, 156, 232),
+  );
   const courtHeight = Math.min(courtWidth, height - middle.top - goalDepth - margin);
   const court = { left: margin, top: middle.top, width: courtWidth, height: courtHeight };
   const eventsTop = court.top + court.height + goalDepth + margin;
