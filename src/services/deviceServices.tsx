@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { formatLocalDate } from '@/domain/time';
 import { colors } from '@/theme';
@@ -43,8 +43,12 @@ function DatePicker({ date, label, language, onSelect, onDismiss }: DatePickerPr
       accessibilityLabel={label}
       onValueChange={(_event, value) => onSelect(formatLocalDate(value.getTime()))}
       onDismiss={onDismiss}
+      style={styles.calendar}
     />
   );
 }
+
+// The iOS calendar sets its own width, so it does not stretch to the sheet's.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
 
 export const deviceServices: Services = { storage: AsyncStorage, shareFile, pickFile, DatePicker };

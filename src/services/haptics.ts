@@ -4,11 +4,13 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
+import { Vibration } from 'react-native';
 
 const SIGNALS = {
   accepted: () => impactAsync(ImpactFeedbackStyle.Light),
   refused: () => notificationAsync(NotificationFeedbackType.Error),
-  deadline: () => notificationAsync(NotificationFeedbackType.Warning),
+  // Android's notification patterns peak at amplitude 60 of 255, too weak for an unprompted alert.
+  deadline: async () => Vibration.vibrate(),
 };
 
 export function playHaptic(signal: keyof typeof SIGNALS): void {
