@@ -24,6 +24,8 @@ function createProject(platform, testMatch) {
 
 // Tests that render (.tsx) run under both phone presets; the others are platform-independent.
 module.exports = {
+  // React Native loads modules lazily, so with a cold cache the first render includes transforms.
+  testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
     createProject('android', ['**/*.test.tsx']),
