@@ -23,10 +23,11 @@ function createFormatters(t: TFunction, language: string, today: string) {
       ratio === null ? NO_VALUE : percentFormat.format(Math.round(ratio * 100) / 100),
     formatDecimal: (value: number | null) =>
       value === null ? NO_VALUE : decimalFormat.format(Math.round(value * 10) / 10),
-    formatTotalTime: (totalSec: number) =>
-      totalSec < 3600
-        ? formatDuration(totalSec)
-        : t('formats.hours', { time: formatHoursAndMinutes(totalSec) }),
+    formatTotalTime(totalSec: number): string {
+      if (totalSec < 3600) return formatDuration(totalSec);
+      const [hours, minutes] = formatHoursAndMinutes(totalSec).split(':');
+      return t('formats.hours', { hours, minutes });
+    },
     formatDate(date: string): string {
       if (date === today) return t('common.today');
       const isThisYear = dayjs(date).isSame(today, 'year');

@@ -6,7 +6,7 @@ const el: Translation = {
   formats: {
     date: 'ddd D MMM',
     dateWithYear: 'D MMM YYYY',
-    hours: '{{time}} ώ.',
+    hours: '{{hours}}:{{minutes}} ώ.',
   },
   common: {
     back: 'Πίσω',

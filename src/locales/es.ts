@@ -6,7 +6,7 @@ const es: Translation = {
   formats: {
     date: 'ddd D MMM',
     dateWithYear: 'D MMM YYYY',
-    hours: '{{time}} h',
+    hours: '{{hours}}:{{minutes}} h',
   },
   common: {
     back: 'Atrás',

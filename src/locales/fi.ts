@@ -6,7 +6,7 @@ const fi: Translation = {
   formats: {
     date: 'ddd D.M.',
     dateWithYear: 'D.M.YYYY',
-    hours: '{{time}} h',
+    hours: '{{hours}}:{{minutes}} h',
   },
   common: {
     back: 'Takaisin',

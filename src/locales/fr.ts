@@ -6,7 +6,7 @@ const fr: Translation = {
   formats: {
     date: 'ddd D MMM',
     dateWithYear: 'D MMM YYYY',
-    hours: '{{time}} h',
+    hours: '{{hours}}:{{minutes}} h',
   },
   common: {
     back: 'Retour',
@@ -15,7 +15,7 @@ const fr: Translation = {
     save: 'Enregistrer',
     done: 'OK',
     delete: 'Supprimer',
-    undo: 'Défaire',
+    undo: 'Annuler',
     more: 'Plus d’options',
     tryAgain: 'Réessayer',
     loading: 'Chargement…',

@@ -6,7 +6,7 @@ const hu: Translation = {
   formats: {
     date: 'MMM. D. (dd)',
     dateWithYear: 'YYYY. MMM. D.',
-    hours: '{{time}} ó',
+    hours: '{{hours}}:{{minutes}} ó',
   },
   common: {
     back: 'Vissza',

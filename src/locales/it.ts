@@ -6,7 +6,7 @@ const it: Translation = {
   formats: {
     date: 'ddd D MMM',
     dateWithYear: 'D MMM YYYY',
-    hours: '{{time}} h',
+    hours: '{{hours}}:{{minutes}} h',
   },
   common: {
     back: 'Indietro',
@@ -15,7 +15,7 @@ const it: Translation = {
     save: 'Salva',
     done: 'Fine',
     delete: 'Elimina',
-    undo: 'Annulla azione',
+    undo: 'Annulla',
     more: 'Altre opzioni',
     tryAgain: 'Riprova',
     loading: 'Caricamento…',

@@ -6,7 +6,7 @@ const ko: Translation = {
   formats: {
     date: 'M월 D일 (ddd)',
     dateWithYear: 'YYYY. M. D.',
-    hours: '{{time}}시간',
+    hours: '{{hours}}시간 {{minutes}}분',
   },
   common: {
     back: '뒤로',

@@ -6,7 +6,7 @@ const nb: Translation = {
   formats: {
     date: 'ddd D. MMM',
     dateWithYear: 'D. MMM YYYY',
-    hours: '{{time}} t',
+    hours: '{{hours}}:{{minutes}} t',
   },
   common: {
     back: 'Tilbake',

@@ -6,7 +6,7 @@ const nl: Translation = {
   formats: {
     date: 'dd D MMM',
     dateWithYear: 'D MMM YYYY',
-    hours: '{{time}} u',
+    hours: '{{hours}}:{{minutes}} u',
   },
   common: {
     back: 'Terug',

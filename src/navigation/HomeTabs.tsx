@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CalendarDaysIcon, ChartColumnIcon, SettingsIcon, UsersIcon } from '@/components/ui/icons';
@@ -41,7 +41,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Tappable
               key={key}
               testID={`tab-${key}`}
-              role="tab"
+              // iOS has no trait for "tab", and would announce plain text.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isSelected}
               label={t(`tabs.${key}`)}
               onPress={() => navigation.navigate(name)}

@@ -22,7 +22,7 @@ export function FormationNameSheet({ title, formation, onSaved }: FormationNameS
     <SingleFieldSheet
       title={title}
       caption={getFormatLabel(formation.format)}
-      label={t('common.name')}
+      label={t('settings.formationName')}
       initialText={formation.name}
       schema={createFormationNameField(formation, customFormations, useDescribeError())}
       onSave={(name) => {

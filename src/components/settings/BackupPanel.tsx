@@ -47,6 +47,13 @@ export function BackupPanel() {
     app.closeOverlay();
   }
 
+  async function exportBackup(): Promise<void> {
+    await app.exportBackup();
+    if (app.data.getState().unreadableRecords.some(({ rawText }) => rawText === null)) {
+      app.showToast({ message: t('backup.incomplete'), isError: true });
+    }
+  }
+
   async function offerRestore(): Promise<void> {
     const result = await app.pickBackup();
     if (!result) return;
@@ -59,15 +66,16 @@ export function BackupPanel() {
     const state = app.data.getState();
     const paragraphs = [
       t('backup.fileContents', {
-        date: formatInstant(backup.createdAt),
         contents: describeContents(backup, backup.matches.length),
       }),
       t('backup.deviceContents', { contents: describeContents(state, state.matches.size) }),
       t('backup.undoHint'),
+      ...(restoreAction ? [t('backup.discardsKeptData')] : []),
     ];
     app.openOverlay(
       <Dialog
         title={t('backup.restoreTitle')}
+        caption={formatInstant(backup.createdAt)}
         message={paragraphs.join('\n\n')}
         confirmLabel={t('backup.confirmRestore')}
         onConfirm={() => switchData(() => app.restoreBackup(backup), 'backup.restored')}
@@ -81,7 +89,7 @@ export function BackupPanel() {
         title={t(`backup.${action}Restore`)}
         caption={t(`backup.${action}RestoreHint`)}
         message={t('backup.swapHint')}
-        confirmLabel={t(action === 'undo' ? 'common.undo' : 'backup.confirmRestore')}
+        confirmLabel={t('backup.confirmRestore')}
         onConfirm={() =>
           switchData(
             app.toggleRestore,
@@ -103,7 +111,7 @@ export function BackupPanel() {
             ? t('backup.lastBackup', { date: formatInstant(lastBackupAt) })
             : t('backup.neverBackedUp')
         }
-        onPress={() => runExclusively(app.exportBackup, t('backup.exportFailed'))}
+        onPress={() => runExclusively(exportBackup, t('backup.exportFailed'))}
       />
       <ListRow
         testID="restore-backup"

@@ -40,11 +40,10 @@ export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProp
   }, [isBlocking, closeOverlay]);
   useAndroidBack(requestClose);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      accessibilityViewIsModal
+    <View
+      collapsable={false}
       onAccessibilityEscape={requestClose}
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      style={[layout.fill, styles.backdrop]}
     >
       <Pressable
         testID="backdrop"
@@ -54,7 +53,7 @@ export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProp
         style={StyleSheet.absoluteFill}
       />
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -73,11 +72,18 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       >
         {children}
       </View>
-      {overlay && (
-        <OverlayIdContext key={overlay.id} value={overlay.id}>
-          {overlay.element}
-        </OverlayIdContext>
-      )}
+      {/* Always mounted, because a new KeyboardAvoidingView misses a keyboard that is already open. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        accessibilityViewIsModal={overlay !== null}
+        style={[StyleSheet.absoluteFill, layout.passThrough]}
+      >
+        {overlay && (
+          <OverlayIdContext key={overlay.id} value={overlay.id}>
+            {overlay.element}
+          </OverlayIdContext>
+        )}
+      </KeyboardAvoidingView>
     </>
   );
 }

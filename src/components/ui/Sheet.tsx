@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,6 +46,7 @@ export function Sheet({
   const { closeOverlay } = useApp();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Backdrop hasUnsavedInput={hasUnsavedInput}>
       <View
