@@ -48,14 +48,6 @@ function expectInvariants(match: Match, nowMs: number): void {
   expect(invalidPlayers).toEqual([]);
 }
 
-/** A list measures its rows over several frames, whose timers must run before the next input. */
-async function finishLayout(app: AppDriver): Promise<void> {
-  await app.finishTransitions();
-  if ((await app.page.getByTestId('timeline').count()) === 0) return;
-  await app.finishTransitions();
-  await app.finishTransitions();
-}
-
 async function sendRandomInput(app: AppDriver, getRandom: () => number): Promise<void> {
   const controls = await findControls(app.page);
   if (controls.some(({ testId }) => testId === 'reset-error'))
@@ -89,7 +81,7 @@ for (const format of FORMATS) {
     await app.getElement('court').waitFor();
     await app.runWithPausedTimers(async () => {
       for (const inputNumber of createRange(INPUT_COUNT)) {
-        await finishLayout(app);
+        await app.finishTransitions();
         await sendRandomInput(app, getRandom);
         if (inputNumber % 5 === 0) await app.advanceTime(Math.floor(getRandom() * 40));
         if (inputNumber % CHECK_INTERVAL !== 0) continue;

@@ -35,5 +35,11 @@ export function createToastStore() {
     AccessibilityInfo.announceForAccessibility(toast.message);
   }
 
-  return { ...store, showToast, hideToast };
+  return {
+    ...store,
+    showToast,
+    hideToast,
+    /** The toast whose button was pressed last. */
+    pressedToast: createStore<Toast | null>(null),
+  };
 }

@@ -25,7 +25,7 @@ function createFormatters(t: TFunction, language: string, today: string) {
       value === null ? NO_VALUE : decimalFormat.format(Math.round(value * 10) / 10),
     formatTotalTime(totalSec: number): string {
       if (totalSec < 3600) return formatDuration(totalSec);
-      const [hours, minutes] = formatHoursAndMinutes(totalSec).split(':');
+      const [hours = '', minutes = ''] = formatHoursAndMinutes(totalSec).split(':');
       return t('formats.hours', { hours, minutes });
     },
     formatDate(date: string): string {

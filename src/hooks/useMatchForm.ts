@@ -18,6 +18,7 @@ import {
   getReusablePlayers,
   proposeLineup,
   proposeNextTeam,
+  sortByPreviousCourtTime,
 } from '@/domain/match/proposals';
 import { toMatchPlayer } from '@/domain/match/setup';
 import { getActivePlayers } from '@/domain/squad/player';
@@ -100,9 +101,13 @@ export function useMatchForm(params: Params) {
   }
 
   function fillSlots(): void {
-    const goalkeeperId = lastMatch && getMainGoalkeeperId(lastMatch, data.getState().nowMs);
+    const { nowMs } = data.getState();
+    const goalkeeperId = lastMatch && getMainGoalkeeperId(lastMatch, nowMs);
+    const candidates = params.previousMatchId
+      ? sortByPreviousCourtTime(players, getMatch(params.previousMatchId), nowMs)
+      : players;
     updateTeam({
-      startingLineup: proposeLineup(startingLineup, formation.format, players, goalkeeperId),
+      startingLineup: proposeLineup(startingLineup, formation.format, candidates, goalkeeperId),
     });
   }
 

@@ -192,6 +192,7 @@ const cs: Translation = {
     formationSaved: 'Rozestavení uloženo: {{name}}',
     slotMoved: 'Posun postu',
     undone: 'Vráceno: {{action}}',
+    redo: 'Obnovit',
     nothingToUndo: 'Není co vrátit',
     previousHalf: 'Zpět do předchozí části',
     endMatchNow: 'Ukončit zápas hned',

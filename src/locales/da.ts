@@ -192,6 +192,7 @@ const da: Translation = {
     formationSaved: 'Formation gemt: {{name}}',
     slotMoved: 'Position flyttet',
     undone: 'Fortrudt: {{action}}',
+    redo: 'Gendan',
     nothingToUndo: 'Intet at fortryde',
     previousHalf: 'Tilbage til forrige halvleg',
     endMatchNow: 'Afslut kampen nu',

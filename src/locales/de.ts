@@ -194,6 +194,7 @@ const de: Translation = {
     formationSaved: 'Formation gespeichert: {{name}}',
     slotMoved: 'Position verschoben',
     undone: 'Zurückgenommen: {{action}}',
+    redo: 'Wiederholen',
     nothingToUndo: 'Nichts rückgängig zu machen',
     previousHalf: 'Zurück zur vorigen Halbzeit',
     endMatchNow: 'Spiel jetzt beenden',

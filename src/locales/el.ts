@@ -188,6 +188,7 @@ const el: Translation = {
     formationSaved: 'Ο σχηματισμός αποθηκεύτηκε: {{name}}',
     slotMoved: 'Μετακίνηση θέσης',
     undone: 'Αναιρέθηκε: {{action}}',
+    redo: 'Επαναφορά',
     nothingToUndo: 'Τίποτα για αναίρεση',
     previousHalf: 'Πίσω στην προηγούμενη περίοδο',
     endMatchNow: 'Λήξη αγώνα τώρα',

@@ -183,6 +183,7 @@ const en = {
     formationSaved: 'Formation saved: {{name}}',
     slotMoved: 'Position moved',
     undone: 'Undone: {{action}}',
+    redo: 'Redo',
     nothingToUndo: 'Nothing to undo',
     previousHalf: 'Back to previous half',
     endMatchNow: 'End match now',

@@ -194,6 +194,7 @@ const es: Translation = {
     formationSaved: 'Sistema guardado: {{name}}',
     slotMoved: 'Puesto movido',
     undone: 'Se ha deshecho: {{action}}',
+    redo: 'Rehacer',
     nothingToUndo: 'Nada que deshacer',
     previousHalf: 'Volver a la parte anterior',
     endMatchNow: 'Terminar el partido ahora',

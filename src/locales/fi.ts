@@ -193,6 +193,7 @@ const fi: Translation = {
     formationSaved: 'Ryhmitys tallennettu: {{name}}',
     slotMoved: 'Pelipaikka siirretty',
     undone: 'Kumottu: {{action}}',
+    redo: 'Palauta',
     nothingToUndo: 'Ei kumottavaa',
     previousHalf: 'Palaa edelliseen jaksoon',
     endMatchNow: 'Lopeta ottelu nyt',

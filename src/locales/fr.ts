@@ -194,6 +194,7 @@ const fr: Translation = {
     formationSaved: 'Dispositif enregistré\u00a0: {{name}}',
     slotMoved: 'Poste déplacé',
     undone: 'Action annulée\u00a0: {{action}}',
+    redo: 'Rétablir',
     nothingToUndo: 'Rien à annuler',
     previousHalf: 'Revenir à la période précédente',
     endMatchNow: 'Terminer le match maintenant',

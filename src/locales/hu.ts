@@ -189,6 +189,7 @@ const hu: Translation = {
     formationSaved: 'Felállás mentve: {{name}}',
     slotMoved: 'Poszt áthelyezve',
     undone: 'Visszavonva: {{action}}',
+    redo: 'Mégis',
     nothingToUndo: 'Nincs mit visszavonni',
     previousHalf: 'Vissza az előző játékrészhez',
     endMatchNow: 'Meccs befejezése most',

@@ -194,6 +194,7 @@ const it: Translation = {
     formationSaved: 'Schieramento salvato: {{name}}',
     slotMoved: 'Posizione spostata',
     undone: 'Azione annullata: {{action}}',
+    redo: 'Ripristina',
     nothingToUndo: 'Niente da annullare',
     previousHalf: 'Torna al tempo precedente',
     endMatchNow: 'Termina ora la partita',

@@ -182,6 +182,7 @@ const ko: Translation = {
     formationSaved: '포메이션 저장됨: {{name}}',
     slotMoved: '포지션 이동',
     undone: '취소됨: {{action}}',
+    redo: '다시 실행',
     nothingToUndo: '취소할 작업이 없어요',
     previousHalf: '이전 피리어드로 돌아가기',
     endMatchNow: '지금 경기 종료',

@@ -192,6 +192,7 @@ const nb: Translation = {
     formationSaved: 'Formasjon lagret: {{name}}',
     slotMoved: 'Posisjon flyttet',
     undone: 'Angret: {{action}}',
+    redo: 'Gjør om',
     nothingToUndo: 'Ingenting å angre',
     previousHalf: 'Tilbake til forrige omgang',
     endMatchNow: 'Avslutt kampen nå',

@@ -194,6 +194,7 @@ const nl: Translation = {
     formationSaved: 'Opstelling opgeslagen: {{name}}',
     slotMoved: 'Positie verplaatst',
     undone: 'Ongedaan gemaakt: {{action}}',
+    redo: 'Opnieuw',
     nothingToUndo: 'Niets om ongedaan te maken',
     previousHalf: 'Terug naar vorige helft',
     endMatchNow: 'Wedstrijd nu beëindigen',

@@ -197,6 +197,7 @@ const pl: Translation = {
     formationSaved: 'Zapisano ustawienie: {{name}}',
     slotMoved: 'Przesunięcie pozycji',
     undone: 'Cofnięto: {{action}}',
+    redo: 'Ponów',
     nothingToUndo: 'Nie ma czego cofnąć',
     previousHalf: 'Wróć do poprzedniej części',
     endMatchNow: 'Zakończ mecz teraz',

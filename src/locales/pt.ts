@@ -197,6 +197,7 @@ const pt: Translation = {
     formationSaved: 'Sistema guardado: {{name}}',
     slotMoved: 'Posição movida',
     undone: 'Ação desfeita: {{action}}',
+    redo: 'Refazer',
     nothingToUndo: 'Nada para desfazer',
     previousHalf: 'Voltar à parte anterior',
     endMatchNow: 'Terminar o jogo agora',

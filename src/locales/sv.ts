@@ -193,6 +193,7 @@ const sv: Translation = {
     formationSaved: 'Formation sparad: {{name}}',
     slotMoved: 'Position flyttad',
     undone: 'Ångrat: {{action}}',
+    redo: 'Gör om',
     nothingToUndo: 'Inget att ångra',
     previousHalf: 'Tillbaka till förra halvleken',
     endMatchNow: 'Avsluta matchen nu',

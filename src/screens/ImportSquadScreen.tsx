@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import { ImportRow } from '@/components/squad/ImportRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field, FormError } from '@/components/ui/Field';
-import { layout, LIST_PROPS } from '@/components/ui/layout';
+import { layout } from '@/components/ui/layout';
+import { List } from '@/components/ui/List';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Input } from '@/components/ui/TextField';
@@ -94,8 +94,7 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
         </>
       }
     >
-      <FlashList
-        {...LIST_PROPS}
+      <List
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={({ item: row }) => (

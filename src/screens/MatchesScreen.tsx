@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +8,8 @@ import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { CalendarDaysIcon, PlusIcon } from '@/components/ui/icons';
-import { layout, LIST_PROPS } from '@/components/ui/layout';
+import { layout } from '@/components/ui/layout';
+import { List } from '@/components/ui/List';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
@@ -82,8 +82,7 @@ export function MatchesScreen() {
           message={t('matches.emptyMessage')}
         />
       ) : (
-        <FlashList
-          {...LIST_PROPS}
+        <List
           data={playedMatches}
           keyExtractor={(match) => match.id}
           renderItem={({ item }) => <PlayedMatchRow {...getRowProps(item)} />}

@@ -16,7 +16,7 @@ const MAX_TAP_AGE_MS = 700;
  * DOUBLE_TAP_INTERVAL_MS. The second tap of a double tap would hit whatever has appeared there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const { overlays } = useApp();
+  const { overlays, toasts } = useApp();
   const navigation = useContext(NavigationContainerRefContext);
   const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
@@ -32,7 +32,9 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     }
     const unsubscribeOverlays = overlays.subscribe(blockLastTouch);
     const unsubscribeNavigation = navigation?.addListener('state', blockLastTouch);
+    const unsubscribeToasts = toasts.pressedToast.subscribe(blockLastTouch);
     return () => {
+      unsubscribeToasts();
       unsubscribeOverlays();
       unsubscribeNavigation?.();
       clearTimeout(timer);

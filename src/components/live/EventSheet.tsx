@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/context/appContext';
 import { getLastPlayedTime } from '@/domain/match/eventCommands';
 import type { CountedEventType } from '@/domain/match/events';
-import { findPlayerState } from '@/domain/match/replay';
+import { findPlayerState, getLineupAt } from '@/domain/match/replay';
 import { formatPlayer } from '@/domain/squad/player';
 import { countGoals } from '@/domain/stats/statLine';
 import { formatClock } from '@/domain/time';
@@ -44,7 +44,7 @@ function EventTime({ matchId }: MatchProps) {
 
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useTranslation();
-  const { openOverlay } = useApp();
+  const { data, openOverlay } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeThen = useCloseThen();
   const match = useMatch(matchId);
@@ -52,7 +52,12 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
   const player = findPlayerState(replay, playerId);
   if (!player) return null;
   const isStarted = match.state !== 'setup';
-  const lastRow = player.slotId === 'goalkeeper' ? GOALKEEPER_ROW : FIELD_PLAYER_ROW;
+  // At half-time a save is stamped at the end of the half just played.
+  const lineup =
+    match.state === 'halftime'
+      ? getLineupAt(match, getLastPlayedTime(match, data.getState().nowMs))
+      : replay.lineup;
+  const lastRow = lineup.goalkeeper === playerId ? GOALKEEPER_ROW : FIELD_PLAYER_ROW;
 
   function runAction(type: ActionType): void {
     if (type === 'sub') openOverlay(<SubstituteSheet matchId={matchId} playerId={playerId} />);

@@ -29,13 +29,23 @@ export function useLiveCommands(matchId: string) {
     label,
     onPress: () => runLiveCommand(command),
   });
-  const reportUndo = (action: string) => app.showToast({ message: t('live.undone', { action }) });
+
+  /** A removed event can be put back, so that a mistaken Undo loses nothing. */
+  function reportUndo(description: string, event?: MatchEvent): void {
+    app.showToast({
+      message: t('live.undone', { action: description }),
+      action: event && createAction(t('live.redo'), { type: 'restoreEvent', event }),
+    });
+  }
 
   function undoLastStep(): void {
     const match = app.getMatch(matchId);
     const step = app.undoLastStep(matchId);
-    if (step) reportUndo(describeStep(t, match, step, getNowMs()));
-    else app.showToast({ message: t('live.nothingToUndo') });
+    if (!step) return app.showToast({ message: t('live.nothingToUndo') });
+    reportUndo(
+      describeStep(t, match, step, getNowMs()),
+      step.kind === 'event' ? step.event : undefined,
+    );
   }
 
   function reportRefusal(message: string, action?: ToastAction): void {
@@ -82,7 +92,7 @@ export function useLiveCommands(matchId: string) {
       const message = describeEvent(t, match, event, getNowMs());
       const onUndo = () => {
         if (app.runCommand(matchId, { type: 'deleteEvent', eventId: event.id }).ok)
-          reportUndo(message);
+          reportUndo(message, event);
       };
       app.showToast({ message, action: getEventAction(match, event), onUndo });
     } else if (type === 'endHalf' && match.state === 'halftime') {

@@ -14,7 +14,7 @@ import { getMatchTitle } from './labels';
 export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { openOverlay, getMatch, deleteMatch } = useApp();
+  const { openOverlay, getMatch, deleteMatch, toasts } = useApp();
   const navigation = useAppNavigation();
 
   function confirmDeletion(matchId: string): void {
@@ -27,6 +27,8 @@ export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
         confirmLabel={t('common.delete')}
         isDestructive
         onConfirm={() => {
+          // The toast's actions may refer to this match.
+          toasts.hideToast();
           deleteMatch(matchId);
           navigation.dispatch(StackActions.popTo('Home'));
         }}

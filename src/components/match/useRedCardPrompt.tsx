@@ -11,7 +11,7 @@ import { getPlayerLabel } from './labels';
 /** Returns a function that offers the red card if result gave a player a third suspension. */
 export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) => void {
   const { t } = useTranslation();
-  const { openOverlay, runCommand } = useApp();
+  const { openOverlay, runCommand, toasts } = useApp();
   return (previousMatch, result) => {
     const playerId = getRedCardCandidateId(previousMatch, result);
     if (!playerId) return;
@@ -27,12 +27,13 @@ export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) =
         confirmLabel={t('match.giveRedCard')}
         cancelLabel={t('match.keepSuspension')}
         isDestructive
-        onConfirm={() =>
+        onConfirm={() => {
+          toasts.hideToast();
           runCommand(match.id, {
             type: 'addEvent',
             draft: { type: 'red', playerId, half, clockSec },
-          })
-        }
+          });
+        }}
       />,
     );
   };

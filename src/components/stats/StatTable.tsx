@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { colors, fontScaleLimits, gradients, sizes } from '@/theme';
 
 import { ChevronRightIcon } from '../ui/icons';
-import { layout, LIST_PROPS } from '../ui/layout';
+import { layout } from '../ui/layout';
+import { List } from '../ui/List';
 import { type ColumnKey, COLUMNS, formatCell, type StatRow } from './columns';
 import { BodyRow, HeaderRow, type Sort, type TableLayout } from './TableRows';
 
@@ -114,11 +114,11 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
             onSort={setSort}
           />
           {isScrollable ? (
-            <FlashList
+            <List
               data={sortedRows}
               keyExtractor={(row) => row.playerId}
               renderItem={({ item }) => renderRow(item)}
-              maintainVisibleContentPosition={LIST_PROPS.maintainVisibleContentPosition}
+              contentContainerStyle={null}
             />
           ) : (
             sortedRows.map((row) => renderRow(row, row.playerId))

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +15,8 @@ import { TimeSheet } from '../match/TimeSheet';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { PencilIcon } from '../ui/icons';
-import { layout, LIST_PROPS } from '../ui/layout';
+import { layout } from '../ui/layout';
+import { List } from '../ui/List';
 import { PanelHeader } from '../ui/Panel';
 import { EventRow, SubstitutionGroupRow } from './EventRow';
 
@@ -106,8 +106,7 @@ export function TimelineList({ match, replay, order, header }: TimelineListProps
   }
 
   return (
-    <FlashList
-      {...LIST_PROPS}
+    <List
       testID="timeline"
       data={rows}
       keyExtractor={(row) => row.key}

@@ -24,6 +24,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
 
   function runOnce(callback: () => void): void {
     if (toasts.getState() !== toast) return;
+    toasts.pressedToast.setState(toast);
     toasts.hideToast();
     callback();
   }

@@ -23,11 +23,3 @@ export const layout = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },
 });
-
-/** The props of a FlashList that is a screen's content. */
-export const LIST_PROPS = {
-  contentContainerStyle: { padding: spacing.page },
-  keyboardShouldPersistTaps: 'handled',
-  // By default the list scrolls past a row that is added at the top.
-  maintainVisibleContentPosition: { disabled: true },
-} as const;

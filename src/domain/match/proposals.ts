@@ -43,19 +43,28 @@ export function proposeLineup(
   );
 }
 
-/** Keeps the squad and goalkeeper of match. Those who played least start, unless they had left. */
+/** Sorts players by their court time in match, ascending, with those who left it last. */
+export function sortByPreviousCourtTime(
+  players: readonly MatchPlayer[],
+  match: Match,
+  nowMs: number,
+): MatchPlayer[] {
+  const summary = summarizeMatch(match, nowMs);
+  function getRank({ playerId }: MatchPlayer): number {
+    const { isAvailable = true, courtSec = 0 } = findPlayerState(summary, playerId) ?? {};
+    return isAvailable ? courtSec : Number.MAX_SAFE_INTEGER;
+  }
+  return [...players].sort((left, right) => getRank(left) - getRank(right));
+}
+
+/** Keeps the squad and goalkeeper of match. Those who played least start. */
 export function proposeNextTeam(
   match: Match,
   squad: readonly Player[],
   nowMs: number,
 ): Pick<MatchSetup, 'players' | 'startingLineup'> {
   const players = getReusablePlayers(match, squad, nowMs);
-  const candidates = summarizeMatch(match, nowMs)
-    .players.filter(({ playerId }) => players.some((player) => player.playerId === playerId))
-    .sort(
-      (left, right) =>
-        Number(right.isAvailable) - Number(left.isAvailable) || left.courtSec - right.courtSec,
-    );
+  const candidates = sortByPreviousCourtTime(players, match, nowMs);
   const goalkeeperId = getMainGoalkeeperId(match, nowMs);
   return { players, startingLineup: proposeLineup({}, match.format, candidates, goalkeeperId) };
 }
