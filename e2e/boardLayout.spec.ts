@@ -21,7 +21,7 @@ const players = createPlayerFixtures(16).map((player) => ({
 /** Runs in the page. Cards are buttons too, so this covers cards and controls alike. */
 function findLayoutProblems(): string[] {
   const boxes = [...document.querySelectorAll('button')]
-    .filter((button) => button.checkVisibility())
+    .filter((button) => button.checkVisibility({ visibilityProperty: true }))
     .map((button) => ({ name: button.ariaLabel, box: button.getBoundingClientRect() }));
   return boxes.flatMap(({ name, box }, index) => {
     const overlapped = boxes

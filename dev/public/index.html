@@ -18,6 +18,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise FlashList measures every row
+         as zero, mounts all of them and loses its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

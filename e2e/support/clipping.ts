@@ -16,7 +16,7 @@ export function findClippedTexts(page: Page): Promise<string[]> {
       const text = node.textContent ?? '';
       if (
         !text.trim() ||
-        !element.checkVisibility() ||
+        !element.checkVisibility({ visibilityProperty: true }) ||
         element.closest(`select, svg, textarea, ${NAME_SELECTOR}`)
       )
         continue;

@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { resolveLanguage } from '@/domain/settings';
 import { activateLanguage } from '@/locales/i18n';
 import type { Services } from '@/services/services';
 
 import { AppContext, createAppContextValue } from './appContext';
+import { LocaleProvider } from './LocaleProvider';
 
 /** Loads the stored data, and renders children once that has succeeded or failed. */
 export function AppProvider({ services, children }: { services: Services; children: ReactNode }) {
@@ -46,8 +46,6 @@ export function AppProvider({ services, children }: { services: Services; childr
   }, [hasWriteFailure, i18n, toasts]);
 
   return (
-    <AppContext value={app}>
-      <I18nextProvider i18n={i18n}>{!isLoading && children}</I18nextProvider>
-    </AppContext>
+    <AppContext value={app}>{!isLoading && <LocaleProvider>{children}</LocaleProvider>}</AppContext>
   );
 }

@@ -1,11 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CalendarDaysIcon, ChartColumnIcon, SettingsIcon, UsersIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/Tappable';
+import { useLocale } from '@/context/LocaleProvider';
 import { MatchesScreen } from '@/screens/MatchesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { SquadScreen } from '@/screens/SquadScreen';
@@ -25,7 +25,7 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return (
     <View
       style={[

@@ -1,7 +1,14 @@
 import { type Route, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useLayoutEffect,
+  useState,
+} from 'react';
 
 import { ScreenDataContext, useApp, useData } from '@/context/appContext';
+import { LocaleContext, useLocale } from '@/context/LocaleProvider';
 import { createStore } from '@/context/store';
 
 interface ScreenScopeProps {
@@ -16,10 +23,12 @@ function MatchGuard({ route: { params }, children }: ScreenScopeProps) {
   return isMissing ? null : children;
 }
 
-/** Keeps a screen that is not focused from re-rendering on commands and ticks. */
+/** A screen that is not focused ignores commands and ticks, and changes language last. */
 function ScreenScope(props: ScreenScopeProps) {
   const { data } = useApp();
   const navigation = useNavigation();
+  const locale = useLocale();
+  const deferredLocale = useDeferredValue(locale);
   const [screenData] = useState(() => createStore(data.getState()));
 
   useLayoutEffect(() => {
@@ -37,7 +46,9 @@ function ScreenScope(props: ScreenScopeProps) {
 
   return (
     <ScreenDataContext value={screenData}>
-      <MatchGuard {...props} />
+      <LocaleContext value={navigation.isFocused() ? locale : deferredLocale}>
+        <MatchGuard {...props} />
+      </LocaleContext>
     </ScreenDataContext>
   );
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeRefusal } from '@/components/match/labels';
@@ -12,6 +11,7 @@ import { TrashIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { createEventFormSchema, getEventValues } from '@/domain/forms/eventForm';
 import { getHalfDurationSec } from '@/domain/match/clock';
 import { findEvent, getLastPlayedTime } from '@/domain/match/eventCommands';
@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const { matchId, eventId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data, runCommand, showToast, toasts } = useApp();
   const offerRedCard = useRedCardPrompt();
   const match = useMatch(matchId);

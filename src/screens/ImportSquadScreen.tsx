@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ImportRow } from '@/components/squad/ImportRow';
@@ -12,6 +11,7 @@ import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Input } from '@/components/ui/TextField';
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getActivePlayers } from '@/domain/squad/player';
 import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
 import { reviewSquadList, type RowEdit } from '@/domain/squadList/reviewSquadList';
@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
 export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { addPlayers, showToast, drafts } = useApp();
   const players = useData((state) => state.players);
   const [text, setText] = useState(drafts.squadList.getState);

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 
 import { Board } from '@/components/live/Board';
@@ -9,11 +8,13 @@ import { LiveMenu } from '@/components/live/LiveMenu';
 import { useEndHalf } from '@/components/live/useEndHalf';
 import { useLiveCommands } from '@/components/live/useLiveCommands';
 import { getMatchTitle } from '@/components/match/labels';
+import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
 import { IconButton } from '@/components/ui/Button';
-import { EllipsisVerticalIcon, ListIcon, UndoIcon } from '@/components/ui/icons';
+import { UndoIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMatchValue } from '@/hooks/useMatch';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -21,7 +22,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const { undoLastStep } = useLiveCommands(matchId);
   const offerTrimIfForgotten = useStableCallback(useEndHalf(matchId).offerTrimIfForgotten);
@@ -58,17 +59,9 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
             label={t('common.undo')}
             onPress={undoLastStep}
           />
-          <IconButton
-            testID="open-timeline"
-            icon={ListIcon}
-            label={t('timeline.title')}
-            onPress={() => navigation.navigate('Timeline', { matchId })}
-          />
-          <IconButton
-            testID="match-menu"
-            icon={EllipsisVerticalIcon}
-            label={t('match.menu')}
-            onPress={() => openOverlay(<LiveMenu matchId={matchId} />)}
+          <MatchHeaderActions
+            matchId={matchId}
+            onOpenMenu={() => openOverlay(<LiveMenu matchId={matchId} />)}
           />
         </>
       }

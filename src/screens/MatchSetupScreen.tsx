@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormationPicker } from '@/components/court/FormationPicker';
 import { describeRefusal } from '@/components/match/labels';
 import { DetailsFields } from '@/components/setup/DetailsFields';
@@ -9,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Field, FormError } from '@/components/ui/Field';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import { useMatchForm } from '@/hooks/useMatchForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,7 +15,7 @@ import { createId } from '@/services/createId';
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
   const { matchId, previousMatchId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { addMatch, getMatch, runCommand, drafts } = useApp();
   const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
     route.params,

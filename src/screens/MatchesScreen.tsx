@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMatchTitle } from '@/components/match/labels';
@@ -14,13 +13,14 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
 import { countResults, summarizeMatch } from '@/domain/stats/matchSummary';
 import { useMatches } from '@/hooks/useMatch';
 import { useAppNavigation } from '@/navigation/routes';
 
 export function MatchesScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data, openOverlay } = useApp();
   const navigation = useAppNavigation();
   const getMenuItems = useMatchMenuItems();

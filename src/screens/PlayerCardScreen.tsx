@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlayerSheet } from '@/components/squad/PlayerSheet';
 import { PlayerReport } from '@/components/stats/PlayerReport';
@@ -8,12 +7,13 @@ import { LoadingState } from '@/components/ui/EmptyState';
 import { PencilIcon } from '@/components/ui/icons';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { useSeasonStats } from '@/hooks/useSeasonStats';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'>) {
   const { playerId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
   const activePlayer = useData((state) =>

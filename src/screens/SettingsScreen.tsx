@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackupPanel } from '@/components/settings/BackupPanel';
@@ -11,6 +10,7 @@ import { PanelHeader } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/SelectField';
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { LANGUAGES, type Settings } from '@/domain/settings';
 import { LOCALES } from '@/locales/i18n';
 import { colors, sizes } from '@/theme';
@@ -18,7 +18,7 @@ import { colors, sizes } from '@/theme';
 const APP_NAME = 'Sevenline';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data } = useApp();
   const selectedLanguage = useData((state) => state.settings.language);
   const languageOptions: { value: Settings['language']; label: string }[] = [

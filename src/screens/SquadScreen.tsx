@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
@@ -12,12 +11,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
 import { useAppNavigation } from '@/navigation/routes';
 import { getRecordKind } from '@/services/storage/records';
 
 export function SquadScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const navigation = useAppNavigation();
   const players = getActivePlayers(useData((state) => state.players));

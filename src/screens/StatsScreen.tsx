@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColumnKey, COLUMNS } from '@/components/stats/columns';
@@ -12,8 +11,8 @@ import { ChartColumnIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getSeasonStartDate } from '@/domain/time';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSeasonStats } from '@/hooks/useSeasonStats';
 import { fontScaleLimits, spacing } from '@/theme';
 
@@ -26,8 +25,7 @@ const PERIODS = [
 ] as const;
 
 export function StatsScreen() {
-  const { t } = useTranslation();
-  const { today } = useFormatters();
+  const { t, today } = useLocale();
   const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
   const [selectedPeriod, setSelectedPeriod] = useState<(typeof PERIODS)[number]['period']>('all');
   const [fromDate, setFromDate] = useState(() => getSeasonStartDate(today));

@@ -1,17 +1,15 @@
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
 import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
 import { MatchReport } from '@/components/stats/MatchReport';
 import { TimelineList } from '@/components/timeline/TimelineList';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import {
   CopyPlusIcon,
-  EllipsisVerticalIcon,
   FileSpreadsheetIcon,
   FileTextIcon,
-  ListIcon,
   RotateCcwIcon,
   ShareIcon,
 } from '@/components/ui/icons';
@@ -19,6 +17,7 @@ import { layout } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useMatch, useReplay } from '@/hooks/useMatch';
@@ -26,7 +25,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { matchId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { services, openOverlay, runCommand } = useApp();
   const runExclusively = useExclusiveAction();
   const getCommonItems = useMatchMenuItems();
@@ -90,22 +89,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   return (
     <Screen
       title={t('summary.title')}
-      actions={
-        <>
-          <IconButton
-            testID="open-timeline"
-            icon={ListIcon}
-            label={t('timeline.title')}
-            onPress={() => navigation.navigate('Timeline', { matchId })}
-          />
-          <IconButton
-            testID="match-menu"
-            icon={EllipsisVerticalIcon}
-            label={t('match.menu')}
-            onPress={openMenu}
-          />
-        </>
-      }
+      actions={<MatchHeaderActions matchId={matchId} onOpenMenu={openMenu} />}
       footer={
         <View style={layout.columns}>
           <Button

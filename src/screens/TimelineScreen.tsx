@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { TimelineList } from '@/components/timeline/TimelineList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListIcon, PlusIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
+import { useLocale } from '@/context/LocaleProvider';
 import { useMatch, useReplay } from '@/hooks/useMatch';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function TimelineScreen({ route, navigation }: ScreenProps<'Timeline'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const match = useMatch(route.params.matchId);
   const replay = useReplay(match);
   const isStarted = match.state !== 'setup';

@@ -12,8 +12,8 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 const MAX_TAP_AGE_MS = 700;
 
 /**
- * When a tap opens or closes an overlay or a screen, absorbs further touches at that point for
- * DOUBLE_TAP_INTERVAL_MS. The second tap of a double tap would hit whatever has appeared there.
+ * When a tap opens or closes an overlay or a screen, or closes a toast, absorbs further touches at
+ * that point for DOUBLE_TAP_INTERVAL_MS. A second tap would hit whatever has appeared there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
   const { overlays, toasts } = useApp();
@@ -39,7 +39,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
       unsubscribeNavigation?.();
       clearTimeout(timer);
     };
-  }, [overlays, navigation]);
+  }, [overlays, toasts, navigation]);
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
     lastTouch.current = {

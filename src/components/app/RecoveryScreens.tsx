@@ -1,8 +1,8 @@
 import { Component, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -11,7 +11,7 @@ import { TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 
 export function OpenFailure() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data } = useApp();
   return (
     <SafeAreaView style={layout.fill}>
@@ -32,7 +32,7 @@ export function OpenFailure() {
 }
 
 function RenderFailure({ onReset }: { onReset(): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { closeOverlay, exportBackup } = useApp();
   const [errorMessage, setErrorMessage] = useState<string>();
 

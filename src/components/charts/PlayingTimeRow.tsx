@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { isBelowEvenShare } from '@/domain/match/fairTime';
 import type { PlayerState } from '@/domain/match/replayState';
 import { getRatio } from '@/domain/stats/statLine';
 import { formatDuration } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -22,7 +22,7 @@ interface PlayingTimeRowProps {
 
 /** A player's court time in one match, with a marker where equal turns would have put it. */
 export function PlayingTimeRow({ label, player, scaleSec }: PlayingTimeRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { courtSec, goalkeeperSec, evenShareSec } = player;
   const isBelowShare = isBelowEvenShare(player);
   const time = formatDuration(courtSec);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { getHalfStartSec } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 import type { MatchReplay, Score } from '@/domain/match/replay';
@@ -14,7 +14,7 @@ const CHART_HEIGHT = PLOT_HEIGHT + 18;
 const MIN_LABEL_DISTANCE = 30;
 
 export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchReplay }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
   const getX = (matchSec: number) => 1 + (matchSec / Math.max(1, replay.matchSec)) * (width - 2);
@@ -65,7 +65,7 @@ export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchR
       style={styles.chart}
     >
       {size && (
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg testID="score-flow-plot" width={width} height={CHART_HEIGHT}>
           <Path
             d={[
               `M 0 ${PLOT_HEIGHT} H ${width}`,

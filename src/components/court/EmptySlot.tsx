@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import type { SlotId } from '@/domain/formations/formation';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { colors, sizes } from '@/theme';
 
 import { getSlotLabel } from '../match/labels';
@@ -22,7 +22,7 @@ interface EmptySlotProps {
 }
 
 export function EmptySlot({ slotId, rect, children, ...props }: EmptySlotProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const color = slotId === 'goalkeeper' ? 'goalkeeperText' : 'textSecondary';
   return (
     <Tappable

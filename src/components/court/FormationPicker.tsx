@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import {
   COURT_SIZE_M,
   getGoalArcPath,
@@ -58,7 +58,7 @@ interface FormationPickerProps {
 
 /** Offers the presets and custom formations of the selected formation's format. */
 export function FormationPicker({ selected, onSelect }: FormationPickerProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const customFormations = useData((state) => state.formations);
   return (
     <View role="radiogroup" aria-label={t('setup.formation')}>

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { findPlayerState } from '@/domain/match/replay';
 import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { getActivePlayers } from '@/domain/squad/player';
@@ -17,7 +16,7 @@ import { useLiveCommands } from './useLiveCommands';
 
 /** Lists the players who left the match and the squad players who are not in it. */
 export function ArrivalSheet({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const replay = useReplay(useMatch(matchId));

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { isClockCommandAllowed } from '@/domain/match/clockCommands';
 import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
@@ -17,7 +17,7 @@ export const ClockControls = memo(function ClockControls({
   matchId,
   rect,
 }: MatchProps & { rect: Rect }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const state = useMatchValue(matchId, (match) => match.state);
   const toggleType = TOGGLE_TYPES.find((type) => isClockCommandAllowed(type, state)) ?? 'start';

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getClockPhase, getOvertimeSec, getTimeoutRemainingSec } from '@/domain/match/clock';
 import { getLeastPlayed } from '@/domain/match/fairTime';
@@ -51,7 +51,7 @@ function getHeadline(t: TFunction, match: Match, nowMs: number): string {
 }
 
 function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const text = useMatchValue(matchId, (match, nowMs) => getHeadline(t, match, nowMs));
   return (
     <AppText allowFontScaling={false} style={layout.centeredText} {...props}>
@@ -61,7 +61,7 @@ function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
 }
 
 function LeastPlayed({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const players = useReplayValue(matchId, (replay) =>
     getLeastPlayed(replay.players, LEAST_PLAYED_COUNT).map(formatPlayer).join(', '),
   );

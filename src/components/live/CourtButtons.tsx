@@ -1,14 +1,14 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getFormatLabel } from '@/domain/formations/formation';
 import { getClockPhase, isHalfInProgress, isLastHalf } from '@/domain/match/clock';
 import { getMatchFormation } from '@/domain/match/setup';
-import { joinParts } from '@/hooks/useFormatters';
 import { type MatchProps, useMatch, useMatchValue } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { FormationPicker } from '../court/FormationPicker';
@@ -24,7 +24,7 @@ import { useEndHalf } from './useEndHalf';
 import { useLiveCommands } from './useLiveCommands';
 
 function FormationSheet({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeThen = useCloseThen();
@@ -50,7 +50,7 @@ export const CourtButtons = memo(function CourtButtons({
   matchId,
   rect,
 }: MatchProps & { rect: Rect }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const { requestEnd } = useEndHalf(matchId);
   const formationLabel = useMatchValue(matchId, (match) =>

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -7,6 +6,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { BENCH_HEADER_HEIGHT } from '@/domain/board/benchLayout';
 import { type Drag, type DropTarget, findDropTarget, findSourceSlotId } from '@/domain/board/drop';
 import type { Rect } from '@/domain/board/geometry';
@@ -30,7 +30,7 @@ export const DropIndicators = memo(function DropIndicators({
   targets,
   benchRect,
 }: DropIndicatorsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isFromCourt = useDerivedValue(() => {
     const currentDrag = drag.get();
     return (

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getLastPlayedTime } from '@/domain/match/eventCommands';
 import type { CountedEventType } from '@/domain/match/events';
 import { findPlayerState, getLineupAt } from '@/domain/match/replay';
 import { formatPlayer } from '@/domain/squad/player';
 import { countGoals } from '@/domain/stats/statLine';
 import { formatClock } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
 import { type MatchProps, useMatch, useMatchValue, useReplay } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, spacing } from '@/theme';
 
 import { EventIcon } from '../match/EventIcon';
@@ -35,7 +35,7 @@ const GOALKEEPER_ROW: ActionType[] = ['sub', 'goal', 'save'];
 
 /** The time with which an event logged now is stamped. */
 function EventTime({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return useMatchValue(matchId, (match, nowMs) => {
     const { half, clockSec } = getLastPlayedTime(match, nowMs);
     return joinParts(t('match.half', { half }), formatClock(clockSec));
@@ -43,7 +43,7 @@ function EventTime({ matchId }: MatchProps) {
 }
 
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data, openOverlay } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeThen = useCloseThen();

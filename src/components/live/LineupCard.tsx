@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { isBelowEvenShare } from '@/domain/match/fairTime';
 import { findPlayerState } from '@/domain/match/replay';
@@ -11,8 +11,8 @@ import type { PlayerState } from '@/domain/match/replayState';
 import type { MatchPlayer } from '@/domain/match/setup';
 import { formatPlayer } from '@/domain/squad/player';
 import { formatDuration } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
 import { type MatchProps, useReplayValue } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 import { colors } from '@/theme';
 
 import { CardFace, CardText, getDetailFontSize } from '../court/CardFace';
@@ -59,7 +59,7 @@ function CourtTime({
 }
 
 const CardContent = memo(function CardContent(props: CardContentProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { matchId, playerId, shirtNumber, name, width, position, goalCount, penaltyCard, onPress } =
     props;
   const isSuspended = usePlayerValue(

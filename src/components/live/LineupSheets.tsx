@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
+import { useLocale } from '@/context/LocaleProvider';
 import { getSlotIds, type SlotId } from '@/domain/formations/formation';
 import { getBenchPlayers } from '@/domain/match/fairTime';
 import { findPlayerState } from '@/domain/match/replay';
 import { getEntryConflict, type PlayerState } from '@/domain/match/replayState';
 import { formatDuration } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 
 import { getSlotLabel } from '../match/labels';
 import { type PlayerOption, PlayerPicker } from '../match/PlayerPicker';
@@ -18,7 +17,7 @@ import { Sheet } from '../ui/Sheet';
 import { useLiveCommands } from './useLiveCommands';
 
 function useLineupOptions(matchId: string) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const format = useMatchValue(matchId, (match) => match.format);
   // Follows the clock, so that a player becomes selectable when their suspension ends.
@@ -65,7 +64,7 @@ function useLineupOptions(matchId: string) {
 
 /** Offers by taps every lineup change that dragging the player's card can make. */
 export function SubstituteSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const closeThen = useCloseThen();
   const { replay, movePlayer, getBenchOptions, getSlotOptions } = useLineupOptions(matchId);
   const player = findPlayerState(replay, playerId);
@@ -93,7 +92,7 @@ export function SubstituteSheet({ matchId, playerId }: MatchProps & { playerId: 
 }
 
 export function EmptySlotSheet({ matchId, slotId }: MatchProps & { slotId: SlotId }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { getBenchOptions, getCourtOptions } = useLineupOptions(matchId);
   return (
     <Sheet title={getSlotLabel(t, slotId)}>

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
 import { type MatchProps, useMatch } from '@/hooks/useMatch';
 
@@ -13,7 +12,7 @@ import { useEndHalf } from './useEndHalf';
 import { useLiveCommands } from './useLiveCommands';
 
 export function LiveMenu({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay, getMatch, ticker } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const { requestEnd } = useEndHalf(matchId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getMatchFormation } from '@/domain/match/setup';
 import type { MatchProps } from '@/hooks/useMatch';
 import { createId } from '@/services/createId';
@@ -9,7 +9,7 @@ import { createId } from '@/services/createId';
 import { FormationNameSheet } from '../match/FormationNameSheet';
 
 export function SaveFormationSheet({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { getMatch, runCommand } = useApp();
   const [draft] = useState(() => ({
     ...getMatchFormation(getMatch(matchId)),

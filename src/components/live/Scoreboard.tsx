@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getClockPhase, getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
 import { formatClock } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText, type AppTextProps } from '../ui/AppText';
@@ -90,7 +90,7 @@ function TeamScore({
   height,
   onPress,
 }: PartProps & { team: keyof typeof TEAMS; onPress(): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { testID, score, color, name, action } = TEAMS[team];
   const goalCount = useReplayValue(matchId, (replay) => replay[score]);
   return (
@@ -112,7 +112,7 @@ function TeamScore({
 }
 
 export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps & { rect: Rect }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const isAdjustable = useMatchValue(matchId, isHalfInProgress);
   const half = useMatchValue(matchId, (match) => match.currentHalf);

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { CourtLayout } from '@/domain/board/courtLayout';
 import { type Drag, type DropTarget, resolveDrop } from '@/domain/board/drop';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -26,7 +26,7 @@ export function useDragController({
   court,
   onTouchChange,
 }: DragControllerOptions) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { runLiveCommand, reportRefusal } = useLiveCommands(matchId);
   const drag = useSharedValue<Drag | null>(null);
   const sharedTargets = useSharedValue(targets);

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getElapsedSec, isClockForgotten, isLastHalf, shouldOfferTrim } from '@/domain/match/clock';
 import { isClockCommandAllowed } from '@/domain/match/clockCommands';
 import { formatClock } from '@/domain/time';
@@ -12,7 +11,7 @@ type EndCommandType = 'endHalf' | 'endMatch';
 
 /** The questions that precede the end of a half or of the match. */
 export function useEndHalf(matchId: string) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { getMatch, openOverlay, ticker } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import type { ToastAction } from '@/context/toastStore';
 import type { Acceptance, Refusal } from '@/domain/match/commandResult';
 import type { Command } from '@/domain/match/commands';
@@ -21,7 +20,7 @@ const SHOT_TYPES: EventType[] = ['goal', 'sevenGoal', 'sevenMiss', 'miss', 'save
 
 /** Runs the commands of Live Match, each with its haptic signal, toast and follow-up prompt. */
 export function useLiveCommands(matchId: string) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const app = useApp();
   const offerRedCard = useRedCardPrompt();
   const getNowMs = () => app.data.getState().nowMs;

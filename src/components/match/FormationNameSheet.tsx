@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { type Formation, getFormatLabel } from '@/domain/formations/formation';
 import { createFormationNameField } from '@/domain/forms/formationForm';
 import { useDescribeError } from '@/hooks/useDescribeError';
@@ -15,7 +14,7 @@ interface FormationNameSheetProps {
 
 /** Saves formation as a custom formation, under the name that the coach enters. */
 export function FormationNameSheet({ title, formation, onSaved }: FormationNameSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { saveFormation, showToast } = useApp();
   const customFormations = useData((state) => state.formations);
   return (

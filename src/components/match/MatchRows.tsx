@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { getFormatLabel } from '@/domain/formations/formation';
 import { getClockPhase, getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 import { formatScore, type Score } from '@/domain/match/replay';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
-import { joinParts, NO_VALUE, useFormatters } from '@/hooks/useFormatters';
 import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
+import { joinParts, NO_VALUE } from '@/locales/formatters';
 import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -27,7 +27,7 @@ interface MatchRowProps {
 }
 
 function ClockStatus({ matchId }: MatchProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const status = useMatchValue(matchId, (match, nowMs) =>
     joinParts(
       t(`phases.${getClockPhase(match, nowMs)}`),
@@ -46,8 +46,7 @@ function ClockStatus({ matchId }: MatchProps) {
 }
 
 export function UnfinishedMatchCard({ match, score, ...pressProps }: MatchRowProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const isStarted = match.state !== 'setup';
   const title = getOpponentLabel(t, match);
   const caption = joinParts(formatDate(match.date), getFormatLabel(match.format));
@@ -73,8 +72,7 @@ export function UnfinishedMatchCard({ match, score, ...pressProps }: MatchRowPro
 }
 
 export function PlayedMatchRow({ match, score, ...pressProps }: MatchRowProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const result = getMatchResult(score);
   const title = getOpponentLabel(t, match);
   const caption = joinParts(formatDate(match.date), getFormatLabel(match.format));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { PlayerIdentity } from '@/domain/squad/player';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { findEvent } from '@/domain/match/eventCommands';
 import { getLineupAt } from '@/domain/match/replay';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
@@ -13,7 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { PlayerPicker } from './PlayerPicker';
 
 export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { runCommand } = useApp();
   const navigation = useAppNavigation();
   const closeThen = useCloseThen();

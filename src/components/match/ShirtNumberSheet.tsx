@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useLocale } from '@/context/LocaleProvider';
 import { createShirtNumberField } from '@/domain/forms/playerForm';
 import type { MatchPlayer } from '@/domain/match/setup';
 import { formatPlayer } from '@/domain/squad/player';
@@ -15,7 +14,7 @@ interface ShirtNumberSheetProps {
 }
 
 export function ShirtNumberSheet({ player, players, onSave }: ShirtNumberSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const otherPlayers = players.filter(({ playerId }) => playerId !== player.playerId);
   const schema = createShirtNumberField(otherPlayers, useDescribeError());
   const initialText = String(player.shirtNumber);

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { createTimeField, type TimeText, toTimeText } from '@/domain/forms/fields';
 import { useDescribeError } from '@/hooks/useDescribeError';
 
@@ -24,7 +24,7 @@ interface TimeFieldsProps {
 
 /** The minutes and seconds inputs, as two children for a row. */
 export function TimeFields({ value, isInvalid, onChange }: TimeFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return TIME_PARTS.map((part) => (
     <Field key={part} label={t(`timeline.${part}`)} style={layout.fill}>
       <Input
@@ -48,7 +48,7 @@ interface TimeSheetProps {
 
 /** Edits the clock or a half's duration. */
 export function TimeSheet({ title, initialSec, onSave }: TimeSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const closeThen = useCloseThen();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ time: createTimeField(useDescribeError()) })),

@@ -5,7 +5,7 @@ import type { Refusal } from '@/domain/match/commandResult';
 import { findRosterEntry, type Match } from '@/domain/match/match';
 import type { TimelineEntry } from '@/domain/match/replay';
 import { formatPlayer } from '@/domain/squad/player';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 
 export function getOpponentLabel(t: TFunction, { opponent }: Match): string {
   return opponent || t('match.unnamed');

@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/context/appContext';
-import { joinParts, useFormatters } from '@/hooks/useFormatters';
+import { useLocale } from '@/context/LocaleProvider';
+import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { Dialog } from '../ui/Dialog';
@@ -12,8 +12,7 @@ import { getMatchTitle } from './labels';
 
 /** Returns a function that gives the Edit and Delete items, which every match menu ends with. */
 export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const { openOverlay, getMatch, deleteMatch, toasts } = useApp();
   const navigation = useAppNavigation();
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import type { Acceptance } from '@/domain/match/commandResult';
 import { getRedCardCandidateId } from '@/domain/match/eventCommands';
 import type { Match } from '@/domain/match/match';
@@ -10,7 +9,7 @@ import { getPlayerLabel } from './labels';
 
 /** Returns a function that offers the red card if result gave a player a third suspension. */
 export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) => void {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay, runCommand, toasts } = useApp();
   return (previousMatch, result) => {
     const playerId = getRedCardCandidateId(previousMatch, result);

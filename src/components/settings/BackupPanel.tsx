@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { type Backup, MAX_BACKUP_MB } from '@/domain/backup/backup';
 import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { Dialog, ProgressDialog } from '../ui/Dialog';
 import { DownloadIcon, HistoryIcon, UploadIcon } from '../ui/icons';
@@ -14,8 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { PanelHeader } from '../ui/Panel';
 
 export function BackupPanel() {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const app = useApp();
   const lastBackupAt = useData((state) => state.settings.lastBackupAt);
   const restoreAction = useData((state) => state.restoreAction);

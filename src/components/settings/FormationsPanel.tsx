@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { type Formation, getFormatLabel } from '@/domain/formations/formation';
 
 import { FormationThumbnail } from '../court/FormationPicker';
@@ -14,7 +14,7 @@ import { ListRow } from '../ui/ListRow';
 import { Panel, PanelHeader } from '../ui/Panel';
 
 function FormationRow({ formation }: { formation: Formation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay, deleteFormation } = useApp();
   const { id, name, format, slots } = formation;
 
@@ -60,7 +60,7 @@ function FormationRow({ formation }: { formation: Formation }) {
 }
 
 export function FormationsPanel() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const formations = useData((state) => state.formations);
   if (formations.length === 0) {
     return (

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getRecordKind } from '@/services/storage/records';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -19,7 +19,7 @@ const KIND_LABEL_KEYS = {
 
 /** Reports the stored records that could not be read. A dismissible notice stays dismissed. */
 export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { data, rebuildSquad, showToast } = useApp();
   const records = useData((state) => state.unreadableRecords);
   const dismissedKeys = useData((state) => state.settings.dismissedRecordKeys);

@@ -1,7 +1,7 @@
 import { type Control, useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { type Format, FORMATS, getFormatLabel } from '@/domain/formations/formation';
 import type { MatchFormValues } from '@/domain/forms/matchForm';
 import { MAX_HALVES } from '@/domain/match/match';
@@ -34,7 +34,7 @@ export function DetailsFields({
   isOpponentFocused,
   onFormatChange,
 }: DetailsFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { errors } = useFormState({ control });
   const date = useController({ control, name: 'date' }).field;
   const halves = useController({ control, name: 'halves' }).field;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -42,7 +42,7 @@ export function SquadChecklist({
   onChange,
   onReuseLastSquad,
 }: SquadChecklistProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const navigation = useAppNavigation();
   // A selected player's entry may carry a number for this match only.

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getCourtLayout, getPreferredCourtHeight, getSlotRect } from '@/domain/board/courtLayout';
 import type { Formation, Slot, SlotId } from '@/domain/formations/formation';
 import { findSlotId, moveInLineup } from '@/domain/match/lineup';
 import type { Lineup } from '@/domain/match/match';
 import type { MatchPlayer } from '@/domain/match/setup';
 import { formatPlayer } from '@/domain/squad/player';
-import { joinParts } from '@/hooks/useFormatters';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
 
 import { CardFace } from '../court/CardFace';
@@ -41,7 +41,7 @@ function LineupCourt({
   lineup,
   onChange,
 }: StartingLineupProps & { width: number }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const { format, id: formationId } = formation;
   const court = useMemo(() => {
@@ -109,7 +109,7 @@ export function StartingLineup({
   onFillSlots,
   ...props
 }: StartingLineupProps & { onFillSlots(): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [size, handleLayout] = useLayoutSize();
   return (
     <Panel

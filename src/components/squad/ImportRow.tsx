@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { MAX_NAME_LENGTH } from '@/domain/squad/player';
 import type { ReviewedRow, RowEdit } from '@/domain/squadList/reviewSquadList';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -41,7 +41,7 @@ interface ImportRowProps {
 }
 
 export function ImportRow({ row, edit, onEdit }: ImportRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { status, lineNumber } = row;
   const line = t('paste.line', { number: lineNumber });
   const isIncluded = status.kind !== 'excluded';

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useApp, useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { createPlayerFormSchema } from '@/domain/forms/playerForm';
 import {
   formatPlayer,
@@ -34,7 +34,7 @@ interface PlayerSheetProps {
 }
 
 export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { addPlayers, updatePlayer, openOverlay } = useApp();
   const closeThen = useCloseThen();
   const otherPlayers = getActivePlayers(useData((state) => state.players)).filter(

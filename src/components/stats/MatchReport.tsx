@@ -1,13 +1,14 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { getFormatLabel } from '@/domain/formations/formation';
 import type { Match } from '@/domain/match/match';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
 import { formatPlayer } from '@/domain/squad/player';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatDuration } from '@/domain/time';
-import { joinParts, useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 
 import { PlayingTimeRow } from '../charts/PlayingTimeRow';
 import { ScoreFlowChart } from '../charts/ScoreFlowChart';
@@ -29,7 +30,7 @@ interface ReportProps {
 }
 
 function Result({ match, replay }: ReportProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const breakScores = replay.halfScores.slice(0, -1).map(formatScore);
   return (
     <>
@@ -52,10 +53,21 @@ function Result({ match, replay }: ReportProps) {
   );
 }
 
+function PlayerTable({ replay }: Pick<ReportProps, 'replay'>) {
+  const { t } = useLocale();
+  // The table starts below the fold, so it follows the screen's first frame.
+  const players = useDeferredValue<MatchReplay['players'] | null>(replay.players, null);
+  return (
+    <View>
+      <PanelHeader title={t('summary.players')} />
+      {players && <StatTable rows={players} columnKeys={COLUMN_KEYS} rowTestId="summary-row" />}
+    </View>
+  );
+}
+
 /** Everything on Summary above the timeline. A match with no goals leads with playing time. */
-export function MatchReport({ match, replay }: ReportProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+export const MatchReport = memo(function MatchReport({ match, replay }: ReportProps) {
+  const { t, formatDate } = useLocale();
   const hasScore = getMatchResult(replay) !== null;
   const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
   return (
@@ -79,12 +91,9 @@ export function MatchReport({ match, replay }: ReportProps) {
           />
         ))}
       </Panel>
-      <View>
-        <PanelHeader title={t('summary.players')} />
-        <StatTable rows={replay.players} columnKeys={COLUMN_KEYS} rowTestId="summary-row" />
-      </View>
+      <PlayerTable replay={replay} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ score: { letterSpacing: 2 } });

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { getRatio } from '@/domain/stats/statLine';
-import { useFormatters } from '@/hooks/useFormatters';
 import { fontScaleLimits, spacing } from '@/theme';
 
 import { Bar } from '../charts/Bar';
@@ -41,14 +40,13 @@ interface RatioMetricProps {
 }
 
 export function RatioMetric({ label, part, total, testID }: RatioMetricProps) {
-  const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const { t, formatPercent } = useLocale();
   const ratio = getRatio(part, total);
   return (
     <View accessible style={styles.ratio}>
       <View style={layout.row}>
         <AppText style={layout.fill}>
-          {label}{' '}
+          <AppText>{label}</AppText>{' '}
           {total > 0 && (
             <AppText variant="caption">{t('playerCard.ratio', { part, total })}</AppText>
           )}

@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { type Appearance, getGoalsPerMatch, type PlayerStats } from '@/domain/stats/seasonStats';
 import { countGoals, countSevenThrows, countShots, getCourtShare } from '@/domain/stats/statLine';
 import { formatDuration } from '@/domain/time';
-import { joinParts, useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { gradients } from '@/theme';
 
 import { FORM_MATCH_COUNT, FormChart } from '../charts/FormChart';
@@ -24,8 +24,7 @@ const TOTAL_KEYS: ColumnKey[] = ['bench', 'misses', 'saves', 'twoMin', 'yellow',
 const INITIAL_MATCH_COUNT = 10;
 
 function MatchCharts({ stats: { appearances, courtSec } }: { stats: PlayerStats }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const [visibleCount, setVisibleCount] = useState(INITIAL_MATCH_COUNT);
   if (appearances.length === 0) {
     return (
@@ -74,9 +73,8 @@ function MatchCharts({ stats: { appearances, courtSec } }: { stats: PlayerStats 
 }
 
 export function PlayerReport({ stats }: { stats: PlayerStats }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
-  const { formatPercent, formatDecimal, formatTotalTime } = formatters;
+  const formatters = useLocale();
+  const { t, formatPercent, formatDecimal, formatTotalTime } = formatters;
   const courtShare = getCourtShare(stats);
   return (
     <>

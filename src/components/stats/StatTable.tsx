@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -8,10 +7,10 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { clamp, sumValues } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
 import { sortRows } from '@/domain/stats/sortRows';
-import { useFormatters } from '@/hooks/useFormatters';
 import { colors, fontScaleLimits, gradients, sizes } from '@/theme';
 
 import { ChevronRightIcon } from '../ui/icons';
@@ -41,8 +40,8 @@ interface StatTableProps {
 
 /** A sortable table whose name column stays in place while the other columns scroll. */
 export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTableProps) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const formatters = useLocale();
+  const { t } = formatters;
   const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.flowing);
   const [sort, setSort] = useState<Sort | null>(null);
   const scrollX = useSharedValue(0);

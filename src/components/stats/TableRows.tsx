@@ -1,11 +1,12 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
+import { useLocale } from '@/context/LocaleProvider';
+import { sumValues } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
 import type { SortDirection } from '@/domain/stats/sortRows';
-import { joinParts, useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/navigation/routes';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -14,6 +15,8 @@ import { ArrowDownIcon, ArrowUpIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { type ColumnKey, formatCell, type StatRow } from './columns';
+
+const INITIAL_CELL_COUNT = 5;
 
 export interface Sort {
   key: ColumnKey | 'player';
@@ -42,7 +45,7 @@ export function HeaderRow({
   sort,
   onSort,
 }: RowProps & { sort: Sort | null; onSort(sort: Sort): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   function renderCell(key: Sort['key'], column: string, style: ViewStyle[]) {
     const direction = sort?.key === key ? sort.direction : null;
@@ -87,9 +90,11 @@ export const BodyRow = memo(function BodyRow({
   row,
   testID,
 }: RowProps & { row: StatRow; testID: string }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const formatters = useLocale();
+  const { t } = formatters;
   const navigation = useAppNavigation();
+  // The cells that start off screen on a phone follow the first frame.
+  const cellCount = useDeferredValue(tableLayout.columns.length, INITIAL_CELL_COUNT);
   const cells = tableLayout.columns.map((column) => ({
     ...column,
     text: formatCell(column.key, row, formatters),
@@ -113,7 +118,7 @@ export const BodyRow = memo(function BodyRow({
         </AppText>
         {row.isFormer && <AppText variant="caption">{t('stats.formerPlayer')}</AppText>}
       </Animated.View>
-      {cells.map(({ key, width, text }) => (
+      {cells.slice(0, cellCount).map(({ key, width, text }) => (
         <AppText
           key={key}
           testID={`cell-${key}`}
@@ -122,6 +127,9 @@ export const BodyRow = memo(function BodyRow({
           {text}
         </AppText>
       ))}
+      {cellCount < cells.length && (
+        <View style={{ width: sumValues(cells.slice(cellCount).map(({ width }) => width)) }} />
+      )}
     </Tappable>
   );
 });

@@ -7,7 +7,7 @@ import {
   getShootingRatio,
   type StatLine,
 } from '@/domain/stats/statLine';
-import { type Formatters, NO_VALUE } from '@/hooks/useFormatters';
+import { type Formatters, NO_VALUE } from '@/locales/formatters';
 import type { Translation } from '@/locales/translation';
 
 export type StatRow = StatLine &

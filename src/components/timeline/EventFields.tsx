@@ -1,7 +1,7 @@
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { getSlotIds } from '@/domain/formations/formation';
 import type { EventFormValues } from '@/domain/forms/eventForm';
 import { parseTimeText } from '@/domain/forms/fields';
@@ -10,8 +10,8 @@ import type { Match } from '@/domain/match/match';
 import { getLineupAt } from '@/domain/match/replay';
 import { createRange } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
-import { joinParts } from '@/hooks/useFormatters';
 import { useReplay } from '@/hooks/useMatch';
+import { joinParts } from '@/locales/formatters';
 
 import { getPlayerLabel, getSlotLabel } from '../match/labels';
 import { TimeFields } from '../match/TimeSheet';
@@ -37,7 +37,7 @@ function useField<Name extends keyof EventFormValues>(
 }
 
 export function EventFields({ control, match, editedEvent }: EventFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const type = useField(control, 'type');
   const half = useField(control, 'half');
   const time = useField(control, 'time');

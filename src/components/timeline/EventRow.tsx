@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { isGoalType, type MatchEvent } from '@/domain/match/events';
 import { findRosterEntry, type Match } from '@/domain/match/match';
 import { formatScore, type TimelineEntry } from '@/domain/match/replay';
 import { formatClock } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/navigation/routes';
 import { type ColorName, colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
@@ -77,7 +77,7 @@ interface EventRowProps {
 }
 
 export function EventRow({ match, entry, isNested }: EventRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay } = useApp();
   const navigation = useAppNavigation();
   const { event, playerId, conflict } = entry;
@@ -119,7 +119,7 @@ interface GroupRowProps {
 }
 
 export function SubstitutionGroupRow({ match, entries, isExpanded, onPress }: GroupRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const listNames = (key: 'playerId' | 'outId') =>
     entries.flatMap((entry) => findRosterEntry(match, entry[key])?.name ?? []).join(', ');
   const incomingNames = listNames('playerId');

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import type { Match } from '@/domain/match/match';
 import type { MatchReplay } from '@/domain/match/replay';
@@ -21,7 +21,7 @@ export function RecentEvents({
   replay: MatchReplay;
   rect: Rect;
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const rowCount = Math.floor((rect.height - sizes.touchTarget) / sizes.row);
   if (rowCount < 1) return null;
   const entries = replay.entries.slice(-rowCount).reverse();
@@ -34,7 +34,7 @@ export function RecentEvents({
       <View style={[layout.box, layout.attached, layout.fill]}>
         {entries.length === 0 && (
           <AppText color="textSecondary" style={layout.panelPadding}>
-            {t('timeline.emptyMessage')}
+            {t('timeline.emptyTitle')}
           </AppText>
         )}
       </View>

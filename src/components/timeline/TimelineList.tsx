@@ -1,14 +1,14 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
 import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
 
 import { TimeSheet } from '../match/TimeSheet';
@@ -21,7 +21,7 @@ import { PanelHeader } from '../ui/Panel';
 import { EventRow, SubstitutionGroupRow } from './EventRow';
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { openOverlay, runCommand, showToast, undoLastStep } = useApp();
   const { half, durationSec, score } = row;
   const title = t('match.half', { half });
@@ -64,12 +64,15 @@ interface TimelineListProps {
 }
 
 export function TimelineList({ match, replay, order, header }: TimelineListProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const rows = useMemo(
     () => getTimelineRows(match, replay, order, expandedKeys),
     [match, replay, order, expandedKeys],
   );
+
+  // Below a header the rows start off screen, so they follow the first frame.
+  const areRowsVisible = useDeferredValue(true, !header);
 
   function toggleGroup(key: string): void {
     setExpandedKeys((keys) =>
@@ -108,7 +111,7 @@ export function TimelineList({ match, replay, order, header }: TimelineListProps
   return (
     <List
       testID="timeline"
-      data={rows}
+      data={areRowsVisible ? rows : null}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}

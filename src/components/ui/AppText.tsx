@@ -11,14 +11,14 @@ export interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color, style, ...props }: AppTextProps) {
   const colorStyle =
     colorStyles[color ?? (variant === 'caption' ? 'textSecondary' : 'textPrimary')];
-  // Inter's tabular figures also widen the hyphen, so text without digits does not use them.
-  const isWordsOnly = typeof props.children === 'string' && !/\d/.test(props.children);
+  // Inter's tabular figures also widen the hyphen, so hyphenated text uses them only for a time.
+  const isHyphenated = typeof props.children === 'string' && /^[^:]*-[^:]*$/.test(props.children);
   return (
     <Text
       maxFontSizeMultiplier={fontScaleLimits.flowing}
       lineBreakStrategyIOS="hangul-word"
       {...props}
-      style={[styles.base, !isWordsOnly && styles.tabular, styles[variant], colorStyle, style]}
+      style={[styles.base, !isHyphenated && styles.tabular, styles[variant], colorStyle, style]}
     />
   );
 }

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useApp } from '@/context/appContext';
-import { joinParts, useFormatters } from '@/hooks/useFormatters';
+import { useLocale } from '@/context/LocaleProvider';
+import { joinParts } from '@/locales/formatters';
 
 import { Field, type FieldProps, FieldValue } from './Field';
 import { CalendarDaysIcon } from './icons';
@@ -17,7 +18,7 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({ label, date, style, onChange }: DateFieldProps) {
   const { services, openOverlay } = useApp();
-  const { formatDate, language } = useFormatters();
+  const { formatDate, language } = useLocale();
   // The element is kept in state, because Android's dialog resets when its props change.
   const [dialog, setDialog] = useState<ReactElement | null>(null);
 

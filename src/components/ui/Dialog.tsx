@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/context/LocaleProvider';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,7 +31,7 @@ export function Dialog({
   onConfirm,
   onCancel,
 }: DialogProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const closeThen = useCloseThen();
   return (
     <Sheet isDialog title={title} caption={caption}>

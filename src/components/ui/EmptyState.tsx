@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { colors, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -33,7 +33,7 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
 }
 
 export function LoadingState({ message }: { message?: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const text = message ?? t('common.loading');
   return (
     <View testID="loading" style={[layout.centered, styles.container]}>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useData } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ export interface HeaderProps {
 }
 
 function NotSavedMark() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const hasWriteFailure = useData((state) => state.hasWriteFailure);
   if (!hasWriteFailure) return null;
   return (
@@ -33,7 +33,7 @@ function NotSavedMark() {
 }
 
 export function Header({ title, isTab, actions }: HeaderProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { type ColorName, colors, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';

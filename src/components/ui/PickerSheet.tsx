@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from './Button';
 import { useCloseThen } from './OverlayHost';
@@ -19,7 +20,7 @@ export function PickerSheet<Value>({
   renderPicker,
   onConfirm,
 }: PickerSheetProps<Value>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const closeThen = useCloseThen();
   const [value, setValue] = useState(initialValue);
   return (

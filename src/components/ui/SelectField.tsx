@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useApp } from '@/context/appContext';
-import { joinParts } from '@/hooks/useFormatters';
+import { joinParts } from '@/locales/formatters';
 import { colors } from '@/theme';
 
 import { Field, type FieldProps, FieldValue } from './Field';

@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,15 +11,6 @@ import { IconButton } from './Button';
 import { XIcon } from './icons';
 import { layout } from './layout';
 import { Backdrop } from './OverlayHost';
-
-const ENTRY_ANIMATION = {
-  animationName: {
-    from: { transform: [{ translateY: 20 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: '120ms',
-  animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
 
 export interface SheetProps {
   title: string;
@@ -42,10 +32,9 @@ export function Sheet({
   hasUnsavedInput,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { closeOverlay } = useApp();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Backdrop hasUnsavedInput={hasUnsavedInput}>
@@ -56,15 +45,10 @@ export function Sheet({
           isDialog && styles.dialogArea,
         ]}
       >
-        <Animated.View
+        <View
           role="dialog"
           aria-label={title}
-          style={[
-            layout.box,
-            styles.sheet,
-            !isDialog && { paddingBottom: insets.bottom },
-            !isMotionReduced && ENTRY_ANIMATION,
-          ]}
+          style={[layout.box, styles.sheet, !isDialog && { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
             {leading}
@@ -89,7 +73,7 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-        </Animated.View>
+        </View>
       </View>
     </Backdrop>
   );

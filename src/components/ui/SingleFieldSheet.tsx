@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
+
+import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from './Button';
 import { FormError } from './Field';
@@ -27,7 +28,7 @@ export function SingleFieldSheet<Value>({
   onSave,
   ...inputProps
 }: SingleFieldSheetProps<Value>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const closeThen = useCloseThen();
   const { control, handleSubmit, formState } = useForm<
     { value: string },

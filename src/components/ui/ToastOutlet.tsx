@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useApp } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { useStoreState } from '@/context/store';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
@@ -15,7 +15,7 @@ const MAX_LARGE_TEXT_LENGTH = 30;
 
 /** Shows the toast while its screen is focused. Only its buttons take touches. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toasts } = useApp();
   const toast = useStoreState(toasts);
   const isFocused = useIsFocused();

@@ -1,4 +1,5 @@
 import type { BenchOrder } from '../match/fairTime';
+import { clamp } from '../math';
 import { getCardSize, MIN_CARD_WIDTH, type Rect, type Size } from './geometry';
 
 export const BENCH_HEADER_HEIGHT = 24;
@@ -17,29 +18,22 @@ export interface BenchLayout extends Omit<BenchGrid, 'height'> {
   capacity: number;
 }
 
-/** Returns the grid with the largest cards that fits size, or else the one with the smallest. */
-export function findBenchGrid(size: Size, cellCount: number, maxCardWidth: number): BenchGrid {
-  const countColumns = (cardWidth: number) =>
-    Math.max(1, Math.floor((size.width + CARD_GAP) / (cardWidth + CARD_GAP)));
-  // Slightly smaller cards in one more column look better than wide gaps.
-  for (
-    let columnCount = countColumns(Math.max(MIN_CARD_WIDTH, maxCardWidth * 0.85));
-    ;
-    columnCount += 1
-  ) {
-    const cardSize = getCardSize(
-      Math.min(maxCardWidth, (size.width + CARD_GAP) / columnCount - CARD_GAP),
-    );
+/** Returns the grid whose cards are nearest to cardWidth and fit size, or else the smallest. */
+export function findBenchGrid(size: Size, cellCount: number, cardWidth: number): BenchGrid {
+  const rowWidth = size.width + CARD_GAP;
+  const maxColumnCount = Math.floor(rowWidth / (MIN_CARD_WIDTH + CARD_GAP));
+  const minColumnCount = clamp(Math.round(rowWidth / (cardWidth + CARD_GAP)), 1, maxColumnCount);
+  for (let columnCount = minColumnCount; ; columnCount += 1) {
+    const cardSize = getCardSize(rowWidth / columnCount - CARD_GAP);
     const rowCount = Math.ceil(cellCount / columnCount);
     const height = BENCH_HEADER_HEIGHT + rowCount * (cardSize.height + CARD_GAP);
-    if (height <= size.height || columnCount >= countColumns(MIN_CARD_WIDTH)) {
+    if (height <= size.height || columnCount >= maxColumnCount)
       return { cardSize, columnCount, height };
-    }
   }
 }
 
-export function getBenchLayout(rect: Rect, cellCount: number, maxCardWidth: number): BenchLayout {
-  const { cardSize, columnCount } = findBenchGrid(rect, cellCount, maxCardWidth);
+export function getBenchLayout(rect: Rect, cellCount: number, cardWidth: number): BenchLayout {
+  const { cardSize, columnCount } = findBenchGrid(rect, cellCount, cardWidth);
   const rowCount = Math.floor(
     (rect.height - BENCH_HEADER_HEIGHT + CARD_GAP) / (cardSize.height + CARD_GAP),
   );

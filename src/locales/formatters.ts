@@ -1,19 +1,28 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
-import { useData } from '@/context/appContext';
-import { formatDuration, formatHoursAndMinutes, formatLocalDate } from '@/domain/time';
+import { formatDuration, formatHoursAndMinutes } from '@/domain/time';
 
 export const NO_VALUE = '–';
 
-function createFormatters(t: TFunction, language: string, today: string) {
+/** Caches the texts without placeholders, which every row of a list or table asks for again. */
+function memoizeTranslations(translate: TFunction): TFunction {
+  const texts: Partial<Record<string, string>> = {};
+  const translateKey = translate as (key: string, values?: object) => string;
+  const memoized: typeof translateKey = (key, values) =>
+    values ? translateKey(key, values) : (texts[key] ??= translateKey(key));
+  return memoized as TFunction;
+}
+
+export function createFormatters(translate: TFunction, language: string, today: string) {
+  const t = memoizeTranslations(translate);
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
   const decimalFormat = new Intl.NumberFormat(language, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
   return {
+    t,
     language,
     /** The local YYYY-MM-DD date. */
     today,
@@ -38,22 +47,6 @@ function createFormatters(t: TFunction, language: string, today: string) {
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
-
-// Intl constructors are slow, so all components share the latest result.
-let cachedFormatters: Formatters | undefined;
-
-function getFormatters(t: TFunction, language: string, today: string): Formatters {
-  if (cachedFormatters?.language !== language || cachedFormatters.today !== today) {
-    cachedFormatters = createFormatters(t, language, today);
-  }
-  return cachedFormatters;
-}
-
-export function useFormatters(): Formatters {
-  const { t, i18n } = useTranslation();
-  const today = useData((state) => formatLocalDate(state.nowMs));
-  return getFormatters(t, i18n.language, today);
-}
 
 /** Joins the non-empty parts of a caption. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {

@@ -1,0 +1,26 @@
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatLocalDate } from '@/domain/time';
+import { createFormatters, type Formatters } from '@/locales/formatters';
+
+import { useApp, useData } from './appContext';
+
+export const LocaleContext = createContext<Formatters | null>(null);
+
+/** useTranslation and the Intl constructors are slow to set up, so all components share one result. */
+export function LocaleProvider({ children }: { children: ReactNode }) {
+  const { i18n } = useApp();
+  const { t } = useTranslation('translation', { i18n });
+  const { language } = i18n;
+  const today = useData((state) => formatLocalDate(state.nowMs));
+  const formatters = useMemo(() => createFormatters(t, language, today), [t, language, today]);
+  return <LocaleContext value={formatters}>{children}</LocaleContext>;
+}
+
+/** Returns t and the formatters of the active language. */
+export function useLocale(): Formatters {
+  const formatters = useContext(LocaleContext);
+  if (!formatters) throw new Error('useLocale was called outside LocaleProvider');
+  return formatters;
+}
