@@ -14,6 +14,7 @@
         overflow: hidden;
         background: #121619;
         color-scheme: dark;
+        word-break: keep-all;
       }
       #root {
         display: flex;

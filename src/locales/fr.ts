@@ -180,7 +180,7 @@ const fr: Translation = {
     suspensionEnded: 'Fin des deux minutes\u00a0: {{player}}',
     yellow: 'Jaune',
     red: 'Rouge',
-    substitute: 'Changement',
+    substitute: 'Remplacer',
     moveToBench: 'Sur le banc',
     comesOnFor: 'Entre à la place de',
     replaceWith: 'Faire entrer',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApp, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getRecordKind } from '@/services/storage/records';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, sizes } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -51,13 +51,13 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
       </View>
       <AppText>{[...new Set(details)].join('\n')}</AppText>
       <AppText variant="caption">{t('storage.unreadableMessage')}</AppText>
-      <View style={styles.actions}>
+      <View style={layout.buttonRow}>
         {records.some(({ reason }) => reason === 'readFailed') && (
           <Button
             testID="retry-load"
             label={t('common.tryAgain')}
             onPress={data.loadData}
-            style={styles.action}
+            style={layout.wrappingButton}
           />
         )}
         {records.some(({ key }) => getRecordKind(key) === 'players') && (
@@ -65,7 +65,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
             testID="rebuild-squad"
             label={t('storage.rebuildSquad')}
             onPress={recoverSquad}
-            style={styles.action}
+            style={layout.wrappingButton}
           />
         )}
         {isDismissible && (
@@ -75,7 +75,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
             onPress={() =>
               data.updateSettings({ dismissedRecordKeys: records.map(({ key }) => key) })
             }
-            style={styles.action}
+            style={layout.wrappingButton}
           />
         )}
       </View>
@@ -85,6 +85,4 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
 
 const styles = StyleSheet.create({
   notice: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -36,19 +36,19 @@ export function Dialog({
   return (
     <Sheet isDialog title={title} caption={caption}>
       <AppText>{message}</AppText>
-      <View style={layout.columns}>
+      <View style={layout.buttonRow}>
         <Button
           testID="dialog-cancel"
           label={cancelLabel ?? t('common.cancel')}
           onPress={() => closeThen(onCancel)}
-          style={layout.fill}
+          style={layout.wrappingButton}
         />
         <Button
           testID="dialog-confirm"
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={() => closeThen(onConfirm)}
-          style={layout.fill}
+          style={layout.wrappingButton}
         />
       </View>
     </Sheet>

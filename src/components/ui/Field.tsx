@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, sizes, spacing } from '@/theme';
+import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { type IconComponent, TriangleAlertIcon } from './icons';
@@ -16,7 +16,9 @@ export interface FieldProps {
 export function Field({ label, style, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={fontScaleLimits.fixed}>
+        {label}
+      </AppText>
       {children}
     </View>
   );
@@ -31,8 +33,13 @@ interface FieldValueProps {
 /** The face of a field whose value is chosen in a picker. */
 export function FieldValue({ text, icon: Icon, isPressed }: FieldValueProps) {
   return (
-    <View style={[fieldStyles.input, layout.row, isPressed && styles.pressed]}>
-      <AppText variant="input" numberOfLines={1} style={layout.fill}>
+    <View style={[fieldStyles.input, layout.row, styles.value, isPressed && styles.pressed]}>
+      <AppText
+        variant="input"
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        style={layout.fill}
+      >
         {text}
       </AppText>
       <Icon size={sizes.smallIcon} color={colors.textPrimary} />
@@ -68,5 +75,6 @@ export const fieldStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.tiny, justifyContent: 'flex-end' },
+  value: { gap: spacing.tiny, paddingRight: spacing.small },
   pressed: { backgroundColor: colors.pressedSurface },
 });

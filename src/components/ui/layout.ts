@@ -12,6 +12,9 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   /** Children side by side, at equal height. */
   columns: { flexDirection: 'row', gap: spacing.small },
+  /** Buttons side by side, or stacked when their labels do not fit. Each takes wrappingButton. */
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  wrappingButton: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
   stack: { gap: spacing.small },
   sections: { gap: spacing.panel },
   page: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
