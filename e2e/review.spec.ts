@@ -35,6 +35,40 @@ function createPlayedMatch(options: MatchFixtureOptions = {}) {
   );
 }
 
+test('a missed late arrival can be added after full-time', async ({ app }) => {
+  await app.launchMatch(createPlayedMatch(), {
+    ...AFTER_MATCH,
+    data: { players: createPlayerFixtures(11) },
+  });
+  await app.tap('open-timeline', 'add-event');
+  await app.getElement('type-picker').selectOption('playerArrival');
+  await app.getElement('player-picker').selectOption('p11');
+  await app.getElement('minutes-input').fill('4');
+  await app.tap('save-event', 'header-back');
+  await expect(app.getElement('summary-row-11').getByTestId('cell-bench')).toHaveText('6:00');
+});
+
+test('Next match keeps its input after Back, and its match leads back to the tabs', async ({
+  app,
+}) => {
+  await app.launchMatch(createPlayedMatch(), AFTER_MATCH);
+  await app.tap('next-match');
+  await app.getElement('opponent-input').fill('Oppsal');
+  await app.tap('header-back', 'next-match');
+  await expect(app.getElement('opponent-input')).toHaveValue('Oppsal');
+  await app.tap('save-match', 'toggle-clock', 'header-back');
+  await expect(app.getElement('match-row')).toHaveCount(2);
+});
+
+test('a half cannot be corrected to no time at all', async ({ app }) => {
+  await app.launchMatch(createPlayedMatch(), AFTER_MATCH);
+  await app.tap('open-timeline', 'edit-half-2');
+  await app.getElement('minutes-input').fill('0');
+  await app.tap('save-time');
+  await expect(app.getElement('form-error')).toHaveText('Enter 1 to 99 minutes.');
+  await app.expectStoredMatch({ halfDurationsSec: [600, 600] });
+});
+
 test.describe('Timeline', () => {
   test.beforeEach(async ({ app }) => {
     await app.launchMatch(createPlayedMatch(), AFTER_MATCH);

@@ -52,9 +52,11 @@ export async function visitLiveViews(app: AppDriver, language: Language, inspect
   await visitView('substitute', 'event-sub');
   await visitView('event-sheet', 'close-sheet', 'lineup-card-7');
   await visitView('player-menu', 'player-menu');
+  await visitView('shirt-number', 'change-number');
   await visitView('live-suspension', 'close-sheet', 'lineup-card-1', 'event-twoMin');
   await visitView('live-empty-goal', 'toast-action');
-  await visitView('live-no-scorer', 'own-score');
+  await visitView('empty-slot', 'empty-slot-goalkeeper');
+  await visitView('live-no-scorer', 'close-sheet', 'own-score');
   await visitView('scorer', 'toast-action');
   await visitView('live-timeout', 'close-sheet', 'call-timeout');
   await app.advanceTime(61);
@@ -100,7 +102,7 @@ export async function visitReviewViews(
   await visitView('setup', 'header-back', 'header-back', 'next-match');
   await app.getElement('setup-slot-goalkeeper').scrollIntoViewIfNeeded();
   await visitView('setup-lineup');
-  await visitView('squad', 'header-back', 'tab-squad');
+  await visitView('squad', 'header-back', 'header-back', 'tab-squad');
   await visitView('edit-player', 'edit-player-2');
   await visitView('stats', 'close-sheet', 'tab-stats');
   await visitView('stats-from-date', 'period-fromDate', 'sort-court');
@@ -118,5 +120,5 @@ function launchSeason(app: AppDriver, language: Language): Promise<void> {
   return app.launchApp({ data: { ...season, settings: { ...season.settings, language } } });
 }
 
-/** Together these visit every screen, sheet and empty state. */
+/** Together these visit every screen and empty state, and the main sheets and dialogs. */
 export const TOURS = [visitEmptyViews, visitLiveViews, visitReviewViews];

@@ -1,6 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 
-import type { MatchFormValues } from '@/domain/forms/matchForm';
+import type { MatchDraft } from '@/domain/forms/matchForm';
 import { findRosterEntry } from '@/domain/match/match';
 import { formatPlayer } from '@/domain/squad/player';
 import { createI18n } from '@/locales/i18n';
@@ -40,7 +40,7 @@ export function createAppContextValue(services: Services) {
     toasts,
     overlays,
     /** The input of forms that were left without saving, kept while the app runs. */
-    drafts: { squadList: createStore(''), newMatch: createStore<MatchFormValues | null>(null) },
+    drafts: { squadList: createStore(''), newMatch: createStore<MatchDraft | null>(null) },
     showToast: toasts.showToast,
     openOverlay: overlays.openOverlay,
     closeOverlay: overlays.closeOverlay,

@@ -122,10 +122,11 @@ describe('a relaunch after a kill', () => {
     const stoppedMatch = (await relaunchApp(entries, 10)).getMatch('m1');
     expect(getTimeoutRemainingSec(stoppedMatch, Date.now())).toBe(50);
 
-    expect(app.undoLastStep('m1')?.kind).toBe('command');
+    expect(app.undoCommand('m1', 'endHalf')).toBe(false);
+    expect(app.undoCommand('m1', 'callTimeout')).toBe(true);
     const resumedMatch = (await relaunchApp(entries, 30)).getMatch('m1');
     expect([getElapsedMs(resumedMatch, Date.now()), resumedMatch.events]).toEqual([30_000, []]);
-    expect(app.undoLastStep('m1')).toBeNull();
+    expect(app.findLastStep('m1')).toBeNull();
 
     app.deleteMatch('m1');
     expect((await relaunchApp(entries, 40)).data.getState().matches.size).toBe(0);
@@ -135,7 +136,9 @@ describe('a relaunch after a kill', () => {
     const entries = await createStorageEntries({ matches: [createMatchInState('running')] });
     (await launchApp(entries, 42)).runCommand('m1', OPP_GOAL_COMMAND);
     const app = await relaunchApp(entries, 90);
-    expect(app.undoLastStep('m1')).toMatchObject({ event: { type: 'oppGoal', clockSec: 42 } });
+    const step = app.findLastStep('m1')!;
+    expect(step).toMatchObject({ event: { type: 'oppGoal', clockSec: 42 } });
+    app.undoStep('m1', step);
     expect(app.getMatch('m1').events).toEqual([]);
   });
 });

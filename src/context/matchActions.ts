@@ -11,6 +11,16 @@ export function createMatchActions(data: DataStore, ticker: Ticker) {
   const getMatch = (matchId: string): Match => selectMatch(data.getState(), matchId);
   const getHistory = (matchId: string) => data.getState().undoHistories[matchId] ?? [];
 
+  function findLastStep(matchId: string): UndoStep | null {
+    const nowMs = ticker.syncTime();
+    return findUndoStep(getMatch(matchId), getHistory(matchId), nowMs);
+  }
+
+  function undoStep(matchId: string, step: UndoStep): void {
+    const { match, history } = applyUndoStep(getMatch(matchId), getHistory(matchId), step);
+    data.setMatch(matchId, match, history);
+  }
+
   return {
     getMatch,
 
@@ -32,15 +42,15 @@ export function createMatchActions(data: DataStore, ticker: Ticker) {
       return result;
     },
 
-    /** Returns the step that was undone, or null if there was none. */
-    undoLastStep(matchId: string): UndoStep | null {
-      const nowMs = ticker.syncTime();
-      const step = findUndoStep(getMatch(matchId), getHistory(matchId), nowMs);
-      if (step) {
-        const { match, history } = applyUndoStep(getMatch(matchId), getHistory(matchId), step);
-        data.setMatch(matchId, match, history);
-      }
-      return step;
+    findLastStep,
+    undoStep,
+
+    /** Undoes the last step only if it is a command of commandType. Returns whether it was. */
+    undoCommand(matchId: string, commandType: Command['type']): boolean {
+      const step = findLastStep(matchId);
+      const isMatching = step?.kind === 'command' && step.entry.command.type === commandType;
+      if (isMatching) undoStep(matchId, step);
+      return isMatching;
     },
   };
 }

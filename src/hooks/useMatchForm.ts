@@ -4,10 +4,12 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useApp } from '@/context/appContext';
 import { type DataState, selectMatch } from '@/context/dataStore';
+import { getFormations } from '@/domain/formations/presets';
 import {
   createMatchFormSchema,
   getDefaultMatchValues,
   getMatchValues,
+  type MatchDraft,
   type MatchFormValues,
   normalizeTeam,
   type TeamValues,
@@ -20,7 +22,6 @@ import {
   proposeNextTeam,
   sortByPreviousCourtTime,
 } from '@/domain/match/proposals';
-import { toMatchPlayer } from '@/domain/match/setup';
 import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
 import type { StackParams } from '@/navigation/routes';
@@ -32,28 +33,37 @@ type Params = StackParams['MatchSetup'];
 function getInitialValues(
   state: DataState,
   { matchId, previousMatchId }: Params,
-  draft: MatchFormValues | null,
+  draft: MatchDraft | null,
 ): MatchFormValues {
   const today = formatLocalDate(Date.now());
   if (matchId) return getMatchValues(selectMatch(state, matchId));
-  if (previousMatchId) {
-    const match = selectMatch(state, previousMatchId);
+  if (draft && draft.previousMatchId === previousMatchId) {
+    // The squad and the date may have changed since the draft was left.
+    const { values } = draft;
+    const players = getActivePlayers(state.players).flatMap(({ id, name }) =>
+      values.players
+        .filter(({ playerId }) => playerId === id)
+        .map((player) => ({ ...player, name })),
+    );
     return {
-      ...getMatchValues(match),
-      ...proposeNextTeam(match, state.players, state.nowMs),
-      opponent: '',
-      date: today,
+      ...values,
+      ...normalizeTeam({ ...values, players }),
+      date: values.date < today ? today : values.date,
     };
   }
-  if (!draft) return getDefaultMatchValues(today);
-  // The squad and the date may have changed since the draft was left.
-  const players = getActivePlayers(state.players)
-    .filter(({ id }) => draft.players.some(({ playerId }) => playerId === id))
-    .map(toMatchPlayer);
+  if (!previousMatchId) return getDefaultMatchValues(today);
+  const match = selectMatch(state, previousMatchId);
+  const values = getMatchValues(match);
+  // Slots that were dragged belong to that match alone.
+  const formation =
+    getFormations(match.format, state.formations).find(({ id }) => id === match.formationId) ??
+    values.formation;
   return {
-    ...draft,
-    ...normalizeTeam({ ...draft, players }),
-    date: draft.date < today ? today : draft.date,
+    ...values,
+    ...proposeNextTeam(match, state.players, state.nowMs),
+    formation,
+    opponent: '',
+    date: today,
   };
 }
 
@@ -88,9 +98,13 @@ export function useMatchForm(params: Params) {
     if (params.matchId) return;
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => drafts.newMatch.setState({ ...values }),
+      callback: ({ values }) =>
+        drafts.newMatch.setState({
+          previousMatchId: params.previousMatchId,
+          values: { ...values },
+        }),
     });
-  }, [subscribe, drafts, params.matchId]);
+  }, [subscribe, drafts, params]);
 
   function updateTeam(changes: Partial<TeamValues>): void {
     const team = normalizeTeam({ ...form.getValues(), ...changes });

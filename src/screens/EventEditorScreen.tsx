@@ -10,15 +10,17 @@ import { Button } from '@/components/ui/Button';
 import { TrashIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useApp } from '@/context/appContext';
+import { useApp, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { createEventFormSchema, getEventValues } from '@/domain/forms/eventForm';
 import { getHalfDurationSec } from '@/domain/match/clock';
+import type { Command } from '@/domain/match/commands';
 import { findEvent, getLastPlayedTime } from '@/domain/match/eventCommands';
-import type { EventDraft, MatchEvent } from '@/domain/match/events';
+import { type EventDraft, getEventPlayerId, type MatchEvent } from '@/domain/match/events';
+import { getUnselectedPlayers } from '@/domain/match/proposals';
 import { formatClock } from '@/domain/time';
 import { useDescribeError } from '@/hooks/useDescribeError';
-import { useMatch } from '@/hooks/useMatch';
+import { useMatch, useReplay } from '@/hooks/useMatch';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
@@ -28,6 +30,9 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
   const offerRedCard = useRedCardPrompt();
   const match = useMatch(matchId);
   const editedEvent = findEvent(match, eventId);
+  const replay = useReplay(match);
+  const squad = useData((state) => state.players);
+  const absentPlayers = eventId ? [] : getUnselectedPlayers(squad, replay);
   const [defaultValues] = useState(() =>
     getEventValues(
       editedEvent ?? { type: 'goal', playerId: null, ...getLastPlayedTime(match, Date.now()) },
@@ -38,13 +43,21 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
     defaultValues,
   });
 
+  /** Returns null if draft names an absent player and is not their arrival. */
+  function createCommand(draft: EventDraft): Command | null {
+    if (eventId) return { type: 'editEvent', eventId, draft };
+    const player = absentPlayers.find(({ playerId }) => playerId === getEventPlayerId(draft));
+    if (!player) return { type: 'addEvent', draft };
+    const time = { half: draft.half, clockSec: draft.clockSec };
+    return draft.type === 'playerArrival' ? { type: 'logArrival', player, time } : null;
+  }
+
   function saveEvent(draft: EventDraft): void {
     // The screen loses focus with the first save, so a double tap saves once.
     if (!navigation.isFocused()) return;
-    const result = runCommand(
-      matchId,
-      eventId ? { type: 'editEvent', eventId, draft } : { type: 'addEvent', draft },
-    );
+    const command = createCommand(draft);
+    if (!command) return setError('playerId', { message: t('errors.playerMissing') });
+    const result = runCommand(matchId, command);
     if (result.ok) {
       toasts.hideToast();
       navigation.goBack();
@@ -92,7 +105,12 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
       }
     >
       <ScrollContent>
-        <EventFields control={control} match={match} editedEvent={editedEvent} />
+        <EventFields
+          control={control}
+          match={match}
+          editedEvent={editedEvent}
+          absentPlayers={absentPlayers}
+        />
       </ScrollContent>
     </Screen>
   );

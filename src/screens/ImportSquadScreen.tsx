@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ImportRow } from '@/components/squad/ImportRow';
@@ -14,7 +14,11 @@ import { useApp, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getActivePlayers } from '@/domain/squad/player';
 import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
-import { reviewSquadList, type RowEdit } from '@/domain/squadList/reviewSquadList';
+import {
+  type ReviewedRow,
+  reviewSquadList,
+  type RowEdit,
+} from '@/domain/squadList/reviewSquadList';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
@@ -26,11 +30,25 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   const [edits, setEdits] = useState<Record<string, RowEdit>>({});
   const parsedText = useDeferredValue(text);
   const parsed = useMemo(() => parseSquadList(parsedText), [parsedText]);
-  const rows = parsed.ok ? reviewSquadList(parsed.rows, edits, getActivePlayers(players)) : [];
+  const rows = useMemo(
+    () => (parsed.ok ? reviewSquadList(parsed.rows, edits, getActivePlayers(players)) : []),
+    [parsed, edits, players],
+  );
   const newPlayers = rows.flatMap(({ name, status }) =>
     status.kind === 'new' ? { name, shirtNumber: status.shirtNumber } : [],
   );
   const errorCount = rows.filter(({ status }) => status.kind === 'error').length;
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: ReviewedRow }) => (
+      <ImportRow
+        row={row}
+        edit={edits[row.key]}
+        onEdit={(changes) => setEdits({ ...edits, [row.key]: { ...edits[row.key], ...changes } })}
+      />
+    ),
+    [edits],
+  );
 
   function changeText(nextText: string): void {
     drafts.squadList.setState(nextText);
@@ -97,15 +115,7 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
       <List
         data={rows}
         keyExtractor={(row) => row.key}
-        renderItem={({ item: row }) => (
-          <ImportRow
-            row={row}
-            edit={edits[row.key]}
-            onEdit={(changes) =>
-              setEdits({ ...edits, [row.key]: { ...edits[row.key], ...changes } })
-            }
-          />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={listHeader}
       />
     </Screen>

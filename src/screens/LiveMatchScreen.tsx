@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay, toasts } = useApp();
   const { undoLastStep } = useLiveCommands(matchId);
   const offerTrimIfForgotten = useStableCallback(useEndHalf(matchId).offerTrimIfForgotten);
   const [size, handleLayout] = useLayoutSize();
@@ -35,6 +35,12 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
   useEffect(() => {
     if (isFinished) navigation.replace('Summary', { matchId });
   }, [isFinished, matchId, navigation]);
+
+  // A toast that is still visible could act on another match.
+  useEffect(() => {
+    const toast = toasts.getState();
+    if (toast?.action || toast?.onUndo) toasts.hideToast();
+  }, [toasts]);
 
   useEffect(offerTrimIfForgotten, [offerTrimIfForgotten]);
 

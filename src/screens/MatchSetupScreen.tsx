@@ -1,3 +1,5 @@
+import { CommonActions } from '@react-navigation/native';
+
 import { FormationPicker } from '@/components/court/FormationPicker';
 import { describeRefusal } from '@/components/match/labels';
 import { DetailsFields } from '@/components/setup/DetailsFields';
@@ -8,8 +10,10 @@ import { Field, FormError } from '@/components/ui/Field';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useApp } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import type { Format, Formation } from '@/domain/formations/formation';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import { useMatchForm } from '@/hooks/useMatchForm';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { ScreenProps } from '@/navigation/routes';
 import { createId } from '@/services/createId';
 
@@ -19,6 +23,11 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
   const { addMatch, getMatch, runCommand, drafts } = useApp();
   const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
     route.params,
+  );
+
+  const selectFormation = useStableCallback((formation: Formation) => updateTeam({ formation }));
+  const selectFormat = useStableCallback((format: Format) =>
+    selectFormation(getDefaultFormation(format)),
   );
 
   const saveMatch = form.handleSubmit((setup) => {
@@ -33,7 +42,16 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
     const params = { matchId: createId() };
     addMatch(params.matchId, setup);
     drafts.newMatch.setState(null);
-    navigation.replace('LiveMatch', params);
+    // Back from the match leads to the tabs, also when a Summary opened this form.
+    navigation.dispatch(({ routes }) =>
+      CommonActions.reset({
+        index: 1,
+        routes: [
+          { key: routes[0]?.key, name: 'Home' },
+          { name: 'LiveMatch', params },
+        ],
+      }),
+    );
   });
 
   return (
@@ -56,14 +74,15 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
           control={form.control}
           format={isStarted ? null : team.formation.format}
           isOpponentFocused={previousMatchId !== undefined}
-          onFormatChange={(format) => updateTeam({ formation: getDefaultFormation(format) })}
+          onFormatChange={selectFormat}
         />
         {!isStarted && (
           <>
             <Field label={t('setup.formation')}>
               <FormationPicker
-                selected={team.formation}
-                onSelect={(formation) => updateTeam({ formation })}
+                format={team.formation.format}
+                selectedId={team.formation.id}
+                onSelect={selectFormation}
               />
             </Field>
             <SquadChecklist

@@ -96,7 +96,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
             testID="next-match"
             icon={CopyPlusIcon}
             label={t('summary.nextMatch')}
-            onPress={() => navigation.replace('MatchSetup', { previousMatchId: matchId })}
+            onPress={() => navigation.navigate('MatchSetup', { previousMatchId: matchId })}
             style={layout.fill}
           />
           <Button

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -8,7 +9,7 @@ import {
   getGoalArcPath,
   GOAL_AREA_RADIUS_M,
 } from '@/domain/formations/courtGeometry';
-import type { Formation, Slot } from '@/domain/formations/formation';
+import type { Format, Formation, Slot } from '@/domain/formations/formation';
 import { getFormations } from '@/domain/formations/presets';
 import { type ColorName, colors, fontScaleLimits, spacing } from '@/theme';
 
@@ -52,19 +53,24 @@ export function FormationThumbnail({ slots, color }: { slots: Slot[]; color: Col
 }
 
 interface FormationPickerProps {
-  selected: Formation;
+  format: Format;
+  selectedId: string;
   onSelect(formation: Formation): void;
 }
 
-/** Offers the presets and custom formations of the selected formation's format. */
-export function FormationPicker({ selected, onSelect }: FormationPickerProps) {
+/** Offers the presets and custom formations of format. */
+export const FormationPicker = memo(function FormationPicker({
+  format,
+  selectedId,
+  onSelect,
+}: FormationPickerProps) {
   const { t } = useLocale();
   const customFormations = useData((state) => state.formations);
   return (
     <View role="radiogroup" aria-label={t('setup.formation')}>
       <Grid columnCount={4}>
-        {getFormations(selected.format, customFormations).map((formation) => {
-          const isSelected = formation.id === selected.id;
+        {getFormations(format, customFormations).map((formation) => {
+          const isSelected = formation.id === selectedId;
           const color = isSelected ? 'accent' : 'textPrimary';
           return (
             <Choice
@@ -91,7 +97,7 @@ export function FormationPicker({ selected, onSelect }: FormationPickerProps) {
       </Grid>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   option: { gap: 2, paddingVertical: 6, paddingHorizontal: spacing.tiny },

@@ -1,8 +1,7 @@
 import { useApp, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { findPlayerState } from '@/domain/match/replay';
+import { getUnselectedPlayers } from '@/domain/match/proposals';
 import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
-import { getActivePlayers } from '@/domain/squad/player';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 
 import { PlayerPicker } from '../match/PlayerPicker';
@@ -23,9 +22,7 @@ export function ArrivalSheet({ matchId }: MatchProps) {
   const squad = useData((state) => state.players);
   const absentPlayers: MatchPlayer[] = [
     ...replay.players.filter((player) => !player.isAvailable),
-    ...getActivePlayers(squad)
-      .filter(({ id }) => !findPlayerState(replay, id))
-      .map(toMatchPlayer),
+    ...getUnselectedPlayers(squad, replay),
   ];
 
   function addArrival(player: MatchPlayer): void {

@@ -63,7 +63,9 @@ function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
 function LeastPlayed({ matchId }: MatchProps) {
   const { t } = useLocale();
   const players = useReplayValue(matchId, (replay) =>
-    getLeastPlayed(replay.players, LEAST_PLAYED_COUNT).map(formatPlayer).join(', '),
+    getLeastPlayed(replay.players, LEAST_PLAYED_COUNT)
+      .map(({ shirtNumber, name }) => formatPlayer({ shirtNumber, name: name.split(' ')[0]! }))
+      .join(', '),
   );
   return (
     <AppText

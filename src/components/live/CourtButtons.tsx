@@ -6,7 +6,6 @@ import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getFormatLabel } from '@/domain/formations/formation';
 import { getClockPhase, isHalfInProgress, isLastHalf } from '@/domain/match/clock';
-import { getMatchFormation } from '@/domain/match/setup';
 import { type MatchProps, useMatch, useMatchValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
@@ -28,10 +27,12 @@ function FormationSheet({ matchId }: MatchProps) {
   const { openOverlay } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeThen = useCloseThen();
+  const { format, formationId } = useMatch(matchId);
   return (
     <Sheet title={t('setup.formation')} caption={t('live.formationHint')}>
       <FormationPicker
-        selected={getMatchFormation(useMatch(matchId))}
+        format={format}
+        selectedId={formationId}
         onSelect={(formation) =>
           closeThen(() => runLiveCommand({ type: 'setFormation', formation }))
         }

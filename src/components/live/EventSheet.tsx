@@ -120,7 +120,7 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
           variant={isWide ? 'metric' : 'label'}
           color={isMain ? 'accent' : 'textPrimary'}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
-          style={styles.actionLabel}
+          style={layout.centeredText}
         >
           {label}
         </AppText>
@@ -164,7 +164,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     paddingHorizontal: 2,
   },
-  actionLabel: { maxWidth: '100%', textAlign: 'center' },
   mainAction: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
   wideAction: { width: '66%', flexDirection: 'row' },
 });

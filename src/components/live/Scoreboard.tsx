@@ -3,8 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
-import { getClockPhase, getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
-import { formatClock } from '@/domain/time';
+import {
+  getClockPhase,
+  getElapsedSec,
+  getTimeoutRemainingSec,
+  isHalfInProgress,
+} from '@/domain/match/clock';
+import { formatClock, formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
@@ -69,6 +74,22 @@ function Caption({ children }: { children: string }) {
   );
 }
 
+/** Repeats a timeout's countdown, since the toasts of substitutions cover the court's notice. */
+function ClockCaption({ matchId }: MatchProps) {
+  const { t } = useLocale();
+  const half = useMatchValue(matchId, (match) => match.currentHalf);
+  const halves = useMatchValue(matchId, (match) => match.halves);
+  const minutes = useMatchValue(matchId, (match) => match.halfLengthSec / 60);
+  const timeoutSec = useMatchValue(matchId, getTimeoutRemainingSec);
+  return (
+    <Caption>
+      {timeoutSec > 0
+        ? `${t('phases.timeout')} ${formatDuration(timeoutSec)}`
+        : t('live.halfOf', { half, halves, minutes })}
+    </Caption>
+  );
+}
+
 function ClockDigits({ matchId, ...props }: PartProps & Pick<AppTextProps, 'color'>) {
   const elapsedSec = useMatchValue(matchId, getElapsedSec);
   return <Digits testID="match-clock" text={formatClock(elapsedSec)} {...props} />;
@@ -115,9 +136,6 @@ export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps
   const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const isAdjustable = useMatchValue(matchId, isHalfInProgress);
-  const half = useMatchValue(matchId, (match) => match.currentHalf);
-  const halves = useMatchValue(matchId, (match) => match.halves);
-  const minutes = useMatchValue(matchId, (match) => match.halfLengthSec / 60);
   const height = Math.max(sizes.touchTarget, Math.round(rect.height * 0.66));
   const scoreProps = { matchId, height, width: Math.round(rect.width * 0.155) };
   const buttonSide = Math.max(sizes.touchTarget, Math.round(height * 0.7));
@@ -152,7 +170,7 @@ export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps
           <Clock matchId={matchId} width={clockWidth} height={height} />
           {renderMinuteButton('add-minute', t('live.addMinute'), '+1′', 60)}
         </View>
-        <Caption>{t('live.halfOf', { half, halves, minutes })}</Caption>
+        <ClockCaption matchId={matchId} />
       </View>
       <TeamScore
         team="opponent"

@@ -21,6 +21,8 @@ const COMMAND_LABEL_KEYS = {
   movePlayer: 'setup.startingLineup',
   moveSlot: 'live.slotMoved',
   setFormation: 'setup.formation',
+  editEvent: 'timeline.editEvent',
+  deleteEvent: 'common.delete',
 } as const satisfies Record<UndoEntry['command']['type'], ParseKeys>;
 
 /** event must be in match. */

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useApp } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getElapsedSec, isClockForgotten, isLastHalf, shouldOfferTrim } from '@/domain/match/clock';
@@ -12,8 +14,9 @@ type EndCommandType = 'endHalf' | 'endMatch';
 /** The questions that precede the end of a half or of the match. */
 export function useEndHalf(matchId: string) {
   const { t } = useLocale();
-  const { getMatch, openOverlay, ticker } = useApp();
+  const { getMatch, openOverlay, overlays, ticker } = useApp();
   const { runLiveCommand } = useLiveCommands(matchId);
+  const offeredHalf = useRef<number>(undefined);
   const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));
 
   function offerTrim(type: EndCommandType, nowMs: number, onKeep?: () => void): void {
@@ -22,7 +25,7 @@ export function useEndHalf(matchId: string) {
     const length = formatClock(match.halfLengthSec);
     openOverlay(
       <Dialog
-        title={t(isFinal(type) ? 'live.endTitle' : 'live.overtimeTitle')}
+        title={t(onKeep && isFinal(type) ? 'live.endTitle' : 'live.overtimeTitle')}
         message={t('live.overtimeMessage', { elapsed, length })}
         confirmLabel={t('live.endAt', { time: length })}
         cancelLabel={t('live.keepTime', { time: elapsed })}
@@ -50,7 +53,15 @@ export function useEndHalf(matchId: string) {
 
   function offerTrimIfForgotten(): void {
     const nowMs = ticker.syncTime();
-    if (isClockForgotten(getMatch(matchId), nowMs)) offerTrim('endHalf', nowMs);
+    const match = getMatch(matchId);
+    if (
+      !isClockForgotten(match, nowMs) ||
+      offeredHalf.current === match.currentHalf ||
+      overlays.getState()
+    )
+      return;
+    offeredHalf.current = match.currentHalf;
+    offerTrim('endHalf', nowMs);
   }
 
   return { requestEnd, offerTrimIfForgotten };

@@ -39,8 +39,9 @@ export function useLiveCommands(matchId: string) {
 
   function undoLastStep(): void {
     const match = app.getMatch(matchId);
-    const step = app.undoLastStep(matchId);
+    const step = app.findLastStep(matchId);
     if (!step) return app.showToast({ message: t('live.nothingToUndo') });
+    app.undoStep(matchId, step);
     reportUndo(
       describeStep(t, match, step, getNowMs()),
       step.kind === 'event' ? step.event : undefined,
@@ -90,14 +91,14 @@ export function useLiveCommands(matchId: string) {
     if (event && type !== 'callTimeout') {
       const message = describeEvent(t, match, event, getNowMs());
       const onUndo = () => {
-        if (app.runCommand(matchId, { type: 'deleteEvent', eventId: event.id }).ok)
-          reportUndo(message, event);
+        app.undoStep(matchId, { kind: 'event', event });
+        reportUndo(message, event);
       };
       app.showToast({ message, action: getEventAction(match, event), onUndo });
     } else if (type === 'endHalf' && match.state === 'halftime') {
       app.showToast({
         message: t('live.halfEnded', { half: match.currentHalf - 1 }),
-        onUndo: undoLastStep,
+        onUndo: () => app.undoCommand(matchId, type) && reportUndo(t('live.halfTime')),
       });
     } else if (type === 'moveSlot') {
       const onPress = () => app.openOverlay(<SaveFormationSheet matchId={matchId} />);

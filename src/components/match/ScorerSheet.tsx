@@ -13,7 +13,7 @@ import { PlayerPicker } from './PlayerPicker';
 
 export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
   const { t } = useLocale();
-  const { runCommand } = useApp();
+  const { runCommand, toasts } = useApp();
   const navigation = useAppNavigation();
   const closeThen = useCloseThen();
   const match = useMatch(matchId);
@@ -27,12 +27,14 @@ export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string
       .filter(({ playerId }) => courtIds.includes(playerId) === isOnCourt)
       .map((player) => ({
         ...player,
-        onSelect: () =>
+        onSelect() {
+          toasts.hideToast();
           runCommand(matchId, {
             type: 'editEvent',
             eventId,
             draft: { ...event, playerId: player.playerId },
-          }),
+          });
+        },
       }));
 
   return (

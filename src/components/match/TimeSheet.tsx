@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { createTimeField, type TimeText, toTimeText } from '@/domain/forms/fields';
+import {
+  createHalfDurationField,
+  createTimeField,
+  type TimeText,
+  toTimeText,
+} from '@/domain/forms/fields';
 import { useDescribeError } from '@/hooks/useDescribeError';
 
 import { Button } from '../ui/Button';
@@ -43,19 +48,25 @@ export function TimeFields({ value, isInvalid, onChange }: TimeFieldsProps) {
 interface TimeSheetProps {
   title: string;
   initialSec: number;
+  isHalfDuration?: boolean;
   onSave(totalSec: number): void;
 }
 
 /** Edits the clock or a half's duration. */
-export function TimeSheet({ title, initialSec, onSave }: TimeSheetProps) {
+export function TimeSheet({ title, initialSec, isHalfDuration, onSave }: TimeSheetProps) {
   const { t } = useLocale();
   const closeThen = useCloseThen();
+  const createField = isHalfDuration ? createHalfDurationField : createTimeField;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ time: createTimeField(useDescribeError()) })),
+    resolver: zodResolver(z.object({ time: createField(useDescribeError()) })),
     defaultValues: { time: toTimeText(initialSec) },
   });
   return (
-    <Sheet title={title} caption={t('timeline.halfDurationHint')}>
+    <Sheet
+      title={title}
+      hasUnsavedInput={formState.isDirty}
+      caption={t('timeline.halfDurationHint')}
+    >
       <View style={layout.columns}>
         <Controller
           control={control}

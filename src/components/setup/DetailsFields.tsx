@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +29,7 @@ interface DetailsFieldsProps {
   onFormatChange(format: Format): void;
 }
 
-export function DetailsFields({
+export const DetailsFields = memo(function DetailsFields({
   control,
   format,
   isOpponentFocused,
@@ -93,6 +94,6 @@ export function DetailsFields({
       <FormError message={errors.halfLengthMin?.message} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ wideField: { flex: 1.1 } });

@@ -55,7 +55,7 @@ function Result({ match, replay }: ReportProps) {
 
 function PlayerTable({ replay }: Pick<ReportProps, 'replay'>) {
   const { t } = useLocale();
-  // The table starts below the fold, so it follows the screen's first frame.
+  // The table starts outside the viewport, so it follows the screen's first frame.
   const players = useDeferredValue<MatchReplay['players'] | null>(replay.players, null);
   return (
     <View>

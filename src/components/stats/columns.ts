@@ -7,6 +7,7 @@ import {
   getShootingRatio,
   type StatLine,
 } from '@/domain/stats/statLine';
+import { formatDuration } from '@/domain/time';
 import { type Formatters, NO_VALUE } from '@/locales/formatters';
 import type { Translation } from '@/locales/translation';
 
@@ -22,16 +23,21 @@ interface Column {
   formatValue?(row: StatRow, formatters: Formatters): string;
 }
 
+/** The time of a single match stays in minutes past an hour. */
+function formatTime(totalSec: number, row: StatRow, formatters: Formatters): string {
+  return row.appearances ? formatters.formatTotalTime(totalSec) : formatDuration(totalSec);
+}
+
 export const COLUMNS: Record<ColumnKey, Column> = {
   matches: { getValue: (row) => row.appearances?.length ?? null },
   goals: { getValue: countGoals },
   court: {
     getValue: (row) => row.courtSec,
-    formatValue: (row, { formatTotalTime }) => formatTotalTime(row.courtSec),
+    formatValue: (row, formatters) => formatTime(row.courtSec, row, formatters),
   },
   bench: {
     getValue: (row) => row.benchSec,
-    formatValue: (row, { formatTotalTime }) => formatTotalTime(row.benchSec),
+    formatValue: (row, formatters) => formatTime(row.benchSec, row, formatters),
   },
   share: {
     getValue: getCourtShare,

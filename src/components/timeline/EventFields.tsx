@@ -8,6 +8,7 @@ import { parseTimeText } from '@/domain/forms/fields';
 import { EVENT_TYPES, type EventDraft, isLineupType, type MatchEvent } from '@/domain/match/events';
 import type { Match } from '@/domain/match/match';
 import { getLineupAt } from '@/domain/match/replay';
+import type { MatchPlayer } from '@/domain/match/setup';
 import { createRange } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
 import { useReplay } from '@/hooks/useMatch';
@@ -23,6 +24,8 @@ interface EventFieldsProps {
   control: Control<EventFormValues, unknown, EventDraft>;
   match: Match;
   editedEvent: MatchEvent | undefined;
+  /** Squad players outside the match, for whom an arrival can be added. */
+  absentPlayers: MatchPlayer[];
 }
 
 function useField<Name extends keyof EventFormValues>(
@@ -36,7 +39,7 @@ function useField<Name extends keyof EventFormValues>(
   };
 }
 
-export function EventFields({ control, match, editedEvent }: EventFieldsProps) {
+export function EventFields({ control, match, editedEvent, absentPlayers }: EventFieldsProps) {
   const { t } = useLocale();
   const type = useField(control, 'type');
   const half = useField(control, 'half');
@@ -59,7 +62,7 @@ export function EventFields({ control, match, editedEvent }: EventFieldsProps) {
   }));
   const playerOptions = [
     { value: '', label: t(isSubstitution ? 'timeline.nobody' : 'timeline.notChosen') },
-    ...players.map((entry) => ({
+    ...[...players, ...(eventType === 'playerArrival' ? absentPlayers : [])].map((entry) => ({
       value: entry.playerId,
       label: formatPlayer(entry),
     })),

@@ -22,7 +22,7 @@ import { EventRow, SubstitutionGroupRow } from './EventRow';
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
-  const { openOverlay, runCommand, showToast, undoLastStep } = useApp();
+  const { openOverlay, runCommand, showToast, undoCommand } = useApp();
   const { half, durationSec, score } = row;
   const title = t('match.half', { half });
   if (durationSec === null)
@@ -33,7 +33,7 @@ function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { 
     runCommand(match.id, { type: 'setHalfDuration', half, durationSec: totalSec });
     showToast({
       message: joinParts(label, formatClock(totalSec)),
-      onUndo: () => undoLastStep(match.id),
+      onUndo: () => undoCommand(match.id, 'setHalfDuration'),
     });
   }
 
@@ -48,7 +48,14 @@ function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { 
           color="textSecondary"
           label={label}
           onPress={() =>
-            openOverlay(<TimeSheet title={label} initialSec={durationSec} onSave={saveDuration} />)
+            openOverlay(
+              <TimeSheet
+                isHalfDuration
+                title={label}
+                initialSec={durationSec}
+                onSave={saveDuration}
+              />,
+            )
           }
         />
       }

@@ -76,7 +76,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       <KeyboardAvoidingView
         behavior="padding"
         accessibilityViewIsModal={overlay !== null}
-        style={[StyleSheet.absoluteFill, layout.passThrough]}
+        style={[StyleSheet.absoluteFill, layout.pointerEventsBoxNone]}
       >
         {overlay && (
           <OverlayIdContext key={overlay.id} value={overlay.id}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/theme';
 
@@ -29,14 +29,13 @@ export function PanelHeader({ title, caption, action }: PanelHeaderProps) {
 
 interface PanelProps extends PanelHeaderProps {
   children: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
-export function Panel({ children, contentStyle, ...headerProps }: PanelProps) {
+export function Panel({ children, ...headerProps }: PanelProps) {
   return (
     <View>
       <PanelHeader {...headerProps} />
-      <View style={[layout.box, layout.attached, layout.panelPadding, layout.stack, contentStyle]}>
+      <View style={[layout.box, layout.attached, layout.panelPadding, layout.stack]}>
         {children}
       </View>
     </View>

@@ -30,7 +30,7 @@ export function PickerSheet<Value>({
         testID="confirm-picker"
         variant="primary"
         label={t('common.done')}
-        onPress={() => closeThen(() => onConfirm(value))}
+        onPress={() => closeThen(() => value !== initialValue && onConfirm(value))}
       />
     </Sheet>
   );

@@ -36,10 +36,11 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   };
   return (
     <View testID="toast" role="alert" style={[styles.toast, isError && styles.error, style]}>
-      <View style={[layout.row, layout.fill, layout.untouchable, styles.message]}>
+      <View style={[layout.row, layout.fill, layout.pointerEventsNone, styles.message]}>
         {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
         <AppText
           variant={message.length > MAX_LARGE_TEXT_LENGTH ? 'smallLabel' : 'label'}
+          numberOfLines={isError ? undefined : 2}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
           style={layout.fill}
         >

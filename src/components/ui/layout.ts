@@ -7,7 +7,7 @@ export const layout = StyleSheet.create({
   doubleFill: { flex: 2 },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  centeredText: { textAlign: 'center' },
+  centeredText: { maxWidth: '100%', textAlign: 'center' },
   /** Children side by side, centred vertically. */
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   /** Children side by side, at equal height. */
@@ -23,6 +23,6 @@ export const layout = StyleSheet.create({
   box: { borderWidth: sizes.border, borderColor: colors.border, backgroundColor: colors.surface },
   /** Combined with box, continues the box above it. */
   attached: { borderTopWidth: 0 },
-  untouchable: { pointerEvents: 'none' },
-  passThrough: { pointerEvents: 'box-none' },
+  pointerEventsNone: { pointerEvents: 'none' },
+  pointerEventsBoxNone: { pointerEvents: 'box-none' },
 });

@@ -28,7 +28,7 @@ export interface BoardLayout {
   notice: Rect;
   bench: BenchLayout;
   controls: Rect;
-  /** The space that remains below the court on an upright tablet. */
+  /** The space that remains below the court on a portrait tablet. */
   recentEvents?: Rect;
 }
 
@@ -103,7 +103,7 @@ function getLandscapeRegions({ width, height }: Size): Regions {
   return { scoreboard, controls, goalDepth, court, bench: middle };
 }
 
-function getUprightTabletRegions({ width, height }: Size): Regions {
+function getPortraitTabletRegions({ width, height }: Size): Regions {
   const margin = 2 * MARGIN;
   const goalDepth = 3 * MIN_GOAL_DEPTH;
   const courtWidth = Math.round(width * 0.66);
@@ -133,12 +133,12 @@ export function getBoardLayout(
   formation: FormationRef,
   benchCellCount: number,
 ): BoardLayout {
-  const getUprightRegions =
-    size.width >= MIN_TABLET_WIDTH ? getUprightTabletRegions : getPhoneRegions;
+  const getPortraitRegions =
+    size.width >= MIN_TABLET_WIDTH ? getPortraitTabletRegions : getPhoneRegions;
   const isLandscape = size.width > size.height && size.width >= MIN_LANDSCAPE_WIDTH;
   const regions = isLandscape
     ? getLandscapeRegions(size)
-    : getUprightRegions(size, formation, benchCellCount);
+    : getPortraitRegions(size, formation, benchCellCount);
   const court = getCourtLayout(regions.court, formation, CLEAR_HEIGHT, CONTROLS_HEIGHT);
   const getStrip = (offset: number) => ({
     left: court.rect.left + STRIP_INSET,

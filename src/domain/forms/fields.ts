@@ -42,6 +42,7 @@ export interface TimeText {
 }
 
 const MAX_MINUTES = 9999;
+const MAX_HALF_DURATION_MIN = 99;
 
 export function toTimeText(totalSec: number): TimeText {
   return {
@@ -60,4 +61,12 @@ export function parseTimeText({ minutes, seconds }: TimeText): number | null {
 
 export function createTimeField(describeError: DescribeError) {
   return createNumberField(parseTimeText, describeError('timeInvalid'));
+}
+
+export function createHalfDurationField(describeError: DescribeError) {
+  const message = describeError('halfLengthOutOfRange', { limit: MAX_HALF_DURATION_MIN });
+  return createTimeField(describeError).refine(
+    (totalSec) => totalSec > 0 && totalSec <= MAX_HALF_DURATION_MIN * 60,
+    message,
+  );
 }

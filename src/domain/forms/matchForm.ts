@@ -12,6 +12,12 @@ export interface MatchFormValues extends Omit<MatchSetup, 'halfLengthSec'> {
   halfLengthMin: string;
 }
 
+/** The input of a New match form that was left unsaved. */
+export interface MatchDraft {
+  previousMatchId: string | undefined;
+  values: MatchFormValues;
+}
+
 export type TeamValues = Pick<MatchSetup, 'formation' | 'players' | 'startingLineup'>;
 
 /** Sorts the players, and keeps the assignments whose slot and player are still in team. */

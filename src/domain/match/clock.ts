@@ -1,14 +1,16 @@
 import { clamp, sumValues } from '../math';
-import type { Match } from './match';
+import type { Match, MatchState } from './match';
 
-export const TIMEOUT_SEC = 60;
+const TIMEOUT_SEC = 60;
 /** Ending a half with more overtime than this offers to end it at the half length. */
 const TRIM_OFFER_OVERTIME_SEC = 60;
 /** Opening a match with more overtime than this makes the same offer. */
 const FORGOTTEN_OVERTIME_SEC = 600;
 
+export const IN_HALF_STATES: MatchState[] = ['running', 'paused', 'timeout'];
+
 export function isHalfInProgress({ state }: Match): boolean {
-  return state === 'running' || state === 'paused' || state === 'timeout';
+  return IN_HALF_STATES.includes(state);
 }
 
 export function isLastHalf(match: Match): boolean {

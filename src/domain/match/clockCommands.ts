@@ -1,4 +1,4 @@
-import { getElapsedMs, getElapsedSec, getRawElapsedMs, isLastHalf } from './clock';
+import { getElapsedMs, getElapsedSec, getRawElapsedMs, IN_HALF_STATES, isLastHalf } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
 import { insertEvent } from './eventCommands';
 import { type EventTime, isLineupType, type MatchEvent, moveEvents } from './events';
@@ -10,8 +10,6 @@ export type ClockCommand =
   | { type: 'endHalf' | 'endMatch'; isTrimmed?: boolean }
   | { type: 'adjustClock'; deltaSec: number }
   | { type: 'setHalfDuration'; half: number; durationSec: number };
-
-const IN_HALF_STATES: MatchState[] = ['running', 'paused', 'timeout'];
 
 const SOURCE_STATES: Record<ClockCommand['type'], MatchState[]> = {
   start: ['setup', 'halftime'],

@@ -30,18 +30,34 @@ function getRefusalReason(match: Match, [offsetSec, command]: TimedCommand): str
 }
 
 describe('logEvent', () => {
-  it.each(COUNTED_EVENT_TYPES)('stamps and counts a %s in play and at half-time', (type) => {
-    const match = createStartedMatch([
-      [192.9, createLogCommand(type, 'p1')],
-      [1210, { type: 'endHalf' }],
-      [1300, createLogCommand(type, 'p1')],
-    ]);
-    expect(getEventTimes(match)).toEqual([
-      [type, 1, 192],
-      [type, 1, 1210],
-    ]);
-    expect(getPlayerState(match, 'p1', 1300).counts).toEqual({ ...createEventCounts(), [type]: 2 });
+  it('refuses a second red card', () => {
+    const command = createLogCommand('red', 'p2');
+    const match = createStartedMatch([[10, command]]);
+    expect(applyCommand(match, command, toEpochMs(20))).toEqual({
+      ok: false,
+      reason: 'playerSentOff',
+      playerId: 'p2',
+    });
   });
+
+  it.each(COUNTED_EVENT_TYPES.filter((type) => type !== 'red'))(
+    'stamps and counts a %s in play and at half-time',
+    (type) => {
+      const match = createStartedMatch([
+        [192.9, createLogCommand(type, 'p1')],
+        [1210, { type: 'endHalf' }],
+        [1300, createLogCommand(type, 'p1')],
+      ]);
+      expect(getEventTimes(match)).toEqual([
+        [type, 1, 192],
+        [type, 1, 1210],
+      ]);
+      expect(getPlayerState(match, 'p1', 1300).counts).toEqual({
+        ...createEventCounts(),
+        [type]: 2,
+      });
+    },
+  );
 
   it('puts goals logged at half-time in the half-time score', () => {
     const match = applyCommands(createMatchInState('halftime'), [

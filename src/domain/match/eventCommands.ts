@@ -100,7 +100,13 @@ export function applyEventCommand(
   switch (command.type) {
     case 'logEvent': {
       if (match.state === 'finished') return refuseCommand('notApplicable');
-      const draft = { ...command.details, ...getLastPlayedTime(match, nowMs) };
+      const { details } = command;
+      if (
+        details.type === 'red' &&
+        match.events.some((event) => event.type === 'red' && event.playerId === details.playerId)
+      )
+        return refuseCommand('playerSentOff', details.playerId);
+      const draft = { ...details, ...getLastPlayedTime(match, nowMs) };
       return saveEvent(match, createEvent(match, draft), nowMs);
     }
     case 'addEvent':

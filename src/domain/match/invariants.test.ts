@@ -22,7 +22,13 @@ function countSeconds(match: Match, nowMs: number) {
   const players = match.roster.map(({ playerId, isLateArrival }) => ({
     playerId,
     slotId: Object.entries(match.startingLineup).find(([, id]) => id === playerId)?.[0] ?? null,
-    isAvailable: !isLateArrival,
+    isAvailable:
+      !isLateArrival &&
+      (Object.values(match.startingLineup).includes(playerId) ||
+        match.events.find(
+          (event) =>
+            ('inId' in event ? event.inId : 'playerId' in event && event.playerId) === playerId,
+        )?.type !== 'playerArrival'),
     isSentOff: false,
     availableSec: 0,
     courtSec: 0,

@@ -3,7 +3,7 @@ import { getActivePlayers, type Player } from '../squad/player';
 import { summarizeMatch } from '../stats/matchSummary';
 import { fillLineup } from './lineup';
 import type { Lineup, Match } from './match';
-import { findPlayerState } from './replay';
+import { findPlayerState, type MatchReplay } from './replay';
 import { type MatchPlayer, type MatchSetup, toMatchPlayer } from './setup';
 
 /** Returns the players of match who are still in the squad, with their current numbers. */
@@ -67,4 +67,11 @@ export function proposeNextTeam(
   const candidates = sortByPreviousCourtTime(players, match, nowMs);
   const goalkeeperId = getMainGoalkeeperId(match, nowMs);
   return { players, startingLineup: proposeLineup({}, match.format, candidates, goalkeeperId) };
+}
+
+/** Returns the active squad players who take no part in the replayed match. */
+export function getUnselectedPlayers(squad: readonly Player[], replay: MatchReplay): MatchPlayer[] {
+  return getActivePlayers(squad)
+    .filter(({ id }) => !findPlayerState(replay, id))
+    .map(toMatchPlayer);
 }

@@ -1,9 +1,15 @@
 import type { Format, SlotId } from '../formations/formation';
-import { createEventCounts, type EventCounts, isGoalType, type MatchEvent } from './events';
+import {
+  createEventCounts,
+  type EventCounts,
+  getEventPlayerId,
+  isGoalType,
+  type MatchEvent,
+} from './events';
 import { findSlotId } from './lineup';
 import type { Lineup, Match, RosterEntry } from './match';
 
-export const SUSPENSION_SEC = 120;
+const SUSPENSION_SEC = 120;
 
 /** Why an event is impossible at its position in the match. */
 export type EventConflict =
@@ -50,6 +56,12 @@ export interface EventOutcome {
   conflict: EventConflict | null;
 }
 
+/** True for a substitute whose first event is an arrival, as when one is added afterwards. */
+function isAbsentAtStart(match: Match, playerId: string): boolean {
+  const firstEvent = match.events.find((event) => getEventPlayerId(event) === playerId);
+  return firstEvent?.type === 'playerArrival' && !findSlotId(match.startingLineup, playerId);
+}
+
 export function createReplayState(match: Match): ReplayState {
   const players = new Map<string, PlayerState>();
   for (const { playerId, shirtNumber, name, isLateArrival } of match.roster) {
@@ -59,7 +71,7 @@ export function createReplayState(match: Match): ReplayState {
       name,
       isLateArrival,
       slotId: findSlotId(match.startingLineup, playerId),
-      isAvailable: !isLateArrival,
+      isAvailable: !isLateArrival && !isAbsentAtStart(match, playerId),
       isSentOff: false,
       courtSec: 0,
       benchSec: 0,

@@ -78,3 +78,17 @@ test.each<[Command, string, string]>([
   const match = createStartedMatch([[100, DEPARTURE_COMMAND]]);
   expect(applyCommand(match, command, toEpochMs(200))).toEqual({ ok: false, reason, playerId });
 });
+
+test('an arrival added after full-time starts the bench time of a selected or unselected player', () => {
+  const time = { half: 1, clockSec: 400 };
+  const match = createStartedMatch([
+    [600, { type: 'endMatch' }],
+    [700, { type: 'addEvent', draft: { type: 'playerArrival', playerId: 'p8', ...time } }],
+    [700, { ...createArrivalCommand(11), time } as Command],
+  ]);
+  expect(getPlayerTimes(match, ['p8', 'p11', 'p9'], 700)).toEqual([
+    [0, 200],
+    [0, 200],
+    [0, 600],
+  ]);
+});

@@ -1,12 +1,13 @@
 import { acceptCommand, type CommandResult, type Refusal, refuseCommand } from './commandResult';
-import { getClockTime, insertEvent } from './eventCommands';
+import { applyEventCommand, getClockTime, insertEvent } from './eventCommands';
+import type { EventTime } from './events';
 import type { Match } from './match';
 import { findPlayerState, type MatchReplay, replayMatch } from './replay';
 import type { MatchPlayer } from './setup';
 
 export type RosterCommand =
-  /** Adds a late arrival to the roster, or brings back a player who left. */
-  | { type: 'logArrival'; player: MatchPlayer }
+  /** Adds a late arrival to the roster, or brings back a player who left. time defaults to now. */
+  | { type: 'logArrival'; player: MatchPlayer; time?: EventTime }
   | { type: 'logDeparture'; playerId: string }
   | { type: 'setShirtNumber'; playerId: string; shirtNumber: number };
 
@@ -34,26 +35,30 @@ export function applyRosterCommand(
     return checkShirtNumber(replay, command) ?? acceptCommand({ ...match, roster });
   }
   if (match.state === 'setup') return refuseCommand('matchNotStarted');
-  if (match.state === 'finished') return refuseCommand('notApplicable');
+  const time = 'time' in command ? command.time : undefined;
+  if (match.state === 'finished' && !time) return refuseCommand('notApplicable');
 
   const { playerId } = command.type === 'logArrival' ? command.player : command;
   const player = findPlayerState(replay, playerId);
-  const fields = { playerId, ...getClockTime(match, nowMs) };
+  const fields = { playerId, ...(time ?? getClockTime(match, nowMs)) };
   if (command.type === 'logDeparture') {
     return player?.isAvailable
       ? insertEvent(match, { type: 'playerDeparture', ...fields })
       : refuseCommand('playerAbsent', playerId);
   }
   if (player?.isAvailable) return refuseCommand('playerAlreadyPresent', playerId);
-  if (player) return insertEvent(match, { type: 'playerArrival', ...fields });
+  const addArrival = (target: Match) =>
+    applyEventCommand(
+      target,
+      { type: 'addEvent', draft: { type: 'playerArrival', ...fields } },
+      nowMs,
+    );
+  if (player) return addArrival(match);
 
   const { shirtNumber, name } = command.player;
   const roster = [
     ...match.roster.filter((entry) => entry.playerId !== playerId),
     { playerId, shirtNumber, name, isLateArrival: true },
   ];
-  return (
-    checkShirtNumber(replay, command.player) ??
-    insertEvent({ ...match, roster }, { type: 'playerArrival', ...fields })
-  );
+  return checkShirtNumber(replay, command.player) ?? addArrival({ ...match, roster });
 }
