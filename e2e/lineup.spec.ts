@@ -120,6 +120,18 @@ test.describe('drags', () => {
     await expect(page.getByRole('dialog', { name: 'Hugo' })).toBeVisible();
   });
 
+  test('a card follows moves that are longer than half its height', async ({ app }) => {
+    await app.launchMatch(createStartedMatch());
+    for (const distance of [110, 130, 150, 200, 260]) {
+      const source = await app.getCenter('lineup-card-8');
+      const target = { x: source.x, y: source.y - distance };
+      await app.beginDrag(source, target);
+      await expectCardAt(app, 8, target);
+      await app.sendTouch('touchCancel');
+      await expectCardAt(app, 8, source);
+    }
+  });
+
   for (const testId of ['lineup-card-8', 'lineup-card-9']) {
     test(`a second finger on ${testId} during a drag of card 8 loses no card`, async ({ app }) => {
       await app.launchMatch(createStartedMatch());

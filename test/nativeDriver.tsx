@@ -22,7 +22,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 const RootComponent = jest.mocked(registerRootComponent).mock.calls[0]![0];
 const BOARD_LAYOUT = { x: 0, y: 0, width: 390, height: 715 };
 /** The pointer's distance from the left and top edges of a dragged card. */
-const GRIP_OFFSET = 20;
+const POINTER_OFFSET = 20;
 
 /** Called once for each React commit. */
 export const recordCommit = jest.fn();
@@ -106,10 +106,8 @@ export function getCardPosition(shirtNumber: number): Point {
 
 export function createPanEvent(cardPosition: Point) {
   return {
-    absoluteX: cardPosition.x + GRIP_OFFSET,
-    absoluteY: cardPosition.y + GRIP_OFFSET,
-    x: GRIP_OFFSET,
-    y: GRIP_OFFSET,
+    x: cardPosition.x + POINTER_OFFSET,
+    y: cardPosition.y + POINTER_OFFSET,
   };
 }
 

@@ -143,15 +143,19 @@ export const LineupCard = memo(function LineupCard({
   ...props
 }: CardContentProps & Rect & { controller: DragController }) {
   const { width } = props;
-  const { gesture, animatedStyle } = useCardDrag(
+  const { gesture, layerStyle, cardStyle } = useCardDrag(
     props.playerId,
     { left, top, width, height },
     controller,
   );
+  // The gesture's view spans the board, and only the card in it takes touches. A browser reports
+  // no position for a move across that view's edge, which a fast drag would cross on a card.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.card, { width, height }, animatedStyle]}>
-        <CardContent {...props} />
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, layerStyle]}>
+        <Animated.View style={[styles.card, { width, height }, cardStyle]}>
+          <CardContent {...props} />
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   );

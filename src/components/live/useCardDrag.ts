@@ -10,11 +10,11 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Drag } from '@/domain/board/drop';
-import type { Rect } from '@/domain/board/geometry';
+import type { Point, Rect } from '@/domain/board/geometry';
 
 /** A touch that moves less than this is a tap. */
 const MIN_DRAG_DISTANCE = 10;
-const GLIDE_TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
+const MOVE_TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
 
 /** Shared by all cards of a board. Its identity is constant. */
 export interface DragController {
@@ -24,7 +24,10 @@ export interface DragController {
   onDrop(drag: Drag): void;
 }
 
-/** Moves a card with the pointer on the UI thread, and otherwise animates it to rect. */
+/**
+ * Moves a card with the pointer on the UI thread, and otherwise animates it to rect. gesture must
+ * be attached to a view that spans the board, so that its x and y are board coordinates.
+ */
 export function useCardDrag(
   playerId: string,
   { left, top, width, height }: Rect,
@@ -34,14 +37,15 @@ export function useCardDrag(
   const translateX = useSharedValue(left);
   const translateY = useSharedValue(top);
   const elevation = useSharedValue(0);
-  const origin = useSharedValue({ offsetX: 0, offsetY: 0, gripX: 0, gripY: 0 });
+  // The pointer's position within the card when the touch began.
+  const pointerOffset = useSharedValue({ x: 0, y: 0 });
   const [releaseCount, setReleaseCount] = useState(0);
 
   // Runs after the drop's command has rendered, so the card moves straight to its final position.
   useEffect(() => {
-    translateX.set(withTiming(left, GLIDE_TIMING));
-    translateY.set(withTiming(top, GLIDE_TIMING));
-    elevation.set(withTiming(0, GLIDE_TIMING));
+    translateX.set(withTiming(left, MOVE_TIMING));
+    translateY.set(withTiming(top, MOVE_TIMING));
+    elevation.set(withTiming(0, MOVE_TIMING));
   }, [left, top, releaseCount, translateX, translateY, elevation]);
 
   // A card can unmount in mid-drag, when a second finger undoes its arrival or pages the bench.
@@ -62,31 +66,23 @@ export function useCardDrag(
   );
 
   const gesture = useMemo(() => {
-    const followPointer = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) => {
+    const followPointer = ({ x, y }: Point) => {
       'worklet';
-      const { offsetX, offsetY, gripX, gripY } = origin.get();
-      const x = absoluteX + offsetX;
-      const y = absoluteY + offsetY;
-      translateX.set(x);
-      translateY.set(y);
+      translateX.set(x - pointerOffset.get().x);
+      translateY.set(y - pointerOffset.get().y);
       elevation.set(1);
       drag.set({
         playerId,
-        pointer: { x: x + gripX, y: y + gripY },
-        cardCenter: { x: x + width / 2, y: y + height / 2 },
+        pointer: { x, y },
+        cardCenter: { x: translateX.get() + width / 2, y: translateY.get() + height / 2 },
       });
     };
     return Gesture.Pan()
       .withTestId(`drag-${playerId}`)
       .minDistance(MIN_DRAG_DISTANCE)
       .maxPointers(1)
-      .onBegin(({ absoluteX, absoluteY, x, y }) => {
-        origin.set({
-          offsetX: translateX.get() - absoluteX,
-          offsetY: translateY.get() - absoluteY,
-          gripX: x,
-          gripY: y,
-        });
+      .onBegin(({ x, y }) => {
+        pointerOffset.set({ x: x - translateX.get(), y: y - translateY.get() });
         scheduleOnRN(onTouchChange, playerId, true);
       })
       .onStart((event) => {
@@ -108,7 +104,7 @@ export function useCardDrag(
     width,
     height,
     drag,
-    origin,
+    pointerOffset,
     translateX,
     translateY,
     elevation,
@@ -116,8 +112,8 @@ export function useCardDrag(
     handleRelease,
   ]);
 
-  const animatedStyle = useAnimatedStyle(() => ({
-    zIndex: elevation.get() > 0 ? 3 : 1,
+  const layerStyle = useAnimatedStyle(() => ({ zIndex: elevation.get() > 0 ? 3 : 1 }));
+  const cardStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: translateX.get() },
       { translateY: translateY.get() },
@@ -125,5 +121,5 @@ export function useCardDrag(
     ],
   }));
 
-  return { gesture, animatedStyle };
+  return { gesture, layerStyle, cardStyle };
 }
