@@ -13,6 +13,8 @@ import { createStore } from './store';
 
 /** The number of past matches that are parsed between two turns of the event loop. */
 const HISTORY_BATCH_SIZE = 4;
+/** With an unfinished match, history waits this long so that opening the match is not slowed. */
+const HISTORY_DELAY_MS = 500;
 
 export interface DataState extends Collections {
   status: 'loading' | 'ready' | 'failed';
@@ -87,8 +89,10 @@ export function createDataStore(storage: KeyValueStorage) {
   async function loadHistory(source: Dataset): Promise<void> {
     const recordNames = [...source.historyRecordNames];
     const history: Match[] = [];
+    let delayMs = getState().unfinishedIds.length > 0 ? HISTORY_DELAY_MS : 0;
     while (recordNames.length > 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      delayMs = 0;
       const batch = await source.readMatches(recordNames.splice(0, HISTORY_BATCH_SIZE));
       if (source !== dataset) return;
       // Fills the summary cache now, so that opening Stats replays nothing.

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { getMatchTitle } from '@/components/match/labels';
@@ -31,6 +32,9 @@ export function MatchesScreen() {
   const unfinishedMatches = matches
     .filter((match) => match.state !== 'finished')
     .sort((left, right) => Number(left.state === 'setup') - Number(right.state === 'setup'));
+
+  // At launch an unfinished match is drawn before the played ones.
+  const areRowsVisible = useDeferredValue(true, unfinishedMatches.length === 0);
 
   const getScore = (match: Match) => summarizeMatch(match, data.getState().nowMs);
   const getRowProps = (match: Match) => ({
@@ -83,7 +87,7 @@ export function MatchesScreen() {
         />
       ) : (
         <List
-          data={playedMatches}
+          data={areRowsVisible ? playedMatches : null}
           keyExtractor={(match) => match.id}
           renderItem={({ item }) => <PlayedMatchRow {...getRowProps(item)} />}
           ListHeaderComponent={listHeader}
