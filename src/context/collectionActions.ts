@@ -4,7 +4,7 @@ import type { Player, PlayerIdentity } from '@/domain/squad/player';
 import { recoverPlayers } from '@/domain/squad/recoverPlayers';
 import { createId } from '@/services/createId';
 
-import { type DataStore, selectMatch } from './dataStore';
+import { type DataStore, selectUnfinishedMatches } from './dataStore';
 
 export function createSquadActions(data: DataStore) {
   function appendPlayers(players: Player[]): Player[] {
@@ -31,10 +31,9 @@ export function createSquadActions(data: DataStore) {
         'players',
         state.players.map((candidate) => (candidate.id === player.id ? player : candidate)),
       );
-      for (const matchId of state.unfinishedIds) {
-        const match = selectMatch(state, matchId);
+      for (const match of selectUnfinishedMatches(state)) {
         const syncedMatch = syncRoster(match, previousPlayer, player);
-        if (syncedMatch !== match) data.setMatch(matchId, syncedMatch);
+        if (syncedMatch !== match) data.setMatch(match.id, syncedMatch);
       }
     },
 

@@ -40,6 +40,10 @@ export function selectMatch({ matches }: DataState, matchId: string): Match {
   return match;
 }
 
+export function selectUnfinishedMatches(state: DataState): Match[] {
+  return state.unfinishedIds.map((matchId) => selectMatch(state, matchId));
+}
+
 function getRestoreAction({ datasetId, previousDatasetId }: Head): DataState['restoreAction'] {
   if (previousDatasetId === null) return null;
   return previousDatasetId < datasetId ? 'undo' : 'redo';

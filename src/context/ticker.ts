@@ -6,7 +6,7 @@ import { resyncClock } from '@/domain/match/clockCommands';
 import type { Match } from '@/domain/match/match';
 import { getCachedReplay } from '@/domain/match/replayCache';
 
-import { type DataStore, selectMatch } from './dataStore';
+import { type DataStore, selectUnfinishedMatches } from './dataStore';
 
 /** With no clock counting, nowMs still advances this often, so that "Today" stays right. */
 const IDLE_TICK_MS = 60_000;
@@ -23,23 +23,28 @@ export function createTicker(
   data: DataStore,
   onAlert: (alert: MatchAlert, match: Match) => void,
 ): Ticker {
-  function getUnfinishedMatches(): Match[] {
-    const state = data.getState();
-    return state.unfinishedIds.map((matchId) => selectMatch(state, matchId));
-  }
+  const sampleMatch = (match: Match, nowMs: number) => ({
+    nowMs,
+    replay: getCachedReplay(match, nowMs),
+  });
 
   function syncTime(): number {
     const previousMs = data.getState().nowMs;
     const nowMs = Date.now();
+    // Sampled before setNowMs, whose subscribers replace the cached replay of previousMs.
+    const samples = selectUnfinishedMatches(data.getState()).map((match) => ({
+      match,
+      previous:
+        nowMs - previousMs >= getTickDelayMs(match, previousMs) && sampleMatch(match, previousMs),
+    }));
     data.setNowMs(nowMs);
-    for (const match of getUnfinishedMatches()) {
+    for (const { match, previous } of samples) {
       const syncedMatch = resyncClock(match, previousMs, nowMs);
       if (syncedMatch !== match) {
         data.setMatch(match.id, syncedMatch);
-      } else if (nowMs - previousMs >= getTickDelayMs(match, previousMs)) {
-        const previous = { nowMs: previousMs, replay: getCachedReplay(match, previousMs) };
-        const current = { nowMs, replay: getCachedReplay(match, nowMs) };
-        for (const alert of getAlerts(match, previous, current)) onAlert(alert, match);
+      } else if (previous) {
+        for (const alert of getAlerts(match, previous, sampleMatch(match, nowMs)))
+          onAlert(alert, match);
       }
     }
     return nowMs;
@@ -49,7 +54,9 @@ export function createTicker(
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = data.subscribe(() => {
       const { nowMs } = data.getState();
-      const delaysMs = getUnfinishedMatches().map((match) => getTickDelayMs(match, nowMs));
+      const delaysMs = selectUnfinishedMatches(data.getState()).map((match) =>
+        getTickDelayMs(match, nowMs),
+      );
       const ageMs = Math.abs(Date.now() - nowMs);
       clearTimeout(timer);
       timer = setTimeout(syncTime, Math.max(0, Math.min(IDLE_TICK_MS, ...delaysMs) - ageMs));

@@ -1,7 +1,7 @@
 import { useApp, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getUnselectedPlayers } from '@/domain/match/proposals';
-import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
+import { findNumberHolder, type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 
 import { PlayerPicker } from '../match/PlayerPicker';
@@ -28,11 +28,7 @@ export function ArrivalSheet({ matchId }: MatchProps) {
   function addArrival(player: MatchPlayer): void {
     const logArrival = (shirtNumber: number) =>
       runLiveCommand({ type: 'logArrival', player: { ...player, shirtNumber } });
-    const isNumberTaken = replay.players.some(
-      ({ playerId, shirtNumber }) =>
-        shirtNumber === player.shirtNumber && playerId !== player.playerId,
-    );
-    if (isNumberTaken)
+    if (findNumberHolder(replay.players, player))
       openOverlay(
         <ShirtNumberSheet player={player} players={replay.players} onSave={logArrival} />,
       );

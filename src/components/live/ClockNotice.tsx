@@ -15,6 +15,7 @@ import { formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { colors, spacing } from '@/theme';
 
+import { describeTimeout } from '../match/labels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { PHASE_STYLES } from './phaseStyles';
@@ -38,7 +39,7 @@ function getHeadline(t: TFunction, match: Match, nowMs: number): string {
     case 'paused':
       return t('live.clockStopped');
     case 'timeout':
-      return `${t('phases.timeout')} ${formatDuration(getTimeoutRemainingSec(match, nowMs))}`;
+      return describeTimeout(t, getTimeoutRemainingSec(match, nowMs));
     case 'timeoutExpired':
       return t('live.resumeHint');
     case 'overtime':
@@ -80,7 +81,7 @@ function LeastPlayed({ matchId }: MatchProps) {
   );
 }
 
-/** Names every phase but "running" in rect, and frames courtRect while the clock stands still. */
+/** Names every phase but "running" in rect, and after Start frames courtRect in its colour. */
 export const ClockNotice = memo(function ClockNotice({
   matchId,
   rect,

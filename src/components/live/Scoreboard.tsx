@@ -9,11 +9,12 @@ import {
   getTimeoutRemainingSec,
   isHalfInProgress,
 } from '@/domain/match/clock';
-import { formatClock, formatDuration } from '@/domain/time';
+import { formatClock } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
+import { describeTimeout } from '../match/labels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
@@ -84,7 +85,7 @@ function ClockCaption({ matchId }: MatchProps) {
   return (
     <Caption>
       {timeoutSec > 0
-        ? `${t('phases.timeout')} ${formatDuration(timeoutSec)}`
+        ? describeTimeout(t, timeoutSec)
         : t('live.halfOf', { half, halves, minutes })}
     </Caption>
   );

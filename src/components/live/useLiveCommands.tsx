@@ -1,4 +1,5 @@
 import { useApp } from '@/context/appContext';
+import { selectUnfinishedMatches } from '@/context/dataStore';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ToastAction } from '@/context/toastStore';
 import type { Acceptance, Refusal } from '@/domain/match/commandResult';
@@ -38,14 +39,11 @@ export function useLiveCommands(matchId: string) {
   }
 
   function undoLastStep(): void {
-    const match = app.getMatch(matchId);
     const step = app.findLastStep(matchId);
     if (!step) return app.showToast({ message: t('live.nothingToUndo') });
+    const description = describeStep(t, app.getMatch(matchId), step, getNowMs());
     app.undoStep(matchId, step);
-    reportUndo(
-      describeStep(t, match, step, getNowMs()),
-      step.kind === 'event' ? step.event : undefined,
-    );
+    reportUndo(description, step.kind === 'event' ? step.event : undefined);
   }
 
   function reportRefusal(message: string, action?: ToastAction): void {
@@ -113,10 +111,9 @@ export function useLiveCommands(matchId: string) {
   }
 
   function offerStoppingOtherClocks(): void {
-    const otherMatches = app.data
-      .getState()
-      .unfinishedIds.map(app.getMatch)
-      .filter((match) => match.id !== matchId && match.state === 'running');
+    const otherMatches = selectUnfinishedMatches(app.data.getState()).filter(
+      (match) => match.id !== matchId && match.state === 'running',
+    );
     if (otherMatches.length === 0) return;
     app.openOverlay(
       <Dialog

@@ -5,6 +5,7 @@ import type { Refusal } from '@/domain/match/commandResult';
 import { findRosterEntry, type Match } from '@/domain/match/match';
 import type { TimelineEntry } from '@/domain/match/replay';
 import { formatPlayer } from '@/domain/squad/player';
+import { formatDuration } from '@/domain/time';
 import { joinParts } from '@/locales/formatters';
 
 export function getOpponentLabel(t: TFunction, { opponent }: Match): string {
@@ -52,4 +53,8 @@ export function describePlayers(
 
 export function describeEntry(t: TFunction, match: Match, entry: TimelineEntry): string {
   return joinParts(t(`events.${entry.event.type}`), describePlayers(t, match, entry));
+}
+
+export function describeTimeout(t: TFunction, remainingSec: number): string {
+  return `${t('phases.timeout')} ${formatDuration(remainingSec)}`;
 }

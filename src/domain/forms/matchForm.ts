@@ -4,7 +4,12 @@ import { type Formation, getSlotIds } from '../formations/formation';
 import { getDefaultFormation } from '../formations/presets';
 import { filterLineup } from '../match/lineup';
 import { type Lineup, type Match, MAX_HALF_LENGTH_MIN, MAX_HALVES } from '../match/match';
-import { getMatchFormation, type MatchPlayer, type MatchSetup } from '../match/setup';
+import {
+  findNumberHolder,
+  getMatchFormation,
+  type MatchPlayer,
+  type MatchSetup,
+} from '../match/setup';
 import { MAX_NAME_LENGTH, parseInteger, sortByShirtNumber } from '../squad/player';
 import { createNumberField, createOptionalNameField, type DescribeError } from './fields';
 
@@ -39,9 +44,7 @@ function findTeamError(
   if (players.length < slotIds.length) {
     return describeError('tooFewPlayers', { count: slotIds.length });
   }
-  const holder = players.find((player) =>
-    players.some((other) => other !== player && other.shirtNumber === player.shirtNumber),
-  );
+  const holder = players.find((player) => findNumberHolder(players, player));
   if (holder)
     return describeError('numberTaken', { number: holder.shirtNumber, name: holder.name });
   if (!startingLineup.goalkeeper) return describeError('goalkeeperMissing');

@@ -5,7 +5,8 @@ import { getClockTime, insertEvent } from './eventCommands';
 import type { EventDetails } from './events';
 import { moveInLineup } from './lineup';
 import { assertSlotId, type Match } from './match';
-import { findPlayerState, replayMatch } from './replay';
+import { findPlayerState } from './replay';
+import { getCachedReplay } from './replayCache';
 import { getEntryConflict } from './replayState';
 import { getFormationFields } from './setup';
 
@@ -22,7 +23,7 @@ function movePlayer(
   nowMs: number,
 ): CommandResult {
   if (slotId) assertSlotId(match, slotId);
-  const replay = replayMatch(match, nowMs);
+  const replay = getCachedReplay(match, nowMs);
   const player = findPlayerState(replay, playerId);
   if (!player) return refuseCommand('playerAbsent', playerId);
   if (player.slotId === slotId) return refuseCommand('notApplicable');

@@ -3,7 +3,7 @@ import { applyEventCommand, getClockTime, insertEvent } from './eventCommands';
 import type { EventTime } from './events';
 import type { Match } from './match';
 import { findPlayerState, type MatchReplay, replayMatch } from './replay';
-import type { MatchPlayer } from './setup';
+import { findNumberHolder, type MatchPlayer } from './setup';
 
 export type RosterCommand =
   /** Adds a late arrival to the roster, or brings back a player who left. time defaults to now. */
@@ -11,13 +11,8 @@ export type RosterCommand =
   | { type: 'logDeparture'; playerId: string }
   | { type: 'setShirtNumber'; playerId: string; shirtNumber: number };
 
-function checkShirtNumber(
-  replay: MatchReplay,
-  { playerId, shirtNumber }: Omit<MatchPlayer, 'name'>,
-): Refusal | null {
-  const holder = replay.players.find(
-    (player) => player.shirtNumber === shirtNumber && player.playerId !== playerId,
-  );
+function checkShirtNumber(replay: MatchReplay, player: Omit<MatchPlayer, 'name'>): Refusal | null {
+  const holder = findNumberHolder(replay.players, player);
   return holder ? refuseCommand('shirtNumberTaken', holder.playerId) : null;
 }
 

@@ -21,6 +21,14 @@ export function toMatchPlayer({ id, shirtNumber, name }: Player): MatchPlayer {
   return { playerId: id, shirtNumber, name };
 }
 
+/** Returns another of players who has the same shirtNumber. */
+export function findNumberHolder(
+  players: readonly MatchPlayer[],
+  { playerId, shirtNumber }: Omit<MatchPlayer, 'name'>,
+): MatchPlayer | undefined {
+  return players.find((other) => other.shirtNumber === shirtNumber && other.playerId !== playerId);
+}
+
 export function getFormationFields({ id, name, format, slots }: Formation) {
   return { formationId: id, formationName: name, format, slots };
 }
