@@ -34,6 +34,7 @@ const config: ExpoConfig = {
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,

@@ -8,6 +8,7 @@ module.exports = {
   slug: 'sevenline-dev',
   version,
   platforms: ['web'],
+  experiments: { reactCompiler: true },
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   web: { bundler: 'metro', themeColor: BACKGROUND_COLOR },

@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { findClippedTexts } from './support/clipping';
 import { saveScreenshot } from './support/screenshots';
 import { expect, test } from './support/test';
-import { TOURS } from './support/tour';
+import { VIEW_TRAVERSALS } from './support/tour';
 
 const FONT_SCALE = 1.3;
 
@@ -32,7 +32,7 @@ function applyFontScale(fontScale: number): void {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-for (const visitViews of TOURS) {
+for (const visitViews of VIEW_TRAVERSALS) {
   test(`axe finds no serious violation in ${visitViews.name}`, async ({ app, page }) => {
     test.slow();
     await visitViews(app, 'en', async (viewName) => {

@@ -3,14 +3,14 @@ import { LANGUAGES } from '@/domain/settings';
 import { findClippedTexts } from './support/clipping';
 import { saveScreenshot } from './support/screenshots';
 import { expect, test } from './support/test';
-import { TOURS } from './support/tour';
+import { VIEW_TRAVERSALS } from './support/tour';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
 for (const language of LANGUAGES) {
   test(`no label is clipped in ${language} at 360x640`, async ({ app, page }) => {
     const problems = new Map<string, string>();
-    for (const visitViews of TOURS) {
+    for (const visitViews of VIEW_TRAVERSALS) {
       await visitViews(app, language, async (viewName) => {
         for (const problem of await findClippedTexts(page))
           problems.set(problem, problems.get(problem) ?? viewName);

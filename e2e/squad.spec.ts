@@ -164,7 +164,7 @@ test('a backup restores on another device, and the restore can be undone', async
   await expect(page.getByTestId(/^player-row-/)).toHaveCount(2);
 });
 
-test('a damaged, foreign or newer backup file changes nothing', async ({ app }) => {
+test('a damaged, unknownFormat or newer backup file changes nothing', async ({ app }) => {
   const text = serializeBackup(createBackupFixture());
   await app.launchApp({ data: {} });
   await app.tap('tab-settings');

@@ -41,18 +41,18 @@ function readRecord(filePath: string): MatchRecord {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-export function loadMadeUpRecord(): MatchRecord {
+export function loadSyntheticRecord(): MatchRecord {
   return readRecord(path.join(__dirname, 'fixtures', 'made-up-record.json'));
 }
 
 /** Returns the made-up record, followed by every *.json in MATCH_RECORDS_DIR if that is set. */
 export function loadMatchRecords(): MatchRecord[] {
   const directory = process.env.MATCH_RECORDS_DIR;
-  if (!directory) return [loadMadeUpRecord()];
+  if (!directory) return [loadSyntheticRecord()];
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
   if (fileNames.length === 0) throw new Error(`MATCH_RECORDS_DIR "${directory}" has no .json file`);
   return [
-    loadMadeUpRecord(),
+    loadSyntheticRecord(),
     ...fileNames.sort().map((fileName) => readRecord(path.join(directory, fileName))),
   ];
 }

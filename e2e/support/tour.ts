@@ -121,4 +121,4 @@ function launchSeason(app: AppDriver, language: Language): Promise<void> {
 }
 
 /** Together these visit every screen and empty state, and the main sheets and dialogs. */
-export const TOURS = [visitEmptyViews, visitLiveViews, visitReviewViews];
+export const VIEW_TRAVERSALS = [visitEmptyViews, visitLiveViews, visitReviewViews];

@@ -58,14 +58,14 @@ export const AppContext = createContext<AppContextValue | null>(null);
 /** A copy of the data store that follows it only while the enclosing screen is focused. */
 export const ScreenDataContext = createContext<Store<DataState> | null>(null);
 
-export function useApp(): AppContextValue {
+export function useActions(): AppContextValue {
   const value = useContext(AppContext);
-  if (!value) throw new Error('useApp was called outside AppContext');
+  if (!value) throw new Error('useActions was called outside AppContext');
   return value;
 }
 
 export function useDataStore(): Store<DataState> {
-  const { data } = useApp();
+  const { data } = useActions();
   return useContext(ScreenDataContext) ?? data;
 }
 

@@ -204,7 +204,7 @@ describe('pickBackup', () => {
 
   it.each([
     ['damaged', text.slice(0, -1), 1000, 1],
-    ['foreign', '{"schemaVersion":1,"players":[]}', 1000, 1],
+    ['unknownFormat', '{"schemaVersion":1,"players":[]}', 1000, 1],
     ['newerVersion', text.replace('"schemaVersion":1', '"schemaVersion":2'), 1000, 1],
     ['tooLarge', text, 52_428_801, 0],
   ])(

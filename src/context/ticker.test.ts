@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { getElapsedMs, getTimeoutRemainingSec, isClockForgotten } from '@/domain/match/clock';
+import { getElapsedMs, getTimeoutRemainingSec, isOvertimeExcessive } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 import {
   createLogCommand,
@@ -133,7 +133,7 @@ test('device time that moves forwards counts as match time, which ending the hal
   shiftDeviceTime(12 * HOUR_MS);
   app.enterForeground();
   expect([app.getClockMs(), app.getWrittenKeys()]).toEqual([43_300_000, []]);
-  expect(isClockForgotten(app.getMatch('m1'), Date.now())).toBe(true);
+  expect(isOvertimeExcessive(app.getMatch('m1'), Date.now())).toBe(true);
   app.runCommand('m1', { type: 'endHalf', isTrimmed: true });
   expect(app.getMatch('m1').halfDurationsSec).toEqual([1200]);
 });

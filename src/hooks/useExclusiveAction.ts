@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 
 /**
  * Returns a function that runs action unless an earlier one is still pending, and shows
  * errorMessage if it rejects. The share sheet and the document picker reject a second request.
  */
 export function useExclusiveAction() {
-  const { showToast } = useApp();
+  const { showToast } = useActions();
   const isPending = useRef(false);
   return async (action: () => Promise<void>, errorMessage: string): Promise<void> => {
     if (isPending.current) return;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { type DataState, selectMatch } from '@/context/dataStore';
 import { getFormations } from '@/domain/formations/presets';
 import {
@@ -24,7 +24,7 @@ import {
 } from '@/domain/match/proposals';
 import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
-import type { StackParams } from '@/navigation/routes';
+import type { StackParams } from '@/context/routes';
 
 import { useDescribeError } from './useDescribeError';
 
@@ -78,7 +78,7 @@ function findLastMatch(
 }
 
 export function useMatchForm(params: Params) {
-  const { data, drafts, getMatch } = useApp();
+  const { data, drafts, getMatch } = useActions();
   const [{ defaultValues, lastMatch, isStarted }] = useState(() => ({
     defaultValues: getInitialValues(data.getState(), params, drafts.newMatch.getState()),
     lastMatch: findLastMatch(data.getState(), params.matchId),

@@ -157,7 +157,7 @@ const da: Translation = {
     resume: 'Fortsæt',
     timeout: 'Timeout',
     oppGoal: 'Mål imod',
-    ownGoal: 'Mål til os',
+    goalForUs: 'Mål til os',
     halfTime: 'Halvleg slut',
     fullTime: 'Slutfløjt',
     addMinute: 'Læg et minut til',
@@ -364,7 +364,7 @@ const da: Translation = {
     restoreUndone: 'Gendannelsen er fortrudt',
     tooLarge:
       'Filen er over {{limit}} MB og for stor til at være en sikkerhedskopi. Intet er ændret.',
-    foreign: 'Filen er ikke en sikkerhedskopi fra Sevenline. Intet er ændret.',
+    unknownFormat: 'Filen er ikke en sikkerhedskopi fra Sevenline. Intet er ændret.',
     damaged: 'Sikkerhedskopien er beskadiget. Intet er ændret.',
     newerVersion: 'Sikkerhedskopien er fra en nyere version af Sevenline. Opdater appen først.',
     readFailed: 'Filen kunne ikke åbnes. Intet er ændret.',

@@ -159,7 +159,7 @@ const de: Translation = {
     resume: 'Weiter',
     timeout: 'Auszeit',
     oppGoal: 'Gegentor',
-    ownGoal: 'Tor für uns',
+    goalForUs: 'Tor für uns',
     halfTime: 'Halbzeit',
     fullTime: 'Abpfiff',
     addMinute: 'Eine Minute vorstellen',
@@ -371,7 +371,7 @@ const de: Translation = {
     restoreUndone: 'Wiederherstellung zurückgenommen',
     tooLarge:
       'Die Datei ist mit über {{limit}} MB zu groß für ein Backup. Es wurde nichts geändert.',
-    foreign: 'Die Datei ist kein Sevenline-Backup. Es wurde nichts geändert.',
+    unknownFormat: 'Die Datei ist kein Sevenline-Backup. Es wurde nichts geändert.',
     damaged: 'Das Backup ist beschädigt. Es wurde nichts geändert.',
     newerVersion:
       'Das Backup stammt aus einer neueren Version von Sevenline. Aktualisiere zuerst die App.',

@@ -159,7 +159,7 @@ const es: Translation = {
     resume: 'Reanudar',
     timeout: 'Tiempo muerto',
     oppGoal: 'Gol rival',
-    ownGoal: 'Gol a favor',
+    goalForUs: 'Gol a favor',
     halfTime: 'Descanso',
     fullTime: 'Final',
     addMinute: 'Sumar un minuto',
@@ -369,7 +369,7 @@ const es: Translation = {
     restoreUndone: 'Restauración deshecha',
     tooLarge:
       'Este archivo supera los {{limit}} MB, demasiado para ser una copia. No ha cambiado nada.',
-    foreign: 'Este archivo no es una copia de seguridad de Sevenline. No ha cambiado nada.',
+    unknownFormat: 'Este archivo no es una copia de seguridad de Sevenline. No ha cambiado nada.',
     damaged: 'Esta copia está dañada. No ha cambiado nada.',
     newerVersion: 'Esta copia es de una versión más reciente de Sevenline. Actualiza antes la app.',
     readFailed: 'No se ha podido abrir el archivo. No ha cambiado nada.',

@@ -159,7 +159,7 @@ const fr: Translation = {
     resume: 'Reprendre',
     timeout: 'Temps mort',
     oppGoal: 'But adverse',
-    ownGoal: 'But pour nous',
+    goalForUs: 'But pour nous',
     halfTime: 'Mi-temps',
     fullTime: 'Fin du match',
     addMinute: 'Ajouter une minute',
@@ -370,7 +370,7 @@ const fr: Translation = {
     restoreUndone: 'Restauration annulée',
     tooLarge:
       'Ce fichier dépasse {{limit}}\u00a0Mo, c’est trop pour une sauvegarde. Rien n’a été modifié.',
-    foreign: 'Ce fichier n’est pas une sauvegarde Sevenline. Rien n’a été modifié.',
+    unknownFormat: 'Ce fichier n’est pas une sauvegarde Sevenline. Rien n’a été modifié.',
     damaged: 'Cette sauvegarde est endommagée. Rien n’a été modifié.',
     newerVersion:
       'Cette sauvegarde vient d’une version plus récente de Sevenline. Mettez d’abord l’app à jour.',

@@ -154,7 +154,7 @@ const hu: Translation = {
     resume: 'Folytatás',
     timeout: 'Időkérés',
     oppGoal: 'Kapott gól',
-    ownGoal: 'Lőtt gól',
+    goalForUs: 'Lőtt gól',
     halfTime: 'Szünet',
     fullTime: 'Vége',
     addMinute: 'Egy perc hozzáadása',
@@ -364,7 +364,7 @@ const hu: Translation = {
     restoreUndone: 'Visszaállítás visszavonva',
     tooLarge:
       'A fájl nagyobb, mint {{limit}} MB, így nem lehet biztonsági mentés. Semmi sem változott.',
-    foreign: 'Ez a fájl nem Sevenline-mentés. Semmi sem változott.',
+    unknownFormat: 'Ez a fájl nem Sevenline-mentés. Semmi sem változott.',
     damaged: 'Ez a mentés sérült. Semmi sem változott.',
     newerVersion:
       'Ez a mentés a Sevenline újabb verziójával készült. Előbb frissítsd az alkalmazást.',

@@ -157,7 +157,7 @@ const nb: Translation = {
     resume: 'Fortsett',
     timeout: 'Timeout',
     oppGoal: 'Mål imot',
-    ownGoal: 'Mål til oss',
+    goalForUs: 'Mål til oss',
     halfTime: 'Omgangsslutt',
     fullTime: 'Kampslutt',
     addMinute: 'Legg til ett minutt',
@@ -365,7 +365,7 @@ const nb: Translation = {
     restoreUndone: 'Gjenopprettingen er angret',
     tooLarge:
       'Filen er over {{limit}} MB og for stor til å være en sikkerhetskopi. Ingenting er endret.',
-    foreign: 'Filen er ikke en sikkerhetskopi fra Sevenline. Ingenting er endret.',
+    unknownFormat: 'Filen er ikke en sikkerhetskopi fra Sevenline. Ingenting er endret.',
     damaged: 'Sikkerhetskopien er skadet. Ingenting er endret.',
     newerVersion: 'Sikkerhetskopien er fra en nyere versjon av Sevenline. Oppdater appen først.',
     readFailed: 'Kunne ikke åpne filen. Ingenting er endret.',

@@ -159,7 +159,7 @@ const nl: Translation = {
     resume: 'Hervat',
     timeout: 'Time-out',
     oppGoal: 'Tegengoal',
-    ownGoal: 'Doelpunt voor ons',
+    goalForUs: 'Doelpunt voor ons',
     halfTime: 'Rust',
     fullTime: 'Einde',
     addMinute: 'Minuut erbij',
@@ -370,7 +370,7 @@ const nl: Translation = {
     restoreUndone: 'Terugzetten ongedaan gemaakt',
     tooLarge:
       'Dit bestand is groter dan {{limit}} MB, te groot voor een back-up. Er is niets gewijzigd.',
-    foreign: 'Dit bestand is geen back-up van Sevenline. Er is niets gewijzigd.',
+    unknownFormat: 'Dit bestand is geen back-up van Sevenline. Er is niets gewijzigd.',
     damaged: 'Deze back-up is beschadigd. Er is niets gewijzigd.',
     newerVersion: 'Deze back-up komt uit een nieuwere versie van Sevenline. Werk eerst de app bij.',
     readFailed: 'Het bestand kon niet worden geopend. Er is niets gewijzigd.',

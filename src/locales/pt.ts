@@ -162,7 +162,7 @@ const pt: Translation = {
     resume: 'Retomar',
     timeout: 'Time-out',
     oppGoal: 'Golo sofrido',
-    ownGoal: 'Golo nosso',
+    goalForUs: 'Golo nosso',
     halfTime: 'Intervalo',
     fullTime: 'Fim do jogo',
     addMinute: 'Adicionar um minuto',
@@ -370,7 +370,7 @@ const pt: Translation = {
     restoreUndone: 'Restauro desfeito',
     tooLarge:
       'Este ficheiro tem mais de {{limit}} MB, demasiado para ser uma cópia. Nada foi alterado.',
-    foreign: 'Este ficheiro não é uma cópia de segurança do Sevenline. Nada foi alterado.',
+    unknownFormat: 'Este ficheiro não é uma cópia de segurança do Sevenline. Nada foi alterado.',
     damaged: 'Esta cópia está danificada. Nada foi alterado.',
     newerVersion: 'Esta cópia é de uma versão mais recente do Sevenline. Atualize primeiro a app.',
     readFailed: 'Não foi possível abrir o ficheiro. Nada foi alterado.',

@@ -158,7 +158,7 @@ const sv: Translation = {
     resume: 'Fortsätt',
     timeout: 'Timeout',
     oppGoal: 'Insläppt',
-    ownGoal: 'Mål för oss',
+    goalForUs: 'Mål för oss',
     halfTime: 'Halvtid',
     fullTime: 'Full tid',
     addMinute: 'Lägg till en minut',
@@ -366,7 +366,7 @@ const sv: Translation = {
     restoreUndone: 'Återställningen har ångrats',
     tooLarge:
       'Filen är över {{limit}} MB, för stor för att vara en säkerhetskopia. Inget har ändrats.',
-    foreign: 'Filen är inte en säkerhetskopia från Sevenline. Inget har ändrats.',
+    unknownFormat: 'Filen är inte en säkerhetskopia från Sevenline. Inget har ändrats.',
     damaged: 'Säkerhetskopian är skadad. Inget har ändrats.',
     newerVersion: 'Säkerhetskopian är från en nyare version av Sevenline. Uppdatera appen först.',
     readFailed: 'Filen kunde inte öppnas. Inget har ändrats.',

@@ -12,7 +12,7 @@ import { SquadScreen } from '@/screens/SquadScreen';
 import { StatsScreen } from '@/screens/StatsScreen';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
-import type { TabParams } from './routes';
+import type { TabParams } from '@/context/routes';
 import { renderScreenScope } from './ScreenScope';
 
 const Tabs = createBottomTabNavigator<TabParams>();

@@ -14,7 +14,7 @@ import { TimelineScreen } from '@/screens/TimelineScreen';
 import { colors } from '@/theme';
 
 import { HomeTabs } from './HomeTabs';
-import type { StackParams } from './routes';
+import type { StackParams } from '@/context/routes';
 import { renderScreenScope } from './ScreenScope';
 
 const Stack = createNativeStackNavigator<StackParams>();

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { TrashIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { createEventFormSchema, getEventValues } from '@/domain/forms/eventForm';
 import { getHalfDurationSec } from '@/domain/match/clock';
@@ -21,12 +21,12 @@ import { getUnselectedPlayers } from '@/domain/match/proposals';
 import { formatClock } from '@/domain/time';
 import { useDescribeError } from '@/hooks/useDescribeError';
 import { useMatch, useReplay } from '@/hooks/useMatch';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 
 export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const { matchId, eventId } = route.params;
   const { t } = useLocale();
-  const { data, runCommand, showToast, toasts } = useApp();
+  const { data, runCommand, showToast, toasts } = useActions();
   const offerRedCard = useRedCardPrompt();
   const match = useMatch(matchId);
   const editedEvent = findEvent(match, eventId);

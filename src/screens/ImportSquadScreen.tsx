@@ -10,7 +10,7 @@ import { List } from '@/components/ui/List';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Input } from '@/components/ui/TextField';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getActivePlayers } from '@/domain/squad/player';
 import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
@@ -19,12 +19,12 @@ import {
   reviewSquadList,
   type RowEdit,
 } from '@/domain/squadList/reviewSquadList';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 import { spacing } from '@/theme';
 
 export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   const { t } = useLocale();
-  const { addPlayers, showToast, drafts } = useApp();
+  const { addPlayers, showToast, drafts } = useActions();
   const players = useData((state) => state.players);
   const [text, setText] = useState(drafts.squadList.getState);
   const [edits, setEdits] = useState<Record<string, RowEdit>>({});

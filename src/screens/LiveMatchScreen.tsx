@@ -13,19 +13,19 @@ import { IconButton } from '@/components/ui/Button';
 import { UndoIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMatchValue } from '@/hooks/useMatch';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { openOverlay, toasts } = useApp();
+  const { openOverlay, toasts } = useActions();
   const { undoLastStep } = useLiveCommands(matchId);
-  const offerTrimIfForgotten = useStableCallback(useEndHalf(matchId).offerTrimIfForgotten);
+  const offerTrimIfExcessive = useStableCallback(useEndHalf(matchId).offerTrimIfExcessive);
   const [size, handleLayout] = useLayoutSize();
   const opponent = useMatchValue(matchId, (match) => match.opponent);
   const isFinished = useMatchValue(matchId, (match) => match.state === 'finished');
@@ -42,15 +42,15 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
     if (toast?.action || toast?.onUndo) toasts.hideToast();
   }, [toasts]);
 
-  useEffect(offerTrimIfForgotten, [offerTrimIfForgotten]);
+  useEffect(offerTrimIfExcessive, [offerTrimIfExcessive]);
 
   useFocusEffect(
     useCallback(() => {
       const subscription = AppState.addEventListener('change', (status) => {
-        if (status === 'active') offerTrimIfForgotten();
+        if (status === 'active') offerTrimIfExcessive();
       });
       return () => subscription.remove();
-    }, [offerTrimIfForgotten]),
+    }, [offerTrimIfExcessive]),
   );
 
   return (

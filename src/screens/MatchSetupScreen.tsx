@@ -8,19 +8,19 @@ import { StartingLineup } from '@/components/setup/StartingLineup';
 import { Button } from '@/components/ui/Button';
 import { Field, FormError } from '@/components/ui/Field';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Format, Formation } from '@/domain/formations/formation';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import { useMatchForm } from '@/hooks/useMatchForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 import { createId } from '@/services/createId';
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
   const { matchId, previousMatchId } = route.params;
   const { t } = useLocale();
-  const { addMatch, getMatch, runCommand, drafts } = useApp();
+  const { addMatch, getMatch, runCommand, drafts } = useActions();
   const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
     route.params,
   );

@@ -13,16 +13,16 @@ import { List } from '@/components/ui/List';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
 import { countResults, summarizeMatch } from '@/domain/stats/matchSummary';
 import { useMatches } from '@/hooks/useMatch';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function MatchesScreen() {
   const { t } = useLocale();
-  const { data, openOverlay } = useApp();
+  const { data, openOverlay } = useActions();
   const navigation = useAppNavigation();
   const getMenuItems = useMatchMenuItems();
   const matches = useMatches();

@@ -6,15 +6,15 @@ import { IconButton } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { PencilIcon } from '@/components/ui/icons';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { useSeasonStats } from '@/hooks/useSeasonStats';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 
 export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'>) {
   const { playerId } = route.params;
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
   const activePlayer = useData((state) =>
     state.players.find(({ id, deleted }) => id === playerId && !deleted),

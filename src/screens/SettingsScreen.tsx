@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/SelectField';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { LANGUAGES, type Settings } from '@/domain/settings';
 import { LOCALES } from '@/locales/i18n';
@@ -19,7 +19,7 @@ const APP_NAME = 'Sevenline';
 
 export function SettingsScreen() {
   const { t } = useLocale();
-  const { data } = useApp();
+  const { data } = useActions();
   const selectedLanguage = useData((state) => state.settings.language);
   const languageOptions: { value: Settings['language']; label: string }[] = [
     { value: 'device', label: t('settings.followDevice') },
@@ -37,7 +37,7 @@ export function SettingsScreen() {
             value={selectedLanguage}
             options={languageOptions}
             onChange={(language) => data.updateSettings({ language })}
-            renderFace={(title) => (
+            renderValue={(title) => (
               <ListRow
                 icon={LanguagesIcon}
                 title={title}

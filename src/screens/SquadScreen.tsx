@@ -10,15 +10,15 @@ import { layout } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { getRecordKind } from '@/services/storage/records';
 
 export function SquadScreen() {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const navigation = useAppNavigation();
   const players = getActivePlayers(useData((state) => state.players));
   const isUnreadable = useData((state) =>

@@ -16,17 +16,17 @@ import {
 import { layout } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useMatch, useReplay } from '@/hooks/useMatch';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { services, openOverlay, runCommand } = useApp();
+  const { services, openOverlay, runCommand } = useActions();
   const runExclusively = useExclusiveAction();
   const getCommonItems = useMatchMenuItems();
   const match = useMatch(matchId);

@@ -5,7 +5,7 @@ import { ListIcon, PlusIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/context/LocaleProvider';
 import { useMatch, useReplay } from '@/hooks/useMatch';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/context/routes';
 
 export function TimelineScreen({ route, navigation }: ScreenProps<'Timeline'>) {
   const { t } = useLocale();

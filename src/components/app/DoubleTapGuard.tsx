@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { sizes } from '@/theme';
 
 import { layout } from '../ui/layout';
@@ -16,7 +16,7 @@ const MAX_TAP_AGE_MS = 700;
  * that point for DOUBLE_TAP_INTERVAL_MS. A second tap would hit whatever has appeared there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const { overlays, toasts } = useApp();
+  const { overlays, toasts } = useActions();
   const navigation = useContext(NavigationContainerRefContext);
   const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);

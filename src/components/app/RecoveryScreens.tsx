@@ -1,7 +1,7 @@
 import { Component, type ReactNode, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from '../ui/Button';
@@ -12,7 +12,7 @@ import { layout } from '../ui/layout';
 
 export function OpenFailure() {
   const { t } = useLocale();
-  const { data } = useApp();
+  const { data } = useActions();
   return (
     <SafeAreaView style={layout.fill}>
       <EmptyState
@@ -33,7 +33,7 @@ export function OpenFailure() {
 
 function RenderFailure({ onReset }: { onReset(): void }) {
   const { t } = useLocale();
-  const { closeOverlay, exportBackup } = useApp();
+  const { closeOverlay, exportBackup } = useActions();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function returnToMatches(): void {

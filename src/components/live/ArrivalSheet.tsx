@@ -1,7 +1,7 @@
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getUnselectedPlayers } from '@/domain/match/proposals';
-import { findNumberHolder, type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
+import { findShirtNumberConflict, type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 
 import { PlayerPicker } from '../match/PlayerPicker';
@@ -16,7 +16,7 @@ import { useLiveCommands } from './useLiveCommands';
 /** Lists the players who left the match and the squad players who are not in it. */
 export function ArrivalSheet({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const replay = useReplay(useMatch(matchId));
   const squad = useData((state) => state.players);
@@ -28,7 +28,7 @@ export function ArrivalSheet({ matchId }: MatchProps) {
   function addArrival(player: MatchPlayer): void {
     const logArrival = (shirtNumber: number) =>
       runLiveCommand({ type: 'logArrival', player: { ...player, shirtNumber } });
-    if (findNumberHolder(replay.players, player))
+    if (findShirtNumberConflict(replay.players, player))
       openOverlay(
         <ShirtNumberSheet player={player} players={replay.players} onSave={logArrival} />,
       );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { getBenchCellRect, getBenchPage } from '@/domain/board/benchLayout';
 import { getBoardLayout } from '@/domain/board/boardLayout';
 import { type DropTarget, getDropTargets } from '@/domain/board/drop';
@@ -30,7 +30,7 @@ import { useDragController } from './useDragController';
 
 /** Court and bench cards are siblings, so that no parent clips a card that is dragged across. */
 export function Board({ matchId, size }: MatchProps & { size: Size }) {
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const match = useMatch(matchId);
   const replay = useReplay(match);
   const { order, setIsTouched } = useBenchOrder(replay);

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getFormatLabel } from '@/domain/formations/formation';
@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChevronDownIcon, FlagIcon, SaveIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { SaveFormationSheet } from './SaveFormationSheet';
@@ -24,9 +24,9 @@ import { useLiveCommands } from './useLiveCommands';
 
 function FormationSheet({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const { format, formationId } = useMatch(matchId);
   return (
     <Sheet title={t('setup.formation')} caption={t('live.formationHint')}>
@@ -34,7 +34,7 @@ function FormationSheet({ matchId }: MatchProps) {
         format={format}
         selectedId={formationId}
         onSelect={(formation) =>
-          closeThen(() => runLiveCommand({ type: 'setFormation', formation }))
+          closeAndRun(() => runLiveCommand({ type: 'setFormation', formation }))
         }
       />
       <Button
@@ -52,7 +52,7 @@ export const CourtButtons = memo(function CourtButtons({
   rect,
 }: MatchProps & { rect: Rect }) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const { requestEnd } = useEndHalf(matchId);
   const formationLabel = useMatchValue(matchId, (match) =>
     joinParts(getFormatLabel(match.format), match.formationName),

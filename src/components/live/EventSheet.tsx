@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getLastPlayedTime } from '@/domain/match/eventCommands';
 import type { CountedEventType } from '@/domain/match/events';
@@ -20,7 +20,7 @@ import { IconButton } from '../ui/Button';
 import { EllipsisVerticalIcon, ShirtIcon, UserMinusIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { MenuSheet } from '../ui/MenuSheet';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { SubstituteSheet } from './LineupSheets';
@@ -44,9 +44,9 @@ function EventTime({ matchId }: MatchProps) {
 
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
-  const { data, openOverlay } = useApp();
+  const { data, openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
   const replay = useReplay(match);
   const player = findPlayerState(replay, playerId);
@@ -106,7 +106,7 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
         key={type}
         testID={`event-${type}`}
         label={label}
-        onPress={() => closeThen(() => runAction(type))}
+        onPress={() => closeAndRun(() => runAction(type))}
         style={[
           layout.box,
           layout.centered,

@@ -12,7 +12,7 @@ import { type PlayerOption, PlayerPicker } from '../match/PlayerPicker';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { ArrowDownToLineIcon } from '../ui/icons';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { useLiveCommands } from './useLiveCommands';
 
@@ -65,7 +65,7 @@ function useLineupOptions(matchId: string) {
 /** Offers by taps every lineup change that dragging the player's card can make. */
 export function SubstituteSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const { replay, movePlayer, getBenchOptions, getSlotOptions } = useLineupOptions(matchId);
   const player = findPlayerState(replay, playerId);
   if (!player) return null;
@@ -79,7 +79,7 @@ export function SubstituteSheet({ matchId, playerId }: MatchProps & { playerId: 
             testID="move-to-bench"
             icon={ArrowDownToLineIcon}
             label={t('live.moveToBench')}
-            onPress={() => closeThen(() => movePlayer(playerId, null))}
+            onPress={() => closeAndRun(() => movePlayer(playerId, null))}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
 import { type MatchProps, useMatch } from '@/hooks/useMatch';
@@ -13,7 +13,7 @@ import { useLiveCommands } from './useLiveCommands';
 
 export function LiveMenu({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { openOverlay, getMatch, ticker } = useApp();
+  const { openOverlay, getMatch, ticker } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const { requestEnd } = useEndHalf(matchId);
   const getCommonItems = useMatchMenuItems();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getMatchFormation } from '@/domain/match/setup';
 import type { MatchProps } from '@/hooks/useMatch';
@@ -10,7 +10,7 @@ import { FormationNameSheet } from '../match/FormationNameSheet';
 
 export function SaveFormationSheet({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { getMatch, runCommand } = useApp();
+  const { getMatch, runCommand } = useActions();
   const [draft] = useState(() => ({
     ...getMatchFormation(getMatch(matchId)),
     id: createId(),

@@ -25,7 +25,7 @@ import { useLiveCommands } from './useLiveCommands';
 const DIGIT_WIDTH_EM = 0.66;
 
 const TEAMS = {
-  own: { testID: 'own-score', score: 'ownScore', color: 'accent', name: 'us', action: 'ownGoal' },
+  own: { testID: 'own-score', score: 'ownScore', color: 'accent', name: 'us', action: 'goalForUs' },
   opponent: {
     testID: 'opponent-score',
     score: 'oppScore',

@@ -1,8 +1,13 @@
 import { useRef } from 'react';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { getElapsedSec, isClockForgotten, isLastHalf, shouldOfferTrim } from '@/domain/match/clock';
+import {
+  getElapsedSec,
+  isOvertimeExcessive,
+  isLastHalf,
+  shouldOfferTrim,
+} from '@/domain/match/clock';
 import { isClockCommandAllowed } from '@/domain/match/clockCommands';
 import { formatClock } from '@/domain/time';
 
@@ -14,7 +19,7 @@ type EndCommandType = 'endHalf' | 'endMatch';
 /** The questions that precede the end of a half or of the match. */
 export function useEndHalf(matchId: string) {
   const { t } = useLocale();
-  const { getMatch, openOverlay, overlays, ticker } = useApp();
+  const { getMatch, openOverlay, overlays, ticker } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const offeredHalf = useRef<number>(undefined);
   const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));
@@ -51,11 +56,11 @@ export function useEndHalf(matchId: string) {
     );
   }
 
-  function offerTrimIfForgotten(): void {
+  function offerTrimIfExcessive(): void {
     const nowMs = ticker.syncTime();
     const match = getMatch(matchId);
     if (
-      !isClockForgotten(match, nowMs) ||
+      !isOvertimeExcessive(match, nowMs) ||
       offeredHalf.current === match.currentHalf ||
       overlays.getState()
     )
@@ -64,5 +69,5 @@ export function useEndHalf(matchId: string) {
     offerTrim('endHalf', nowMs);
   }
 
-  return { requestEnd, offerTrimIfForgotten };
+  return { requestEnd, offerTrimIfExcessive };
 }

@@ -1,4 +1,4 @@
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { selectUnfinishedMatches } from '@/context/dataStore';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ToastAction } from '@/context/toastStore';
@@ -22,7 +22,7 @@ const SHOT_TYPES: EventType[] = ['goal', 'sevenGoal', 'sevenMiss', 'miss', 'save
 /** Runs the commands of Live Match, each with its haptic signal, toast and follow-up prompt. */
 export function useLiveCommands(matchId: string) {
   const { t } = useLocale();
-  const app = useApp();
+  const app = useActions();
   const offerRedCard = useRedCardPrompt();
   const getNowMs = () => app.data.getState().nowMs;
   const createAction = (label: string, command: Command) => ({

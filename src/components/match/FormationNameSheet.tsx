@@ -1,4 +1,4 @@
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type Formation, getFormatLabel } from '@/domain/formations/formation';
 import { createFormationNameField } from '@/domain/forms/formationForm';
@@ -15,7 +15,7 @@ interface FormationNameSheetProps {
 /** Saves formation as a custom formation, under the name that the coach enters. */
 export function FormationNameSheet({ title, formation, onSaved }: FormationNameSheetProps) {
   const { t } = useLocale();
-  const { saveFormation, showToast } = useApp();
+  const { saveFormation, showToast } = useActions();
   const customFormations = useData((state) => state.formations);
   return (
     <SingleFieldSheet

@@ -1,6 +1,6 @@
 import { useLocale } from '@/context/LocaleProvider';
 import type { MatchProps } from '@/hooks/useMatch';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { IconButton } from '../ui/Button';
 import { EllipsisVerticalIcon, ListIcon } from '../ui/icons';

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Grid } from '../ui/Grid';
 import { layout } from '../ui/layout';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Tappable } from '../ui/Tappable';
 
 export interface PlayerOption extends Pick<PlayerIdentity, 'name'> {
@@ -21,7 +21,7 @@ export interface PlayerOption extends Pick<PlayerIdentity, 'name'> {
 
 /** A grid of players for a sheet. Selecting one closes the sheet. */
 export function PlayerPicker({ title, options }: { title?: string; options: PlayerOption[] }) {
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   if (options.length === 0) return null;
   return (
     <View style={layout.stack}>
@@ -37,7 +37,7 @@ export function PlayerPicker({ title, options }: { title?: string; options: Play
             testID={`pick-player-${shirtNumber ?? 'none'}`}
             label={joinParts([shirtNumber, name].join(' ').trim(), caption)}
             disabled={isDisabled}
-            onPress={() => closeThen(onSelect)}
+            onPress={() => closeAndRun(onSelect)}
             style={[layout.box, layout.row, styles.option]}
           >
             <Badge value={shirtNumber ?? '+'} />

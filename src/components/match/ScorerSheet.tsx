@@ -1,21 +1,21 @@
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { findEvent } from '@/domain/match/eventCommands';
 import { getLineupAt } from '@/domain/match/replay';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { Button } from '../ui/Button';
 import { PencilIcon } from '../ui/icons';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { PlayerPicker } from './PlayerPicker';
 
 export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
   const { t } = useLocale();
-  const { runCommand, toasts } = useApp();
+  const { runCommand, toasts } = useActions();
   const navigation = useAppNavigation();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
   const { players } = useReplay(match);
   const event = findEvent(match, eventId);
@@ -45,7 +45,7 @@ export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string
         testID="edit-event"
         icon={PencilIcon}
         label={t('timeline.editEvent')}
-        onPress={() => closeThen(() => navigation.navigate('EventEditor', { matchId, eventId }))}
+        onPress={() => closeAndRun(() => navigation.navigate('EventEditor', { matchId, eventId }))}
       />
     </Sheet>
   );

@@ -15,7 +15,7 @@ import { useDescribeError } from '@/hooks/useDescribeError';
 import { Button } from '../ui/Button';
 import { Field, FormError } from '../ui/Field';
 import { layout } from '../ui/layout';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Input } from '../ui/TextField';
 
@@ -55,7 +55,7 @@ interface TimeSheetProps {
 /** Edits the clock or a half's duration. */
 export function TimeSheet({ title, initialSec, isHalfDuration, onSave }: TimeSheetProps) {
   const { t } = useLocale();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const createField = isHalfDuration ? createHalfDurationField : createTimeField;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ time: createField(useDescribeError()) })),
@@ -85,7 +85,7 @@ export function TimeSheet({ title, initialSec, isHalfDuration, onSave }: TimeShe
         testID="save-time"
         variant="primary"
         label={t('common.save')}
-        onPress={handleSubmit(({ time }) => closeThen(() => onSave(time)))}
+        onPress={handleSubmit(({ time }) => closeAndRun(() => onSave(time)))}
       />
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { StackActions } from '@react-navigation/native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { joinParts } from '@/locales/formatters';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { Dialog } from '../ui/Dialog';
 import { PencilIcon, TrashIcon } from '../ui/icons';
@@ -13,7 +13,7 @@ import { getMatchTitle } from './labels';
 /** Returns a function that gives the Edit and Delete items, which every match menu ends with. */
 export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
   const { t, formatDate } = useLocale();
-  const { openOverlay, getMatch, deleteMatch, toasts } = useApp();
+  const { openOverlay, getMatch, deleteMatch, toasts } = useActions();
   const navigation = useAppNavigation();
 
   function confirmDeletion(matchId: string): void {

@@ -1,4 +1,4 @@
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Acceptance } from '@/domain/match/commandResult';
 import { getRedCardCandidateId } from '@/domain/match/eventCommands';
@@ -10,7 +10,7 @@ import { getPlayerLabel } from './labels';
 /** Returns a function that offers the red card if result gave a player a third suspension. */
 export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) => void {
   const { t } = useLocale();
-  const { openOverlay, runCommand, toasts } = useApp();
+  const { openOverlay, runCommand, toasts } = useActions();
   return (previousMatch, result) => {
     const playerId = getRedCardCandidateId(previousMatch, result);
     if (!playerId) return;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type Backup, MAX_BACKUP_MB } from '@/domain/backup/backup';
 import { getActivePlayers } from '@/domain/squad/player';
@@ -14,7 +14,7 @@ import { PanelHeader } from '../ui/Panel';
 
 export function BackupPanel() {
   const { t, formatDate } = useLocale();
-  const app = useApp();
+  const app = useActions();
   const lastBackupAt = useData((state) => state.settings.lastBackupAt);
   const restoreAction = useData((state) => state.restoreAction);
   const runExclusively = useExclusiveAction();

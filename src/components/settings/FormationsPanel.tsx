@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type Formation, getFormatLabel } from '@/domain/formations/formation';
 
@@ -15,7 +15,7 @@ import { Panel, PanelHeader } from '../ui/Panel';
 
 function FormationRow({ formation }: { formation: Formation }) {
   const { t } = useLocale();
-  const { openOverlay, deleteFormation } = useApp();
+  const { openOverlay, deleteFormation } = useActions();
   const { id, name, format, slots } = formation;
 
   const confirmDeletion = () =>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getRecordKind } from '@/services/storage/records';
 import { colors, sizes } from '@/theme';
@@ -20,7 +20,7 @@ const KIND_LABEL_KEYS = {
 /** Reports the stored records that could not be read. A dismissible notice stays dismissed. */
 export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean }) {
   const { t } = useLocale();
-  const { data, rebuildSquad, showToast } = useApp();
+  const { data, rebuildSquad, showToast } = useActions();
   const records = useData((state) => state.unreadableRecords);
   const dismissedKeys = useData((state) => state.settings.dismissedRecordKeys);
   if (records.every(({ key }) => isDismissible && dismissedKeys.includes(key))) return null;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { colors, sizes, spacing } from '@/theme';
 
 import { PlayerPicker } from '../match/PlayerPicker';
@@ -43,7 +43,7 @@ export function SquadChecklist({
   onReuseLastSquad,
 }: SquadChecklistProps) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const navigation = useAppNavigation();
   // A selected player's entry may carry a number for this match only.
   const players = getActivePlayers(useData((state) => state.players)).map(

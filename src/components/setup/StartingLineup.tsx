@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { getCourtLayout, getPreferredCourtHeight, getSlotRect } from '@/domain/board/courtLayout';
 import type { Formation, Slot, SlotId } from '@/domain/formations/formation';
@@ -42,7 +42,7 @@ function LineupCourt({
   onChange,
 }: StartingLineupProps & { width: number }) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const { format, id: formationId } = formation;
   const court = useMemo(() => {
     const height = Math.ceil(getPreferredCourtHeight(width, format, CLEAR_HEIGHT));

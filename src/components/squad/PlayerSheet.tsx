@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { useApp, useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { createPlayerFormSchema } from '@/domain/forms/playerForm';
 import {
@@ -18,7 +18,7 @@ import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { fieldStyles, FormError } from '../ui/Field';
 import { layout } from '../ui/layout';
-import { useCloseThen } from '../ui/OverlayHost';
+import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 
@@ -35,8 +35,8 @@ interface PlayerSheetProps {
 
 export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps) {
   const { t } = useLocale();
-  const { addPlayers, updatePlayer, openOverlay } = useApp();
-  const closeThen = useCloseThen();
+  const { addPlayers, updatePlayer, openOverlay } = useActions();
+  const closeAndRun = useCloseAndRun();
   const otherPlayers = getActivePlayers(useData((state) => state.players)).filter(
     ({ id }) => id !== player?.id,
   );
@@ -54,8 +54,8 @@ export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps
   }
 
   function saveAndClose(): void {
-    if (confirmation && isBlank()) closeThen();
-    else void handleSubmit((identity) => closeThen(() => savePlayer(identity)))();
+    if (confirmation && isBlank()) closeAndRun();
+    else void handleSubmit((identity) => closeAndRun(() => savePlayer(identity)))();
   }
 
   function saveAndContinue(): void {

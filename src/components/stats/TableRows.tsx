@@ -7,7 +7,7 @@ import { sumValues } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
 import type { SortDirection } from '@/domain/stats/sortRows';
 import { joinParts } from '@/locales/formatters';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';

@@ -9,12 +9,12 @@ import {
 } from '@/domain/stats/statLine';
 import { formatDuration } from '@/domain/time';
 import { type Formatters, NO_VALUE } from '@/locales/formatters';
-import type { Translation } from '@/locales/translation';
+import type { English } from '@/locales/translation';
 
 export type StatRow = StatLine &
   Pick<PlayerStats, 'playerId' | 'shirtNumber' | 'name'> &
   Partial<PlayerStats>;
-export type ColumnKey = keyof Translation['columns'];
+export type ColumnKey = keyof English['columns'];
 
 interface Column {
   /** The value to sort by; null is shown as a dash and sorts last. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { isGoalType, type MatchEvent } from '@/domain/match/events';
 import { findRosterEntry, type Match } from '@/domain/match/match';
 import { formatScore, type TimelineEntry } from '@/domain/match/replay';
 import { formatClock } from '@/domain/time';
 import { joinParts } from '@/locales/formatters';
-import { useAppNavigation } from '@/navigation/routes';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type ColorName, colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { EventIcon } from '../match/EventIcon';
@@ -78,7 +78,7 @@ interface EventRowProps {
 
 export function EventRow({ match, entry, isNested }: EventRowProps) {
   const { t } = useLocale();
-  const { openOverlay } = useApp();
+  const { openOverlay } = useActions();
   const navigation = useAppNavigation();
   const { event, playerId, conflict } = entry;
   const isScorerMissing = isGoalType(event.type) && playerId === null;

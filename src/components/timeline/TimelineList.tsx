@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
@@ -22,7 +22,7 @@ import { EventRow, SubstitutionGroupRow } from './EventRow';
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
-  const { openOverlay, runCommand, showToast, undoCommand } = useApp();
+  const { openOverlay, runCommand, showToast, undoCommand } = useActions();
   const { half, durationSec, score } = row;
   const title = t('match.half', { half });
   if (durationSec === null)

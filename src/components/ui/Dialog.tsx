@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { LoadingState } from './EmptyState';
 import { layout } from './layout';
-import { Backdrop, useCloseThen } from './OverlayHost';
+import { Backdrop, useCloseAndRun } from './OverlayHost';
 import { Sheet } from './Sheet';
 
 interface DialogProps {
@@ -32,7 +32,7 @@ export function Dialog({
   onCancel,
 }: DialogProps) {
   const { t } = useLocale();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   return (
     <Sheet isDialog title={title} caption={caption}>
       <AppText>{message}</AppText>
@@ -40,14 +40,14 @@ export function Dialog({
         <Button
           testID="dialog-cancel"
           label={cancelLabel ?? t('common.cancel')}
-          onPress={() => closeThen(onCancel)}
+          onPress={() => closeAndRun(onCancel)}
           style={layout.wrappingButton}
         />
         <Button
           testID="dialog-confirm"
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
-          onPress={() => closeThen(onConfirm)}
+          onPress={() => closeAndRun(onConfirm)}
           style={layout.wrappingButton}
         />
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
-import { useCloseThen } from './OverlayHost';
+import { useCloseAndRun } from './OverlayHost';
 import { Sheet } from './Sheet';
 
 export type MenuItem = Pick<
@@ -13,13 +13,15 @@ export type MenuItem = Pick<
 
 /** A false item is omitted. */
 export function MenuSheet({ title, items }: { title: string; items: (MenuItem | false)[] }) {
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   return (
     <Sheet title={title}>
       <View style={styles.items}>
         {items.map(
           (item) =>
-            item && <ListRow key={item.title} {...item} onPress={() => closeThen(item.onPress)} />,
+            item && (
+              <ListRow key={item.title} {...item} onPress={() => closeAndRun(item.onPress)} />
+            ),
         )}
       </View>
     </Sheet>

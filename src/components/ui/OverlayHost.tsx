@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useCallback, useContext } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useStoreState } from '@/context/store';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { colors } from '@/theme';
@@ -14,8 +14,8 @@ const OverlayIdContext = createContext<number | null>(null);
  * Returns a function that closes the enclosing overlay and then runs action. It does nothing once
  * that overlay has closed, so a double tap acts once.
  */
-export function useCloseThen(): (action?: () => void) => void {
-  const { overlays } = useApp();
+export function useCloseAndRun(): (action?: () => void) => void {
+  const { overlays } = useActions();
   const overlayId = useContext(OverlayIdContext);
   return (action) => {
     if (overlays.getState()?.id !== overlayId) return;
@@ -33,7 +33,7 @@ interface BackdropProps {
 }
 
 export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProps) {
-  const { closeOverlay } = useApp();
+  const { closeOverlay } = useActions();
   const requestClose = useCallback(() => {
     if (!isBlocking) closeOverlay();
     return true;
@@ -62,7 +62,7 @@ export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProp
  * own gesture root on Android, and iOS cannot present one while another is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const overlay = useStoreState(useApp().overlays);
+  const overlay = useStoreState(useActions().overlays);
   return (
     <>
       <View

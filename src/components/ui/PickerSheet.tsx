@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from './Button';
-import { useCloseThen } from './OverlayHost';
+import { useCloseAndRun } from './OverlayHost';
 import { Sheet } from './Sheet';
 
 interface PickerSheetProps<Value> {
@@ -21,7 +21,7 @@ export function PickerSheet<Value>({
   onConfirm,
 }: PickerSheetProps<Value>) {
   const { t } = useLocale();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const [value, setValue] = useState(initialValue);
   return (
     <Sheet title={title}>
@@ -30,7 +30,7 @@ export function PickerSheet<Value>({
         testID="confirm-picker"
         variant="primary"
         label={t('common.done')}
-        onPress={() => closeThen(() => value !== initialValue && onConfirm(value))}
+        onPress={() => closeAndRun(() => value !== initialValue && onConfirm(value))}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { Picker, type PickerProps } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { joinParts } from '@/locales/formatters';
 import { colors } from '@/theme';
 
@@ -26,9 +26,9 @@ export function Select<Value extends string | number>({
   options,
   testID,
   onChange,
-  renderFace,
-}: SelectProps<Value> & { renderFace(selectedLabel: string): ReactNode }) {
-  const { openOverlay } = useApp();
+  renderValue,
+}: SelectProps<Value> & { renderValue(selectedLabel: string): ReactNode }) {
+  const { openOverlay } = useActions();
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
   const renderPicker = (
@@ -64,7 +64,7 @@ export function Select<Value extends string | number>({
 
   return (
     <View>
-      <View aria-hidden>{renderFace(selectedLabel)}</View>
+      <View aria-hidden>{renderValue(selectedLabel)}</View>
       {Platform.OS === 'ios' ? (
         <Tappable
           testID={`${testID}-face`}
@@ -85,7 +85,10 @@ export function SelectField<Value extends string | number>({
 }: SelectProps<Value> & FieldProps) {
   return (
     <Field label={props.label} style={style}>
-      <Select {...props} renderFace={(text) => <FieldValue text={text} icon={ChevronDownIcon} />} />
+      <Select
+        {...props}
+        renderValue={(text) => <FieldValue text={text} icon={ChevronDownIcon} />}
+      />
     </Field>
   );
 }

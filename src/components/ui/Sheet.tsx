@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -33,7 +33,7 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { t } = useLocale();
-  const { closeOverlay } = useApp();
+  const { closeOverlay } = useActions();
   const insets = useSafeAreaInsets();
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (

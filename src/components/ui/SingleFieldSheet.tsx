@@ -7,7 +7,7 @@ import { useLocale } from '@/context/LocaleProvider';
 
 import { Button } from './Button';
 import { FormError } from './Field';
-import { useCloseThen } from './OverlayHost';
+import { useCloseAndRun } from './OverlayHost';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
@@ -29,7 +29,7 @@ export function SingleFieldSheet<Value>({
   ...inputProps
 }: SingleFieldSheetProps<Value>) {
   const { t } = useLocale();
-  const closeThen = useCloseThen();
+  const closeAndRun = useCloseAndRun();
   const { control, handleSubmit, formState } = useForm<
     { value: string },
     unknown,
@@ -38,7 +38,7 @@ export function SingleFieldSheet<Value>({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: initialText },
   });
-  const submitForm = handleSubmit(({ value }) => closeThen(() => onSave(value)));
+  const submitForm = handleSubmit(({ value }) => closeAndRun(() => onSave(value)));
   return (
     <Sheet title={title} caption={caption} hasUnsavedInput={formState.isDirty}>
       <TextField

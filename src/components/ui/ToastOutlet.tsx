@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useApp } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { useStoreState } from '@/context/store';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
@@ -16,7 +16,7 @@ const MAX_LARGE_TEXT_LENGTH = 30;
 /** Shows the toast while its screen is focused. Only its buttons take touches. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useLocale();
-  const { toasts } = useApp();
+  const { toasts } = useActions();
   const toast = useStoreState(toasts);
   const isFocused = useIsFocused();
   if (!toast || !isFocused) return null;

@@ -34,9 +34,9 @@ describe('parseBackup', () => {
   });
 
   it.each([
-    ['an empty file', 'foreign', ''],
-    ['a CSV file', 'foreign', 'number,name\r\n7,Sam'],
-    ['the JSON of another app', 'foreign', changeFields({ fileType: 'other-backup' })],
+    ['an empty file', 'unknownFormat', ''],
+    ['a CSV file', 'unknownFormat', 'number,name\r\n7,Sam'],
+    ['the JSON of another app', 'unknownFormat', changeFields({ fileType: 'other-backup' })],
     ['a truncated file', 'damaged', text.slice(0, -20)],
     ['a missing schemaVersion', 'damaged', changeFields({ schemaVersion: undefined })],
     ['a missing collection', 'damaged', changeFields({ players: undefined })],

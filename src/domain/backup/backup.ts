@@ -32,7 +32,7 @@ const backupSchema = z.object({
 
 export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
 export type Backup = z.infer<typeof backupSchema>;
-export type BackupError = 'tooLarge' | 'foreign' | 'damaged' | 'newerVersion';
+export type BackupError = 'tooLarge' | 'unknownFormat' | 'damaged' | 'newerVersion';
 export type BackupResult = { ok: true; value: Backup } | { ok: false; reason: BackupError };
 
 export function serializeBackup(backup: Backup): string {
@@ -44,8 +44,8 @@ export function isBackupTooLarge(sizeBytes: number): boolean {
 }
 
 export function parseBackup(text: string): BackupResult {
-  // The marker is searched for in the text, so a truncated backup is "damaged", not "foreign".
-  if (!text.includes(`"${FILE_TYPE}"`)) return { ok: false, reason: 'foreign' };
+  // The marker is searched for in the text, so a truncated backup is "damaged", not "unknownFormat".
+  if (!text.includes(`"${FILE_TYPE}"`)) return { ok: false, reason: 'unknownFormat' };
   return parseVersionedJson(text.trim(), backupSchema);
 }
 

@@ -5,7 +5,7 @@ import { getDefaultFormation } from '../formations/presets';
 import { filterLineup } from '../match/lineup';
 import { type Lineup, type Match, MAX_HALF_LENGTH_MIN, MAX_HALVES } from '../match/match';
 import {
-  findNumberHolder,
+  findShirtNumberConflict,
   getMatchFormation,
   type MatchPlayer,
   type MatchSetup,
@@ -44,7 +44,7 @@ function findTeamError(
   if (players.length < slotIds.length) {
     return describeError('tooFewPlayers', { count: slotIds.length });
   }
-  const holder = players.find((player) => findNumberHolder(players, player));
+  const holder = players.find((player) => findShirtNumberConflict(players, player));
   if (holder)
     return describeError('numberTaken', { number: holder.shirtNumber, name: holder.name });
   if (!startingLineup.goalkeeper) return describeError('goalkeeperMissing');

@@ -12,7 +12,7 @@ import {
   getHalfStartSec,
   getTickDelayMs,
   getTimeoutRemainingSec,
-  isClockForgotten,
+  isOvertimeExcessive,
   shouldOfferTrim,
 } from './clock';
 import type { Match } from './match';
@@ -61,7 +61,7 @@ describe('overtime in a 20:00 half', () => {
     expect([
       getClockPhase(match, nowMs),
       shouldOfferTrim(match, nowMs),
-      isClockForgotten(match, nowMs),
+      isOvertimeExcessive(match, nowMs),
     ]).toEqual(expected);
   });
 
@@ -73,7 +73,7 @@ describe('overtime in a 20:00 half', () => {
   ] as const)('after %s at 40:00 both offers are %s', (type, expected) => {
     const match = createStartedMatch([[2400, { type }]]);
     expect(shouldOfferTrim(match, toEpochMs(2500))).toBe(expected);
-    expect(isClockForgotten(match, toEpochMs(2500))).toBe(expected);
+    expect(isOvertimeExcessive(match, toEpochMs(2500))).toBe(expected);
   });
 });
 

@@ -5,7 +5,7 @@ const TIMEOUT_SEC = 60;
 /** Ending a half with more overtime than this offers to end it at the half length. */
 const TRIM_OFFER_OVERTIME_SEC = 60;
 /** Opening a match with more overtime than this makes the same offer. */
-const FORGOTTEN_OVERTIME_SEC = 600;
+const EXCESSIVE_OVERTIME_SEC = 600;
 
 export const IN_HALF_STATES: MatchState[] = ['running', 'paused', 'timeout'];
 
@@ -55,8 +55,8 @@ export function shouldOfferTrim(match: Match, nowMs: number): boolean {
   return isHalfInProgress(match) && getOvertimeSec(match, nowMs) > TRIM_OFFER_OVERTIME_SEC;
 }
 
-export function isClockForgotten(match: Match, nowMs: number): boolean {
-  return isHalfInProgress(match) && getOvertimeSec(match, nowMs) > FORGOTTEN_OVERTIME_SEC;
+export function isOvertimeExcessive(match: Match, nowMs: number): boolean {
+  return isHalfInProgress(match) && getOvertimeSec(match, nowMs) > EXCESSIVE_OVERTIME_SEC;
 }
 
 export function getTimeoutRemainingSec(match: Match, nowMs: number): number {

@@ -3,7 +3,7 @@ import { applyEventCommand, getClockTime, insertEvent } from './eventCommands';
 import type { EventTime } from './events';
 import type { Match } from './match';
 import { findPlayerState, type MatchReplay, replayMatch } from './replay';
-import { findNumberHolder, type MatchPlayer } from './setup';
+import { findShirtNumberConflict, type MatchPlayer } from './setup';
 
 export type RosterCommand =
   /** Adds a late arrival to the roster, or brings back a player who left. time defaults to now. */
@@ -12,7 +12,7 @@ export type RosterCommand =
   | { type: 'setShirtNumber'; playerId: string; shirtNumber: number };
 
 function checkShirtNumber(replay: MatchReplay, player: Omit<MatchPlayer, 'name'>): Refusal | null {
-  const holder = findNumberHolder(replay.players, player);
+  const holder = findShirtNumberConflict(replay.players, player);
   return holder ? refuseCommand('shirtNumberTaken', holder.playerId) : null;
 }
 

@@ -22,7 +22,7 @@ export function toMatchPlayer({ id, shirtNumber, name }: Player): MatchPlayer {
 }
 
 /** Returns another of players who has the same shirtNumber. */
-export function findNumberHolder(
+export function findShirtNumberConflict(
   players: readonly MatchPlayer[],
   { playerId, shirtNumber }: Omit<MatchPlayer, 'name'>,
 ): MatchPlayer | undefined {

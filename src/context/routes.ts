@@ -1,8 +1,5 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Matches: undefined;
@@ -22,11 +19,11 @@ export type StackParams = {
   Summary: { matchId: string };
   PlayerCard: { playerId: string };
   ImportSquad: undefined;
+  Rotation: { matchId: string };
+  Shootout: { matchId: string };
+  /** A match, the current team's matches of a date, or one player's playing time. */
+  Share: { matchId: string } | { date: string } | { playerId: string };
+  NewSeason: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
-
-/** An overlay is outside the stack, and has only the actions that every navigator shares. */
-export function useAppNavigation() {
-  return useNavigation<Pick<NativeStackNavigationProp<StackParams>, 'navigate' | 'dispatch'>>();
-}

@@ -1,0 +1,17 @@
+export const errors = {
+  numberOutOfRange: 'Enter a number from 1 to 99.',
+  numberTaken: 'Number {{number}} is already taken by {{name}}.',
+  nameEmpty: 'Enter a name.',
+  nameTooLong: 'Use at most {{limit}} characters.',
+  ambiguous: 'This line has more than one number. Type the shirt number.',
+  formationNameTaken: 'A formation with this name already exists.',
+  halfLengthOutOfRange: 'Enter 1 to {{limit}} minutes.',
+  tooFewPlayers_one: 'Select at least {{count}} player.',
+  tooFewPlayers_other: 'Select at least {{count}} players.',
+  goalkeeperMissing: 'Choose a goalkeeper, or tap Fill slots.',
+  slotsEmpty: 'Put a player in every slot, or tap Fill slots.',
+  timeInvalid: 'Enter whole minutes, and seconds from 0 to 59.',
+  timeAfterEnd: 'This half only goes to {{time}}.',
+  playerMissing: 'Choose a player.',
+  slotsEqual: 'Choose two different positions.',
+} as const;

@@ -1,0 +1,16 @@
+export const events = {
+  goal: 'Goal',
+  sevenGoal: '7m goal',
+  sevenMiss: '7m miss',
+  miss: 'Missed shot',
+  save: 'Save',
+  twoMin: '2 min',
+  yellow: 'Yellow card',
+  red: 'Red card',
+  oppGoal: 'Opposition goal',
+  timeout: 'Team timeout',
+  sub: 'Substitution',
+  slotSwap: 'Position swap',
+  playerArrival: 'Joined the match',
+  playerDeparture: 'Left the match',
+} as const;

@@ -1,0 +1,15 @@
+export const setup = {
+  opponent: 'Opponent',
+  format: 'Format',
+  halves: 'Halves',
+  halfLength: 'Minutes per half',
+  formation: 'Formation',
+  selectedCount: '{{selected}} of {{total}}',
+  selectAll: 'Select all',
+  reuseLastSquad: 'Reuse last squad',
+  emptySquad: 'Your squad is empty. Add players to pick a lineup.',
+  goToSquad: 'Go to Squad',
+  startingLineup: 'Starting lineup',
+  fillSlots: 'Fill slots',
+  saveMatch: 'Save match',
+} as const;

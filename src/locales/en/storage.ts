@@ -1,0 +1,16 @@
+export const storage = {
+  notSaved: 'Not saved',
+  writeFailed: 'Could not save. Keep the app open: it keeps trying.',
+  unreadableCount_one: '{{count}} saved item could not be read',
+  unreadableCount_other: '{{count}} saved items could not be read',
+  unreadableMessage: 'Nothing is deleted or overwritten, and everything else works.',
+  readFailed: 'could not be read',
+  damaged: 'damaged',
+  newerVersion: 'needs a newer version of the app',
+  rebuildSquad: 'Rebuild from matches',
+  openFailedTitle: 'Your data could not be opened',
+  openFailedMessage: 'Nothing has been deleted. Try again, or restart the device.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your matches are safe, and a running clock keeps running.',
+  backToMatches: 'Back to matches',
+} as const;

@@ -1,0 +1,6 @@
+export const tabs = {
+  matches: 'Matches',
+  squad: 'Squad',
+  stats: 'Stats',
+  settings: 'Settings',
+} as const;
