@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { createStore } from './store';
 
-interface Overlay {
+export interface Overlay {
   id: number;
   element: ReactElement;
 }

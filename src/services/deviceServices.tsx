@@ -4,23 +4,56 @@ import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, Share, StyleSheet, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { formatLocalDate } from '@/domain/time';
 import { colors } from '@/theme';
 
-import type { DatePickerProps, PickedFile, Services, SharedFile } from './services';
+import type {
+  DatePickerProps,
+  PickedFile,
+  PictureOptions,
+  Services,
+  ShareResult,
+} from './services';
 
-const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
-  'text/csv': 'public.comma-separated-values-text',
-  'application/json': 'public.json',
-};
+async function openShareSheet(
+  content: { url: string } | { message: string },
+): Promise<ShareResult> {
+  const { action } = await Share.share(content);
+  if (Platform.OS === 'android') return 'unknown';
+  return action === Share.dismissedAction ? 'cancelled' : 'shared';
+}
 
-async function shareFile({ name, mimeType, text }: SharedFile): Promise<void> {
+async function shareCacheFile(
+  name: string,
+  mimeType: string,
+  content: string,
+  encoding: 'utf8' | 'base64',
+): Promise<ShareResult> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
+  file.write(content, { encoding });
+  // expo-sharing does not report a dismissal, and React Native's Share takes no file on Android.
+  if (Platform.OS === 'ios') return openShareSheet({ url: file.uri });
+  await shareAsync(file.uri, { mimeType });
+  return 'unknown';
+}
+
+async function sharePicture(view: View, { name, widthPx }: PictureOptions): Promise<ShareResult> {
+  const aspectRatio = await new Promise<number>((resolve) =>
+    view.measure((_x, _y, width, height) => resolve(width / height)),
+  );
+  // captureRef needs both dimensions, in points on iOS and in pixels on Android.
+  const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+  const content = await captureRef(view, {
+    format: 'png',
+    result: 'base64',
+    width: widthPx / pixelsPerUnit,
+    height: Math.round(widthPx / aspectRatio) / pixelsPerUnit,
+  });
+  return shareCacheFile(name, 'image/png', content, 'base64');
 }
 
 async function pickFile(): Promise<PickedFile | null> {
@@ -51,4 +84,11 @@ function DatePicker({ date, label, language, onSelect, onDismiss }: DatePickerPr
 // The iOS calendar sets its own width, so it does not stretch to the sheet's.
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
 
-export const deviceServices: Services = { storage: AsyncStorage, shareFile, pickFile, DatePicker };
+export const deviceServices: Services = {
+  storage: AsyncStorage,
+  shareFile: ({ name, mimeType, text }) => shareCacheFile(name, mimeType, text, 'utf8'),
+  shareText: (message) => openShareSheet({ message }),
+  sharePicture,
+  pickFile,
+  DatePicker,
+};

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -10,9 +11,18 @@ export interface KeyValueStorage {
 
 export interface SharedFile {
   name: string;
-  mimeType: 'text/csv' | 'application/json';
+  mimeType: 'text/csv' | 'text/plain' | 'application/json';
   text: string;
 }
+
+export interface PictureOptions {
+  /** The file name, with its .png extension. */
+  name: string;
+  widthPx: number;
+}
+
+/** Android does not report what the user did in the share sheet, so its result is "unknown". */
+export type ShareResult = 'shared' | 'cancelled' | 'unknown';
 
 export interface PickedFile {
   sizeBytes: number;
@@ -31,8 +41,10 @@ export interface DatePickerProps {
 /** What a browser or a test cannot do as a phone does. The entry point supplies it. */
 export interface Services {
   storage: KeyValueStorage;
-  /** Resolves when the share sheet closes, whether or not the file was sent. */
-  shareFile(file: SharedFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<ShareResult>;
+  shareText(text: string): Promise<ShareResult>;
+  /** Shares view as a PNG of the same aspect ratio. view needs collapsable={false}. */
+  sharePicture(view: View, options: PictureOptions): Promise<ShareResult>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   DatePicker: ComponentType<DatePickerProps>;

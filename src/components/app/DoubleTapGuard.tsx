@@ -3,11 +3,11 @@ import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/guards';
 import { sizes } from '@/theme';
 
 import { layout } from '../ui/layout';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 /** A change later than this after a touch began is not attributed to that touch. */
 const MAX_TAP_AGE_MS = 700;
 

@@ -1,56 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale } from '@/context/LocaleProvider';
-
-import { AppText } from './AppText';
-import { Button } from './Button';
+import { Confirmation, type ConfirmationProps } from './Confirmation';
 import { LoadingState } from './EmptyState';
 import { layout } from './layout';
 import { Backdrop, useCloseAndRun } from './OverlayHost';
 import { Sheet } from './Sheet';
 
-interface DialogProps {
+interface DialogProps extends Omit<ConfirmationProps, 'onCancel'> {
   title: string;
   caption?: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  onConfirm(): void;
   /** Runs for the cancel button only; closing the dialog in any other way chooses nothing. */
   onCancel?(): void;
 }
 
-export function Dialog({
-  title,
-  caption,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onConfirm,
-  onCancel,
-}: DialogProps) {
-  const { t } = useLocale();
+export function Dialog({ title, caption, onConfirm, onCancel, ...props }: DialogProps) {
   const closeAndRun = useCloseAndRun();
   return (
     <Sheet isDialog title={title} caption={caption}>
-      <AppText>{message}</AppText>
-      <View style={layout.buttonRow}>
-        <Button
-          testID="dialog-cancel"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => closeAndRun(onCancel)}
-          style={layout.wrappingButton}
-        />
-        <Button
-          testID="dialog-confirm"
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => closeAndRun(onConfirm)}
-          style={layout.wrappingButton}
-        />
-      </View>
+      <Confirmation
+        {...props}
+        onConfirm={() => closeAndRun(onConfirm)}
+        onCancel={() => closeAndRun(onCancel)}
+      />
     </Sheet>
   );
 }
@@ -58,7 +29,7 @@ export function Dialog({
 /** Blocks all input until the caller closes it. */
 export function ProgressDialog({ message }: { message: string }) {
   return (
-    <Backdrop isBlocking>
+    <Backdrop>
       <View style={[layout.box, styles.progress]}>
         <LoadingState message={message} />
       </View>

@@ -1,14 +1,16 @@
-import { createContext, type ReactNode, useCallback, useContext } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
+import type { Overlay } from '@/context/overlayStore';
 import { useStoreState } from '@/context/store';
+import { runIfCurrent } from '@/hooks/guards';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { colors } from '@/theme';
 
 import { layout } from './layout';
 
-const OverlayIdContext = createContext<number | null>(null);
+const OverlayContext = createContext<Overlay | undefined>(undefined);
 
 /**
  * Returns a function that closes the enclosing overlay and then runs action. It does nothing once
@@ -16,40 +18,38 @@ const OverlayIdContext = createContext<number | null>(null);
  */
 export function useCloseAndRun(): (action?: () => void) => void {
   const { overlays } = useActions();
-  const overlayId = useContext(OverlayIdContext);
-  return (action) => {
-    if (overlays.getState()?.id !== overlayId) return;
-    overlays.closeOverlay();
-    action?.();
-  };
+  const overlay = useContext(OverlayContext);
+  return (action) =>
+    runIfCurrent(overlays, overlay, () => {
+      overlays.closeOverlay();
+      action?.();
+    });
 }
 
 interface BackdropProps {
   children: ReactNode;
-  /** Ignores the back button and taps outside the content. */
-  isBlocking?: boolean;
-  /** A tap outside the content only closes the keyboard. */
-  hasUnsavedInput?: boolean;
+  /** Handles Android's Back and VoiceOver's escape gesture, which are otherwise ignored. */
+  onRequestClose?(): void;
+  /** Handles a tap outside the content. */
+  onPress?(): void;
 }
 
-export function Backdrop({ children, isBlocking, hasUnsavedInput }: BackdropProps) {
-  const { closeOverlay } = useActions();
-  const requestClose = useCallback(() => {
-    if (!isBlocking) closeOverlay();
+export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
+  useAndroidBack(() => {
+    onRequestClose?.();
     return true;
-  }, [isBlocking, closeOverlay]);
-  useAndroidBack(requestClose);
+  });
   return (
     <View
       collapsable={false}
-      onAccessibilityEscape={requestClose}
+      onAccessibilityEscape={onRequestClose}
       style={[layout.fill, styles.backdrop]}
     >
       <Pressable
         testID="backdrop"
         accessible={false}
         tabIndex={-1}
-        onPress={hasUnsavedInput ? Keyboard.dismiss : requestClose}
+        onPress={onPress}
         style={StyleSheet.absoluteFill}
       />
       {children}
@@ -79,9 +79,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         style={[StyleSheet.absoluteFill, layout.pointerEventsBoxNone]}
       >
         {overlay && (
-          <OverlayIdContext key={overlay.id} value={overlay.id}>
+          <OverlayContext key={overlay.id} value={overlay}>
             {overlay.element}
-          </OverlayIdContext>
+          </OverlayContext>
         )}
       </KeyboardAvoidingView>
     </>

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActions } from '@/context/appContext';
@@ -8,6 +8,7 @@ import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { Confirmation } from './Confirmation';
 import { XIcon } from './icons';
 import { layout } from './layout';
 import { Backdrop } from './OverlayHost';
@@ -19,6 +20,7 @@ export interface SheetProps {
   action?: ReactNode;
   /** A dialog is centred; a sheet is at the bottom edge. */
   isDialog?: boolean;
+  /** Closing asks first, and a tap outside the sheet only closes the keyboard. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
 }
@@ -35,9 +37,21 @@ export function Sheet({
   const { t } = useLocale();
   const { closeOverlay } = useActions();
   const insets = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const heading = isCloseRequested ? t('controls.discardTitle') : title;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(heading), [heading]);
+
+  function requestClose(): void {
+    if (!hasUnsavedInput) return closeOverlay();
+    Keyboard.dismiss();
+    setIsCloseRequested(!isCloseRequested);
+  }
+
   return (
-    <Backdrop hasUnsavedInput={hasUnsavedInput}>
+    <Backdrop
+      onRequestClose={requestClose}
+      onPress={hasUnsavedInput ? Keyboard.dismiss : closeOverlay}
+    >
       <View
         style={[
           styles.area,
@@ -47,18 +61,18 @@ export function Sheet({
       >
         <View
           role="dialog"
-          aria-label={title}
+          aria-label={heading}
           style={[layout.box, styles.sheet, !isDialog && { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
             {leading}
             <View style={[layout.fill, !!leading && styles.afterLeading]}>
               <AppText role="heading" variant="heading" numberOfLines={2}>
-                {title}
+                {heading}
               </AppText>
-              {!!caption && <AppText variant="caption">{caption}</AppText>}
+              {!!caption && !isCloseRequested && <AppText variant="caption">{caption}</AppText>}
             </View>
-            {action}
+            {!isCloseRequested && action}
             <IconButton
               testID="close-sheet"
               icon={XIcon}
@@ -66,13 +80,27 @@ export function Sheet({
               onPress={closeOverlay}
             />
           </View>
+          {/* The form stays mounted behind the question, so that its input is kept. */}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            style={isCloseRequested && styles.hidden}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          {isCloseRequested && (
+            <View style={styles.content}>
+              <Confirmation
+                message={t('controls.discardMessage')}
+                confirmLabel={t('controls.discard')}
+                cancelLabel={t('controls.keepEditing')}
+                isDestructive
+                onConfirm={closeOverlay}
+                onCancel={() => setIsCloseRequested(false)}
+              />
+            </View>
+          )}
         </View>
       </View>
     </Backdrop>
@@ -93,6 +121,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.headerSurface,
   },
+  hidden: { display: 'none' },
   afterLeading: { marginLeft: spacing.panel },
   content: { gap: spacing.panel, padding: spacing.page },
 });

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { useStoreState } from '@/context/store';
+import { runIfCurrent } from '@/hooks/guards';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -22,17 +23,17 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   if (!toast || !isFocused) return null;
   const { message, isError, action, onUndo } = toast;
 
-  function runOnce(callback: () => void): void {
-    if (toasts.getState() !== toast) return;
-    toasts.pressedToast.setState(toast);
-    toasts.hideToast();
-    callback();
-  }
+  const closeAndRun = (callback: () => void) =>
+    runIfCurrent(toasts, toast, () => {
+      toasts.pressedToast.setState(toast);
+      toasts.hideToast();
+      callback();
+    });
 
   const undoProps = onUndo && {
     testID: 'toast-undo',
     label: t('common.undo'),
-    onPress: () => runOnce(onUndo),
+    onPress: () => closeAndRun(onUndo),
   };
   return (
     <View testID="toast" role="alert" style={[styles.toast, isError && styles.error, style]}>
@@ -53,7 +54,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
           variant="link"
           isCompact
           label={action.label}
-          onPress={() => runOnce(action.onPress)}
+          onPress={() => closeAndRun(action.onPress)}
           style={styles.button}
         />
       )}
