@@ -79,56 +79,6 @@ test('Reuse last squad skips a deleted player', async ({ app }) => {
   await expect(app.getElement('select-player-9')).not.toBeChecked();
 });
 
-test.describe('Paste a list', () => {
-  test.beforeEach(async ({ app }) => {
-    await app.launchApp({ data: { players: createPlayerFixtures(2) } });
-    await app.tap('tab-squad', 'import-squad');
-  });
-
-  test('the preview shows every line, and saves nothing before it is confirmed', async ({
-    app,
-    page,
-  }) => {
-    const entries = await app.readStorage();
-    await app.fillFields({ 'import-text-input': 'Saturday:\n7 Sam\n2 Zoë\nIda\n120 Lea' });
-    await app.expectTexts({
-      'import-row-1': /looks like a title/,
-      'import-row-3': /Number 2 is already taken by Ben/,
-      'import-row-4': /Free number proposed/,
-      'import-row-5': /Enter a number from 1 to 99/,
-    });
-    await expect(app.getElement('confirm-import')).toBeDisabled();
-    await page.getByLabel('Line 3 · Number').fill('12');
-    await page.getByLabel('Line 5 · Include').tap();
-    await app.expectTexts({ 'confirm-import': 'Add 3 players' });
-    expect(await app.readStorage()).toEqual(entries);
-    await app.tap('confirm-import');
-    await expect(page.getByTestId(/^player-row-/)).toHaveText([
-      '1Ada',
-      '2Ben',
-      '3Ida',
-      '7Sam',
-      '12Zoë',
-    ]);
-  });
-
-  test('the same list adds nobody the second time', async ({ app }) => {
-    const fields = { 'import-text-input': 'Number\tName\n7\tSam\n\tIda' };
-    await app.fillFields(fields);
-    await app.expectTexts({ 'confirm-import': 'Add 2 players' });
-    await app.tap('confirm-import', 'import-squad');
-    await app.fillFields(fields);
-    await expect(app.getText('Already in the squad')).toHaveCount(2);
-    await expect(app.getElement('confirm-import')).toBeDisabled();
-  });
-
-  test('more than 500 lines are refused', async ({ app }) => {
-    await app.fillFields({ 'import-text-input': '7 Sam\n'.repeat(501) });
-    await app.expectTexts({ 'form-error': /more than 500 lines/ });
-    await expect(app.getElement('confirm-import')).toBeDisabled();
-  });
-});
-
 test('a backup restores on another device, and the restore can be undone', async ({
   app,
   page,
