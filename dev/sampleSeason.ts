@@ -3,7 +3,7 @@ import { getSlotIds } from '@/domain/formations/formation';
 import { getFormations } from '@/domain/formations/presets';
 import { applyCommand, type Command } from '@/domain/match/commands';
 import type { CountedEventType } from '@/domain/match/events';
-import { getBenchPlayers, sortByLeastPlayed } from '@/domain/match/fairTime';
+import { getBenchPlayers, sortByLeastPlayed } from '@/domain/rotation/fairTime';
 import { fillLineup } from '@/domain/match/lineup';
 import type { Match } from '@/domain/match/match';
 import { replayMatch } from '@/domain/match/replay';
@@ -11,6 +11,7 @@ import { createMatch, toMatchPlayer } from '@/domain/match/setup';
 import { createRange } from '@/domain/math';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { Player } from '@/domain/squad/player';
+import { createTeam } from '@/domain/teams/team';
 import { formatLocalDate } from '@/domain/time';
 import { createId } from '@/services/createId';
 
@@ -20,6 +21,7 @@ const NAMES = 'Ida Sara Nora Tuva Emma Alma Sam Maja Thea Ella Zoë Oda Vera Lea
 const OPPONENTS = 'Lakeside,Northgate 2,Birch Hill,Harbour HC,Eastfield,Riverside,Old Town'.split(
   ',',
 );
+const TEAM = createTeam('sample-team', 'Girls 2015');
 const HALF_LENGTH_SEC = 1200;
 const HALF_TIME_BREAK_SEC = 300;
 /** The match in progress is this far into its second half. */
@@ -121,6 +123,7 @@ export function createSampleSeason({
   const createdAt = new Date(nowMs).toISOString();
   const players = NAMES.slice(0, playerCount).map((name, index): Player => ({
     id: `player-${index + 1}`,
+    teamId: TEAM.id,
     shirtNumber: index + 1,
     name,
     deleted: false,
@@ -136,6 +139,9 @@ export function createSampleSeason({
     const setup = {
       opponent: OPPONENTS[matchIndex % OPPONENTS.length]!,
       date: formatLocalDate(startMs),
+      startTime: null,
+      suspensionSec: 120 as const,
+      isScoreKept: true,
       halves: 2,
       halfLengthSec: HALF_LENGTH_SEC,
       formation: getFormations(6)[1]!,
@@ -143,13 +149,21 @@ export function createSampleSeason({
       startingLineup: fillLineup({}, getSlotIds(6), starterIds),
     };
     return playMatch(
-      createMatch(createId(startMs), setup, startMs),
+      createMatch(createId(startMs), TEAM.id, setup, startMs),
       startMs,
       eventsPerMatch,
       matchIndex === 0,
       pickItem,
     );
   });
-  const settings = { ...DEFAULT_SETTINGS, lastMatchId: matches[0]?.id ?? null };
-  return { createdAt, players, formations: [], settings, matches, unreadableRecords: [] };
+  const settings = DEFAULT_SETTINGS;
+  return {
+    createdAt,
+    teams: [TEAM],
+    players,
+    formations: [],
+    settings,
+    matches,
+    unreadableRecords: [],
+  };
 }

@@ -15,10 +15,13 @@ import type { Player } from '@/domain/squad/player';
 /** The epoch milliseconds from which every offsetSec is measured. */
 export const BASE_MS = Date.UTC(2025, 2, 15, 10);
 
+export const TEAM_ID = 't1';
+
 const NAMES = ['Ada', 'Ben', 'Cleo', 'Dina', 'Emil', 'Finn', 'Sam', 'Hugo', 'Zoë', 'Jon'];
 
 export interface MatchFixtureOptions extends Partial<Omit<MatchSetup, 'players'>> {
   id?: string;
+  teamId?: string;
   format?: Format;
   /** Ignored when players is given. */
   playerCount?: number;
@@ -36,6 +39,7 @@ export function toEpochMs(offsetSec: number): number {
 export function createPlayerFixtures(playerCount = 10): Player[] {
   return createRange(playerCount).map((shirtNumber) => ({
     id: `p${shirtNumber}`,
+    teamId: TEAM_ID,
     shirtNumber,
     name: NAMES[shirtNumber - 1] ?? `Player ${shirtNumber}`,
     deleted: false,
@@ -48,6 +52,9 @@ export function createSetupFixture(options: MatchFixtureOptions = {}): MatchSetu
   const {
     opponent = 'Fjellhammer',
     date = '2025-03-15',
+    startTime = null,
+    suspensionSec = 120,
+    isScoreKept = true,
     halves = 2,
     halfLengthSec = 1200,
     formation = getDefaultFormation(options.format ?? 6),
@@ -57,6 +64,9 @@ export function createSetupFixture(options: MatchFixtureOptions = {}): MatchSetu
   return {
     opponent,
     date,
+    startTime,
+    suspensionSec,
+    isScoreKept,
     halves,
     halfLengthSec,
     formation,
@@ -68,7 +78,12 @@ export function createSetupFixture(options: MatchFixtureOptions = {}): MatchSetu
 
 /** Returns a match in state "setup", with the defaults of createSetupFixture. */
 export function createMatchFixture(options: MatchFixtureOptions = {}): Match {
-  return createMatch(options.id ?? 'm1', createSetupFixture(options), BASE_MS);
+  return createMatch(
+    options.id ?? 'm1',
+    options.teamId ?? TEAM_ID,
+    createSetupFixture(options),
+    BASE_MS,
+  );
 }
 
 /** Throws if the command is refused. */

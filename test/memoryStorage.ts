@@ -1,10 +1,11 @@
 import type { Backup } from '@/domain/backup/backup';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { createTeam } from '@/domain/teams/team';
 import type { KeyValueStorage } from '@/services/services';
 import { getHeadKey } from '@/services/storage/keys';
 import { restoreDataset } from '@/services/storage/restore';
 
-import { BASE_MS, createPlayerFixtures } from './matchFixtures';
+import { BASE_MS, createPlayerFixtures, TEAM_ID } from './matchFixtures';
 
 export type StorageEntries = Record<string, string>;
 
@@ -21,6 +22,7 @@ export function createMemoryStorage(entries: StorageEntries = {}): KeyValueStora
 export function createBackupFixture(fields: Partial<Backup> = {}): Backup {
   return {
     createdAt: new Date(BASE_MS).toISOString(),
+    teams: [createTeam(TEAM_ID)],
     players: createPlayerFixtures(),
     formations: [],
     settings: DEFAULT_SETTINGS,

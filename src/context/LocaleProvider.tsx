@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { formatLocalDate } from '@/domain/time';
 import { createFormatters, type Formatters } from '@/locales/formatters';
 
-import { useActions, useData } from './appContext';
+import { useData, useI18n } from './appContext';
 
 export const LocaleContext = createContext<Formatters | null>(null);
 
 /** useTranslation and the Intl constructors are slow to set up, so all components share one result. */
 export function LocaleProvider({ children }: { children: ReactNode }) {
-  const { i18n } = useActions();
+  const i18n = useI18n();
   const { t } = useTranslation('translation', { i18n });
   const { language } = i18n;
   const today = useData((state) => formatLocalDate(state.nowMs));

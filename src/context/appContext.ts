@@ -3,6 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { MatchDraft } from '@/domain/forms/matchForm';
 import { findRosterEntry } from '@/domain/match/match';
 import { formatPlayer } from '@/domain/squad/player';
+import type { SquadListDraft } from '@/domain/squadList/draft';
 import { createI18n } from '@/locales/i18n';
 import { playHaptic } from '@/services/haptics';
 import type { Services } from '@/services/services';
@@ -12,9 +13,17 @@ import { createFormationActions, createSquadActions } from './collectionActions'
 import { createDataStore, type DataState } from './dataStore';
 import { createMatchActions } from './matchActions';
 import { createOverlayStore } from './overlayStore';
-import { createStore, type Store } from './store';
+import type { ReadableStore } from './store';
+import { selectTeam } from './selectors';
+import { createTeamActions } from './teamActions';
 import { createTicker } from './ticker';
 import { createToastStore } from './toastStore';
+
+/** The input of forms that were left without saving, kept while the app runs. */
+interface Drafts {
+  squadList: SquadListDraft | null;
+  newMatch: MatchDraft | null;
+}
 
 /** Creates the stores and actions of one app instance. Every member has a stable identity. */
 export function createAppContextValue(services: Services) {
@@ -32,40 +41,63 @@ export function createAppContextValue(services: Services) {
       });
     }
   });
-  return {
-    services,
-    i18n,
-    data,
-    ticker,
-    toasts,
-    overlays,
-    /** The input of forms that were left without saving, kept while the app runs. */
-    drafts: { squadList: createStore(''), newMatch: createStore<MatchDraft | null>(null) },
+  const drafts = new Map<string, unknown>();
+  const getDraftKey = (name: keyof Drafts) => `${selectTeam(data.getState()).id}:${name}`;
+  const actions = {
+    /** Returns the current data, for an event handler or a state initialiser. */
+    getData: data.getState,
+    syncTime: ticker.syncTime,
+    loadData: data.loadData,
+    waitForHistory: data.waitForHistory,
+    updateSettings: data.updateSettings,
+    getDraft: <Name extends keyof Drafts>(name: Name) =>
+      (drafts.get(getDraftKey(name)) ?? null) as Drafts[Name],
+    setDraft: <Name extends keyof Drafts>(name: Name, draft: Drafts[Name]) =>
+      void drafts.set(getDraftKey(name), draft),
     showToast: toasts.showToast,
+    hideToast: toasts.hideToast,
+    pressToast: toasts.pressToast,
     openOverlay: overlays.openOverlay,
     closeOverlay: overlays.closeOverlay,
-    ...createMatchActions(data, ticker),
+    ...createMatchActions(data, ticker, toasts, i18n),
     ...createSquadActions(data),
+    ...createTeamActions(data),
     ...createFormationActions(data),
     ...createBackupActions(data, services),
   };
+  return { services, i18n, data, ticker, toasts, overlays, actions };
 }
 
 export type AppContextValue = ReturnType<typeof createAppContextValue>;
+export type Actions = AppContextValue['actions'];
 
 export const AppContext = createContext<AppContextValue | null>(null);
 
 /** A copy of the data store that follows it only while the enclosing screen is focused. */
-export const ScreenDataContext = createContext<Store<DataState> | null>(null);
+export const ScreenDataContext = createContext<ReadableStore<DataState> | null>(null);
 
-export function useActions(): AppContextValue {
+function useAppContext(): AppContextValue {
   const value = useContext(AppContext);
-  if (!value) throw new Error('useActions was called outside AppContext');
+  if (!value) throw new Error('useAppContext was called outside AppContext');
   return value;
 }
 
-export function useDataStore(): Store<DataState> {
-  const { data } = useActions();
+export const useActions = (): Actions => useAppContext().actions;
+export const useServices = (): Omit<Services, 'storage'> => useAppContext().services;
+export const useI18n = () => useAppContext().i18n;
+
+type StoreName = 'data' | 'toasts' | 'overlays';
+
+/** Returns the stores without their setters, for the components that host the screens. */
+export function useStores(): {
+  [Name in StoreName]: Pick<AppContextValue[Name], keyof ReadableStore<unknown>>;
+} & { pressedToast: ReadableStore<unknown> } {
+  const { data, toasts, overlays } = useAppContext();
+  return { data, toasts, overlays, pressedToast: toasts.pressedToast };
+}
+
+export function useDataStore(): ReadableStore<DataState> {
+  const { data } = useAppContext();
   return useContext(ScreenDataContext) ?? data;
 }
 

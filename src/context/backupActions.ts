@@ -34,11 +34,12 @@ export function createBackupActions(data: DataStore, services: Services) {
       // Retries the failed reads, whose records the backup would otherwise lack.
       await data.loadData();
       if (!data.getState().isHistoryLoaded) throw new Error('isHistoryLoaded is false');
-      const { players, formations, settings, matches, unreadableRecords } = data.getState();
+      const { teams, players, formations, settings, matches, unreadableRecords } = data.getState();
       const nowMs = Date.now();
       const createdAt = new Date(nowMs).toISOString();
       const text = serializeBackup({
         createdAt,
+        teams,
         players,
         formations,
         settings: { ...settings, lastBackupAt: createdAt },

@@ -1,14 +1,17 @@
 import type { UnreadableRecord } from '@/domain/backup/backup';
 import { getUnfinishedIds, type Match } from '@/domain/match/match';
-import type { UndoHistory } from '@/domain/match/undo';
+import { EMPTY_UNDO_LOG, transformLoggedMatch, type UndoLog } from '@/domain/match/undo';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { summarizeMatch } from '@/domain/stats/matchSummary';
+import { createTeam } from '@/domain/teams/team';
+import { createId } from '@/services/createId';
 import type { KeyValueStorage } from '@/services/services';
 import { type Dataset, openDataset } from '@/services/storage/dataset';
 import type { Head } from '@/services/storage/keys';
 import type { CollectionName, Collections } from '@/services/storage/records';
 import { createWriteQueue } from '@/services/storage/writeQueue';
 
+import { selectLoggedMatch } from './selectors';
 import { createStore } from './store';
 
 /** The number of past matches that are parsed between two turns of the event loop. */
@@ -23,7 +26,7 @@ export interface DataState extends Collections {
   matches: ReadonlyMap<string, Match>;
   unfinishedIds: readonly string[];
   /** By match id; not stored. */
-  undoHistories: Readonly<Record<string, UndoHistory>>;
+  undoLogs: Readonly<Record<string, UndoLog>>;
   /** False while matches holds only the unfinished and the newest matches. */
   isHistoryLoaded: boolean;
   unreadableRecords: UnreadableRecord[];
@@ -33,16 +36,6 @@ export interface DataState extends Collections {
 }
 
 export type DataStore = ReturnType<typeof createDataStore>;
-
-export function selectMatch({ matches }: DataState, matchId: string): Match {
-  const match = matches.get(matchId);
-  if (!match) throw new Error(`matchId "${matchId}" is not loaded`);
-  return match;
-}
-
-export function selectUnfinishedMatches(state: DataState): Match[] {
-  return state.unfinishedIds.map((matchId) => selectMatch(state, matchId));
-}
 
 function getRestoreAction({ datasetId, previousDatasetId }: Head): DataState['restoreAction'] {
   if (previousDatasetId === null) return null;
@@ -61,11 +54,12 @@ export function createDataStore(storage: KeyValueStorage) {
   const store = createStore<DataState>({
     status: 'loading',
     nowMs: Date.now(),
+    teams: [],
     players: [],
     formations: [],
     settings: DEFAULT_SETTINGS,
     ...indexMatches([]),
-    undoHistories: {},
+    undoLogs: {},
     isHistoryLoaded: false,
     unreadableRecords: [],
     hasWriteFailure: false,
@@ -118,12 +112,14 @@ export function createDataStore(storage: KeyValueStorage) {
     updateState({
       status: 'ready',
       ...dataset.collections,
+      ...(dataset.collections.teams.length === 0 && { teams: [createTeam(createId())] }),
       ...indexMatches(dataset.launchMatches),
-      undoHistories: {},
+      undoLogs: {},
       isHistoryLoaded: false,
       unreadableRecords: dataset.getUnreadableRecords(),
       restoreAction: getRestoreAction(dataset.head),
     });
+    if (dataset.collections.teams.length === 0) dataset.writeCollection('teams', getState().teams);
     historyPromise = loadHistory(dataset);
   }
 
@@ -142,7 +138,7 @@ export function createDataStore(storage: KeyValueStorage) {
   }
 
   /** A null match deletes it. */
-  function setMatch(matchId: string, match: Match | null, undoHistory: UndoHistory = []): void {
+  function setMatch(matchId: string, match: Match | null, undoLog = EMPTY_UNDO_LOG): void {
     dataset.writeMatch(matchId, match);
     const state = getState();
     const matches = new Map(state.matches);
@@ -152,12 +148,21 @@ export function createDataStore(storage: KeyValueStorage) {
     const isIndexCurrent = state.unfinishedIds.includes(matchId) === isUnfinished;
     const unfinishedIds = isIndexCurrent ? state.unfinishedIds : getUnfinishedIds(matches.values());
     dataset.writeUnfinishedIds(unfinishedIds);
-    const undoHistories = { ...state.undoHistories, [matchId]: undoHistory };
-    updateState({ matches, unfinishedIds, undoHistories });
+    const undoLogs = { ...state.undoLogs, [matchId]: undoLog };
+    updateState({ matches, unfinishedIds, undoLogs });
+  }
+
+  /** Applies a change that is no undo step. transform returns its argument if nothing changes. */
+  function transformMatch(matchId: string, transform: (match: Match) => Match): void {
+    const loggedMatch = selectLoggedMatch(getState(), matchId);
+    if (transform(loggedMatch.match) === loggedMatch.match) return;
+    const { match, log } = transformLoggedMatch(loggedMatch, transform);
+    setMatch(matchId, match, log);
   }
 
   return {
     ...store,
+    transformMatch,
     loadData,
     openActiveDataset,
     setCollection,

@@ -1,10 +1,13 @@
 import { useSyncExternalStore } from 'react';
 
 /** State held outside React, so that a change re-renders only the components that select it. */
-export interface Store<State> {
+export interface ReadableStore<State> {
   getState(): State;
-  setState(state: State): void;
   subscribe(listener: () => void): () => void;
+}
+
+export interface Store<State> extends ReadableStore<State> {
+  setState(state: State): void;
 }
 
 export function createStore<State>(initialState: State): Store<State> {
@@ -24,6 +27,6 @@ export function createStore<State>(initialState: State): Store<State> {
   };
 }
 
-export function useStoreState<State>(store: Store<State>): State {
+export function useStoreState<State>(store: ReadableStore<State>): State {
   return useSyncExternalStore(store.subscribe, store.getState);
 }

@@ -5,8 +5,11 @@ import { getTickDelayMs } from '@/domain/match/clock';
 import { resyncClock } from '@/domain/match/clockCommands';
 import type { Match } from '@/domain/match/match';
 import { getCachedReplay } from '@/domain/match/replayCache';
+import { syncMatchDate } from '@/domain/match/setup';
+import { formatLocalDate } from '@/domain/time';
 
-import { type DataStore, selectUnfinishedMatches } from './dataStore';
+import type { DataStore } from './dataStore';
+import { selectUnfinishedMatches } from './selectors';
 
 /** With no clock counting, nowMs still advances this often, so that "Today" stays right. */
 const IDLE_TICK_MS = 60_000;
@@ -39,10 +42,10 @@ export function createTicker(
     }));
     data.setNowMs(nowMs);
     for (const { match, previous } of samples) {
-      const syncedMatch = resyncClock(match, previousMs, nowMs);
-      if (syncedMatch !== match) {
-        data.setMatch(match.id, syncedMatch);
-      } else if (previous) {
+      data.transformMatch(match.id, (record) =>
+        syncMatchDate(resyncClock(record, previousMs, nowMs), formatLocalDate(nowMs)),
+      );
+      if (previous) {
         for (const alert of getAlerts(match, previous, sampleMatch(match, nowMs)))
           onAlert(alert, match);
       }

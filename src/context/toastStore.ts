@@ -17,6 +17,8 @@ export interface Toast {
   onUndo?(): void;
 }
 
+export type ToastStore = ReturnType<typeof createToastStore>;
+
 /** Holds the one visible toast; a new toast replaces it. */
 export function createToastStore() {
   const store = createStore<Toast | null>(null);
@@ -35,11 +37,20 @@ export function createToastStore() {
     AccessibilityInfo.announceForAccessibility(toast.message);
   }
 
+  const pressedToast = createStore<Toast | null>(null);
+
   return {
     ...store,
     showToast,
     hideToast,
     /** The toast whose button was pressed last. */
-    pressedToast: createStore<Toast | null>(null),
+    pressedToast,
+    /** Hides a toast whose buttons a change of the data has outdated. */
+    retireToasts: hideToast,
+    /** Hides the toast because one of its buttons was pressed. */
+    pressToast(): void {
+      pressedToast.setState(store.getState());
+      hideToast();
+    },
   };
 }

@@ -9,7 +9,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const settingsSchema = z.object({
   language: z.enum(['device', ...LANGUAGES]),
-  lastMatchId: z.string().nullable(),
+  currentTeamId: z.string().nullable(),
   lastBackupAt: z.iso.datetime().nullable(),
   // Keys of unreadable records whose notice on the Matches tab was dismissed.
   dismissedRecordKeys: z.array(z.string()),
@@ -19,7 +19,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   language: 'device',
-  lastMatchId: null,
+  currentTeamId: null,
   lastBackupAt: null,
   dismissedRecordKeys: [],
 };

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useActions } from '@/context/appContext';
-import type { Store } from '@/context/store';
+import type { ReadableStore } from '@/context/store';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
 

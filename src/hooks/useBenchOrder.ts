@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { type BenchOrder, getBenchPlayers, reconcileBenchOrder } from '@/domain/match/fairTime';
+import { type BenchOrder, reconcileBenchOrder } from '@/domain/board/benchOrder';
+import { getBenchPlayers } from '@/domain/rotation/fairTime';
 import type { MatchReplay } from '@/domain/match/replay';
 
 import { useStableCallback } from './useStableCallback';

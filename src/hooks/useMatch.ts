@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useData, useDataStore } from '@/context/appContext';
-import { selectMatch } from '@/context/dataStore';
-import { compareMatches, type Match } from '@/domain/match/match';
+import { selectMatch, selectTeamMatches } from '@/context/selectors';
+import type { Match } from '@/domain/match/match';
 import type { MatchReplay } from '@/domain/match/replay';
 import { getCachedReplay } from '@/domain/match/replayCache';
 
@@ -31,8 +31,7 @@ export function useReplay(match: Match): MatchReplay {
   return useMemo(() => getCachedReplay(match, store.getState().nowMs), [match, store]);
 }
 
-/** Returns every loaded match, newest first. */
-export function useMatches(): Match[] {
-  const matches = useData((state) => state.matches);
-  return useMemo(() => [...matches.values()].sort(compareMatches), [matches]);
+/** Returns the team's loaded matches, newest first. teamId defaults to the current team's. */
+export function useMatches(teamId?: string): Match[] {
+  return useData((state) => selectTeamMatches(state, teamId));
 }

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useActions } from '@/context/appContext';
-import { type DataState, selectMatch } from '@/context/dataStore';
+import type { DataState } from '@/context/dataStore';
+import { selectMatch } from '@/context/selectors';
 import { getFormations } from '@/domain/formations/presets';
 import {
   createMatchFormSchema,
@@ -67,21 +68,16 @@ function getInitialValues(
   };
 }
 
-function findLastMatch(
-  { matches, settings }: DataState,
-  excludedId: string | undefined,
-): Match | undefined {
+function findLastMatch({ matches }: DataState, excludedId: string | undefined): Match | undefined {
   const candidates = [...matches.values()].filter(({ id }) => id !== excludedId);
-  return (
-    candidates.find(({ id }) => id === settings.lastMatchId) ?? candidates.sort(compareMatches)[0]
-  );
+  return candidates.sort(compareMatches)[0];
 }
 
 export function useMatchForm(params: Params) {
-  const { data, drafts, getMatch } = useActions();
+  const { getData, getDraft, setDraft, getMatch } = useActions();
   const [{ defaultValues, lastMatch, isStarted }] = useState(() => ({
-    defaultValues: getInitialValues(data.getState(), params, drafts.newMatch.getState()),
-    lastMatch: findLastMatch(data.getState(), params.matchId),
+    defaultValues: getInitialValues(getData(), params, getDraft('newMatch')),
+    lastMatch: findLastMatch(getData(), params.matchId),
     isStarted: params.matchId !== undefined && getMatch(params.matchId).state !== 'setup',
   }));
   const form = useForm({
@@ -99,12 +95,12 @@ export function useMatchForm(params: Params) {
     return subscribe({
       formState: { values: true },
       callback: ({ values }) =>
-        drafts.newMatch.setState({
+        setDraft('newMatch', {
           previousMatchId: params.previousMatchId,
           values: { ...values },
         }),
     });
-  }, [subscribe, drafts, params]);
+  }, [subscribe, setDraft, params]);
 
   function updateTeam(changes: Partial<TeamValues>): void {
     const team = normalizeTeam({ ...form.getValues(), ...changes });
@@ -115,7 +111,7 @@ export function useMatchForm(params: Params) {
   }
 
   function fillSlots(): void {
-    const { nowMs } = data.getState();
+    const { nowMs } = getData();
     const goalkeeperId = lastMatch && getMainGoalkeeperId(lastMatch, nowMs);
     const candidates = params.previousMatchId
       ? sortByPreviousCourtTime(players, getMatch(params.previousMatchId), nowMs)
@@ -126,7 +122,7 @@ export function useMatchForm(params: Params) {
   }
 
   function reusePlayers(match: Match): void {
-    const state = data.getState();
+    const state = getData();
     updateTeam({ players: getReusablePlayers(match, state.players, state.nowMs) });
   }
 

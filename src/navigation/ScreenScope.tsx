@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 
-import { ScreenDataContext, useActions, useData } from '@/context/appContext';
+import { ScreenDataContext, useStores, useData } from '@/context/appContext';
 import { LocaleContext, useLocale } from '@/context/LocaleProvider';
 import { createStore } from '@/context/store';
 
@@ -25,7 +25,7 @@ function MatchGuard({ route: { params }, children }: ScreenScopeProps) {
 
 /** A screen that is not focused ignores commands and ticks, and changes language last. */
 function ScreenScope(props: ScreenScopeProps) {
-  const { data } = useActions();
+  const { data } = useStores();
   const navigation = useNavigation();
   const locale = useLocale();
   const deferredLocale = useDeferredValue(locale);

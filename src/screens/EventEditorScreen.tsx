@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { describeRefusal } from '@/components/match/labels';
 import { useRedCardPrompt } from '@/components/match/useRedCardPrompt';
 import { EventFields } from '@/components/timeline/EventFields';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +25,7 @@ import type { ScreenProps } from '@/context/routes';
 export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const { matchId, eventId } = route.params;
   const { t } = useLocale();
-  const { data, runCommand, showToast, toasts } = useActions();
+  const { syncTime, runCommand, showUndoToast } = useActions();
   const offerRedCard = useRedCardPrompt();
   const match = useMatch(matchId);
   const editedEvent = findEvent(match, eventId);
@@ -57,25 +56,23 @@ export function EventEditorScreen({ route, navigation }: ScreenProps<'EventEdito
     if (!navigation.isFocused()) return;
     const command = createCommand(draft);
     if (!command) return setError('playerId', { message: t('errors.playerMissing') });
-    const result = runCommand(matchId, command);
-    if (result.ok) {
-      toasts.hideToast();
-      navigation.goBack();
-      offerRedCard(match, result);
-    } else if (result.reason === 'timeOutsideHalf') {
-      const time = formatClock(getHalfDurationSec(match, draft.half, data.getState().nowMs));
-      setError('time', { message: t('errors.timeAfterEnd', { time }) });
-    } else {
-      setError('playerId', { message: describeRefusal(t, match, result) });
-    }
+    const result = runCommand(matchId, command, ({ reason }, message) => {
+      const time = formatClock(getHalfDurationSec(match, draft.half, syncTime()));
+      if (reason === 'timeOutsideHalf')
+        setError('time', { message: t('errors.timeAfterEnd', { time }) });
+      else setError('playerId', { message });
+      return true;
+    });
+    if (!result) return;
+    navigation.goBack();
+    offerRedCard(match, result);
   }
 
   function deleteEvent(event: MatchEvent): void {
-    if (!runCommand(matchId, { type: 'deleteEvent', eventId: event.id }).ok) return;
+    if (!runCommand(matchId, { type: 'deleteEvent', eventId: event.id })) return;
     navigation.goBack();
-    showToast({
+    showUndoToast(matchId, {
       message: t('timeline.deleted', { event: t(`events.${event.type}`) }),
-      onUndo: () => runCommand(matchId, { type: 'restoreEvent', event }),
     });
   }
 

@@ -24,9 +24,9 @@ import { spacing } from '@/theme';
 
 export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   const { t } = useLocale();
-  const { addPlayers, showToast, drafts } = useActions();
+  const { addPlayers, showToast, getDraft } = useActions();
   const players = useData((state) => state.players);
-  const [text, setText] = useState(drafts.squadList.getState);
+  const [text, setText] = useState(getDraft('squadList')?.text ?? '');
   const [edits, setEdits] = useState<Record<string, RowEdit>>({});
   const parsedText = useDeferredValue(text);
   const parsed = useMemo(() => parseSquadList(parsedText), [parsedText]);
@@ -51,14 +51,12 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   );
 
   function changeText(nextText: string): void {
-    drafts.squadList.setState(nextText);
     setText(nextText);
   }
 
   function importPlayers(): void {
     if (!navigation.isFocused()) return;
     addPlayers(newPlayers);
-    drafts.squadList.setState('');
     navigation.goBack();
     showToast({
       message: t('squad.added', { player: t('common.playerCount', { count: newPlayers.length }) }),

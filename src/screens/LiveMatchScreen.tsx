@@ -6,11 +6,9 @@ import { AppState, View } from 'react-native';
 import { Board } from '@/components/live/Board';
 import { LiveMenu } from '@/components/live/LiveMenu';
 import { useEndHalf } from '@/components/live/useEndHalf';
-import { useLiveCommands } from '@/components/live/useLiveCommands';
-import { getMatchTitle } from '@/components/match/labels';
+import { getMatchTitle } from '@/locales/matchLabels';
 import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
-import { IconButton } from '@/components/ui/Button';
-import { UndoIcon } from '@/components/ui/icons';
+import { UndoButton } from '@/components/match/UndoButton';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useActions } from '@/context/appContext';
@@ -23,8 +21,7 @@ import type { ScreenProps } from '@/context/routes';
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { openOverlay, toasts } = useActions();
-  const { undoLastStep } = useLiveCommands(matchId);
+  const { openOverlay } = useActions();
   const offerTrimIfExcessive = useStableCallback(useEndHalf(matchId).offerTrimIfExcessive);
   const [size, handleLayout] = useLayoutSize();
   const opponent = useMatchValue(matchId, (match) => match.opponent);
@@ -35,12 +32,6 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
   useEffect(() => {
     if (isFinished) navigation.replace('Summary', { matchId });
   }, [isFinished, matchId, navigation]);
-
-  // A toast that is still visible could act on another match.
-  useEffect(() => {
-    const toast = toasts.getState();
-    if (toast?.action || toast?.onUndo) toasts.hideToast();
-  }, [toasts]);
 
   useEffect(offerTrimIfExcessive, [offerTrimIfExcessive]);
 
@@ -59,12 +50,7 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
       isFullBleed
       actions={
         <>
-          <IconButton
-            testID="undo"
-            icon={UndoIcon}
-            label={t('common.undo')}
-            onPress={undoLastStep}
-          />
+          <UndoButton matchId={matchId} />
           <MatchHeaderActions
             matchId={matchId}
             onOpenMenu={() => openOverlay(<LiveMenu matchId={matchId} />)}

@@ -1,7 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 
 import { FormationPicker } from '@/components/court/FormationPicker';
-import { describeRefusal } from '@/components/match/labels';
+import { createMatch } from '@/domain/match/setup';
+import { useTeam } from '@/hooks/useTeam';
 import { DetailsFields } from '@/components/setup/DetailsFields';
 import { SquadChecklist } from '@/components/setup/SquadChecklist';
 import { StartingLineup } from '@/components/setup/StartingLineup';
@@ -20,7 +21,8 @@ import { createId } from '@/services/createId';
 export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
   const { matchId, previousMatchId } = route.params;
   const { t } = useLocale();
-  const { addMatch, getMatch, runCommand, drafts } = useActions();
+  const { addMatch, syncTime, runCommand, setDraft } = useActions();
+  const teamId = useTeam().id;
   const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
     route.params,
   );
@@ -34,14 +36,16 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
     // The screen loses focus with the first save, so a double tap saves once.
     if (!navigation.isFocused()) return;
     if (matchId) {
-      const result = runCommand(matchId, { type: 'updateSetup', setup });
-      if (result.ok) navigation.goBack();
-      else form.setError('halves', { message: describeRefusal(t, getMatch(matchId), result) });
+      const result = runCommand(matchId, { type: 'updateSetup', setup }, (_refusal, message) => {
+        form.setError('halves', { message });
+        return true;
+      });
+      if (result) navigation.goBack();
       return;
     }
     const params = { matchId: createId() };
-    addMatch(params.matchId, setup);
-    drafts.newMatch.setState(null);
+    addMatch(createMatch(params.matchId, teamId, setup, syncTime()));
+    setDraft('newMatch', null);
     // Back from the match leads to the tabs, also when a Summary opened this form.
     navigation.dispatch(({ routes }) =>
       CommonActions.reset({

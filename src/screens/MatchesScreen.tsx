@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import { getMatchTitle } from '@/components/match/labels';
+import { getMatchTitle } from '@/locales/matchLabels';
 import { PlayedMatchRow, UnfinishedMatchCard } from '@/components/match/MatchRows';
 import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
 import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
@@ -22,7 +22,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function MatchesScreen() {
   const { t } = useLocale();
-  const { data, openOverlay } = useActions();
+  const { getData, openOverlay } = useActions();
   const navigation = useAppNavigation();
   const getMenuItems = useMatchMenuItems();
   const matches = useMatches();
@@ -36,7 +36,7 @@ export function MatchesScreen() {
   // At launch an unfinished match is drawn before the played ones.
   const areRowsVisible = useDeferredValue(true, unfinishedMatches.length === 0);
 
-  const getScore = (match: Match) => summarizeMatch(match, data.getState().nowMs);
+  const getScore = (match: Match) => summarizeMatch(match, getData().nowMs);
   const getRowProps = (match: Match) => ({
     match,
     score: getScore(match),

@@ -19,7 +19,7 @@ const APP_NAME = 'Sevenline';
 
 export function SettingsScreen() {
   const { t } = useLocale();
-  const { data } = useActions();
+  const { updateSettings } = useActions();
   const selectedLanguage = useData((state) => state.settings.language);
   const languageOptions: { value: Settings['language']; label: string }[] = [
     { value: 'device', label: t('settings.followDevice') },
@@ -36,7 +36,7 @@ export function SettingsScreen() {
             label={t('settings.language')}
             value={selectedLanguage}
             options={languageOptions}
-            onChange={(language) => data.updateSettings({ language })}
+            onChange={(language) => updateSettings({ language })}
             renderValue={(title) => (
               <ListRow
                 icon={LanguagesIcon}

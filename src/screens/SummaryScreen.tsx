@@ -16,7 +16,7 @@ import {
 import { layout } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
-import { useActions } from '@/context/appContext';
+import { useActions, useServices } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -26,7 +26,8 @@ import type { ScreenProps } from '@/context/routes';
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { services, openOverlay, runCommand } = useActions();
+  const { openOverlay, runCommand } = useActions();
+  const services = useServices();
   const runExclusively = useExclusiveAction();
   const getCommonItems = useMatchMenuItems();
   const match = useMatch(matchId);

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { useActions } from '@/context/appContext';
+import { useStores } from '@/context/appContext';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/guards';
 import { sizes } from '@/theme';
 
@@ -16,7 +16,7 @@ const MAX_TAP_AGE_MS = 700;
  * that point for DOUBLE_TAP_INTERVAL_MS. A second tap would hit whatever has appeared there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-  const { overlays, toasts } = useActions();
+  const { overlays, pressedToast } = useStores();
   const navigation = useContext(NavigationContainerRefContext);
   const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
@@ -32,14 +32,14 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     }
     const unsubscribeOverlays = overlays.subscribe(blockLastTouch);
     const unsubscribeNavigation = navigation?.addListener('state', blockLastTouch);
-    const unsubscribeToasts = toasts.pressedToast.subscribe(blockLastTouch);
+    const unsubscribeToasts = pressedToast.subscribe(blockLastTouch);
     return () => {
       unsubscribeToasts();
       unsubscribeOverlays();
       unsubscribeNavigation?.();
       clearTimeout(timer);
     };
-  }, [overlays, toasts, navigation]);
+  }, [overlays, pressedToast, navigation]);
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
     lastTouch.current = {

@@ -12,7 +12,7 @@ import { layout } from '../ui/layout';
 
 export function OpenFailure() {
   const { t } = useLocale();
-  const { data } = useActions();
+  const { loadData } = useActions();
   return (
     <SafeAreaView style={layout.fill}>
       <EmptyState
@@ -24,7 +24,7 @@ export function OpenFailure() {
           testID="retry-load"
           variant="primary"
           label={t('common.tryAgain')}
-          onPress={data.loadData}
+          onPress={loadData}
         />
       </EmptyState>
     </SafeAreaView>

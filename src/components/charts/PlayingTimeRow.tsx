@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { isBelowEvenShare } from '@/domain/match/fairTime';
+import { DEFICIT_MARK_SEC, getDeficitSec } from '@/domain/rotation/fairShare';
 import type { PlayerState } from '@/domain/match/replayState';
 import { getRatio } from '@/domain/stats/statLine';
 import { formatDuration } from '@/domain/time';
@@ -23,8 +23,8 @@ interface PlayingTimeRowProps {
 /** A player's court time in one match, with a marker where equal turns would have put it. */
 export function PlayingTimeRow({ label, player, scaleSec }: PlayingTimeRowProps) {
   const { t } = useLocale();
-  const { courtSec, goalkeeperSec, evenShareSec } = player;
-  const isBelowShare = isBelowEvenShare(player);
+  const { courtSec, goalkeeperSec, fairShareSec } = player;
+  const isBelowShare = getDeficitSec(player) >= DEFICIT_MARK_SEC;
   const time = formatDuration(courtSec);
   return (
     <View
@@ -44,7 +44,7 @@ export function PlayingTimeRow({ label, player, scaleSec }: PlayingTimeRowProps)
       <Bar
         ratio={getRatio(courtSec, scaleSec)}
         goalkeeperRatio={getRatio(goalkeeperSec, scaleSec)}
-        markerRatio={evenShareSec && getRatio(goalkeeperSec + evenShareSec, scaleSec)}
+        markerRatio={getRatio(fairShareSec, scaleSec)}
         color={isBelowShare ? 'warning' : 'accent'}
       />
       <View style={styles.value}>

@@ -7,7 +7,7 @@ import type { SlotId } from '@/domain/formations/formation';
 import { joinParts } from '@/locales/formatters';
 import { colors, sizes } from '@/theme';
 
-import { getSlotLabel } from '../match/labels';
+import { getSlotLabel } from '@/locales/matchLabels';
 import { PlusIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';

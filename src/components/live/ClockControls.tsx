@@ -19,8 +19,13 @@ export const ClockControls = memo(function ClockControls({
 }: MatchProps & { rect: Rect }) {
   const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const state = useMatchValue(matchId, (match) => match.state);
-  const toggleType = TOGGLE_TYPES.find((type) => isClockCommandAllowed(type, state)) ?? 'start';
+  const canCallTimeout = useMatchValue(matchId, (match) =>
+    isClockCommandAllowed('callTimeout', match),
+  );
+  const toggleType = useMatchValue(
+    matchId,
+    (match) => TOGGLE_TYPES.find((type) => isClockCommandAllowed(type, match)) ?? 'start',
+  );
   const isStacked = rect.height > rect.width / 2;
   return (
     <View style={[styles.controls, !isStacked && styles.row, rect]}>
@@ -29,7 +34,7 @@ export const ClockControls = memo(function ClockControls({
         isCompact
         icon={TimerIcon}
         label={t('live.timeout')}
-        disabled={!isClockCommandAllowed('callTimeout', state)}
+        disabled={!canCallTimeout}
         onPress={() => runLiveCommand({ type: 'callTimeout' })}
         style={layout.fill}
       />

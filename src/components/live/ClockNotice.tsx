@@ -6,7 +6,7 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getClockPhase, getOvertimeSec, getTimeoutRemainingSec } from '@/domain/match/clock';
-import { getLeastPlayed } from '@/domain/match/fairTime';
+import { getLeastPlayed } from '@/domain/rotation/fairTime';
 import type { Match } from '@/domain/match/match';
 import { formatScore } from '@/domain/match/replay';
 import { getCachedReplay } from '@/domain/match/replayCache';
@@ -15,7 +15,7 @@ import { formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { colors, spacing } from '@/theme';
 
-import { describeTimeout } from '../match/labels';
+import { describeTimeout } from '@/locales/matchLabels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { PHASE_STYLES } from './phaseStyles';

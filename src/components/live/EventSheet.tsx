@@ -44,7 +44,7 @@ function EventTime({ matchId }: MatchProps) {
 
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
-  const { data, openOverlay } = useActions();
+  const { getData, openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
@@ -55,7 +55,7 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
   // At half-time a save is stamped at the end of the half just played.
   const lineup =
     match.state === 'halftime'
-      ? getLineupAt(match, getLastPlayedTime(match, data.getState().nowMs))
+      ? getLineupAt(match, getLastPlayedTime(match, getData().nowMs))
       : replay.lineup;
   const lastRow = lineup.goalkeeper === playerId ? GOALKEEPER_ROW : FIELD_PLAYER_ROW;
 

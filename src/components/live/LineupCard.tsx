@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
-import { isBelowEvenShare } from '@/domain/match/fairTime';
+import { DEFICIT_MARK_SEC, getDeficitSec } from '@/domain/rotation/fairShare';
 import { findPlayerState } from '@/domain/match/replay';
 import type { PlayerState } from '@/domain/match/replayState';
 import type { MatchPlayer } from '@/domain/match/setup';
@@ -70,7 +70,7 @@ const CardContent = memo(function CardContent(props: CardContentProps) {
   const isMarked = usePlayerValue(
     matchId,
     playerId,
-    (player) => !player.slotId && !player.isSentOff && isBelowEvenShare(player),
+    (player) => !player.slotId && !player.isSentOff && getDeficitSec(player) >= DEFICIT_MARK_SEC,
   );
   const fontSize = getDetailFontSize(width);
   const label = joinParts(

@@ -1,13 +1,13 @@
 import { useLocale } from '@/context/LocaleProvider';
 import { getSlotIds, type SlotId } from '@/domain/formations/formation';
-import { getBenchPlayers } from '@/domain/match/fairTime';
+import { getBenchPlayers } from '@/domain/rotation/fairTime';
 import { findPlayerState } from '@/domain/match/replay';
 import { getEntryConflict, type PlayerState } from '@/domain/match/replayState';
 import { formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 
-import { getSlotLabel } from '../match/labels';
+import { getSlotLabel } from '@/locales/matchLabels';
 import { type PlayerOption, PlayerPicker } from '../match/PlayerPicker';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';

@@ -13,7 +13,7 @@ import { useLiveCommands } from './useLiveCommands';
 
 export function LiveMenu({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { openOverlay, getMatch, ticker } = useActions();
+  const { openOverlay, getMatch, syncTime } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const { requestEnd } = useEndHalf(matchId);
   const getCommonItems = useMatchMenuItems();
@@ -21,7 +21,7 @@ export function LiveMenu({ matchId }: MatchProps) {
   const isStarted = match.state !== 'setup';
 
   function readClockSec(): number {
-    const nowMs = ticker.syncTime();
+    const nowMs = syncTime();
     return getElapsedSec(getMatch(matchId), nowMs);
   }
 

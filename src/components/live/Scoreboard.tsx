@@ -14,7 +14,7 @@ import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch
 import { joinParts } from '@/locales/formatters';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
-import { describeTimeout } from '../match/labels';
+import { describeTimeout } from '@/locales/matchLabels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';

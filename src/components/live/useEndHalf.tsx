@@ -1,14 +1,10 @@
 import { useRef } from 'react';
 
-import { useActions } from '@/context/appContext';
+import { useActions, useStores } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import {
-  getElapsedSec,
-  isOvertimeExcessive,
-  isLastHalf,
-  shouldOfferTrim,
-} from '@/domain/match/clock';
+import { getElapsedSec, isOvertimeExcessive, shouldOfferTrim } from '@/domain/match/clock';
 import { isClockCommandAllowed } from '@/domain/match/clockCommands';
+import { getHalfLengthSec, isLastHalf } from '@/domain/match/periods';
 import { formatClock } from '@/domain/time';
 
 import { Dialog } from '../ui/Dialog';
@@ -19,7 +15,8 @@ type EndCommandType = 'endHalf' | 'endMatch';
 /** The questions that precede the end of a half or of the match. */
 export function useEndHalf(matchId: string) {
   const { t } = useLocale();
-  const { getMatch, openOverlay, overlays, ticker } = useActions();
+  const { getMatch, openOverlay, syncTime } = useActions();
+  const { overlays } = useStores();
   const { runLiveCommand } = useLiveCommands(matchId);
   const offeredHalf = useRef<number>(undefined);
   const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));
@@ -27,7 +24,7 @@ export function useEndHalf(matchId: string) {
   function offerTrim(type: EndCommandType, nowMs: number, onKeep?: () => void): void {
     const match = getMatch(matchId);
     const elapsed = formatClock(getElapsedSec(match, nowMs));
-    const length = formatClock(match.halfLengthSec);
+    const length = formatClock(getHalfLengthSec(match));
     openOverlay(
       <Dialog
         title={t(onKeep && isFinal(type) ? 'live.endTitle' : 'live.overtimeTitle')}
@@ -41,8 +38,8 @@ export function useEndHalf(matchId: string) {
   }
 
   function requestEnd(type: EndCommandType): void {
-    if (!isClockCommandAllowed(type, getMatch(matchId).state)) return;
-    const nowMs = ticker.syncTime();
+    if (!isClockCommandAllowed(type, getMatch(matchId))) return;
+    const nowMs = syncTime();
     const runEnd = () => runLiveCommand({ type });
     if (shouldOfferTrim(getMatch(matchId), nowMs)) return offerTrim(type, nowMs, runEnd);
     if (!isFinal(type)) return runEnd();
@@ -57,7 +54,7 @@ export function useEndHalf(matchId: string) {
   }
 
   function offerTrimIfExcessive(): void {
-    const nowMs = ticker.syncTime();
+    const nowMs = syncTime();
     const match = getMatch(matchId);
     if (
       !isOvertimeExcessive(match, nowMs) ||

@@ -1,8 +1,8 @@
 import { useActions } from '@/context/appContext';
-import { selectUnfinishedMatches } from '@/context/dataStore';
+import { selectUnfinishedMatches } from '@/context/selectors';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ToastAction } from '@/context/toastStore';
-import type { Acceptance, Refusal } from '@/domain/match/commandResult';
+import type { Acceptance } from '@/domain/match/commandResult';
 import type { Command } from '@/domain/match/commands';
 import type { EventType, MatchEvent } from '@/domain/match/events';
 import type { Match } from '@/domain/match/match';
@@ -10,11 +10,10 @@ import { findPlayerState } from '@/domain/match/replay';
 import { getCachedReplay } from '@/domain/match/replayCache';
 import { playHaptic } from '@/services/haptics';
 
-import { describeRefusal, getMatchTitle } from '../match/labels';
+import { getMatchTitle } from '@/locales/matchLabels';
 import { ScorerSheet } from '../match/ScorerSheet';
 import { useRedCardPrompt } from '../match/useRedCardPrompt';
 import { Dialog } from '../ui/Dialog';
-import { describeEvent, describeStep } from './describeStep';
 import { SaveFormationSheet } from './SaveFormationSheet';
 
 const SHOT_TYPES: EventType[] = ['goal', 'sevenGoal', 'sevenMiss', 'miss', 'save', 'oppGoal'];
@@ -24,42 +23,11 @@ export function useLiveCommands(matchId: string) {
   const { t } = useLocale();
   const app = useActions();
   const offerRedCard = useRedCardPrompt();
-  const getNowMs = () => app.data.getState().nowMs;
+  const getNowMs = () => app.getData().nowMs;
   const createAction = (label: string, command: Command) => ({
     label,
     onPress: () => runLiveCommand(command),
   });
-
-  /** A removed event can be put back, so that a mistaken Undo loses nothing. */
-  function reportUndo(description: string, event?: MatchEvent): void {
-    app.showToast({
-      message: t('live.undone', { action: description }),
-      action: event && createAction(t('live.redo'), { type: 'restoreEvent', event }),
-    });
-  }
-
-  function undoLastStep(): void {
-    const step = app.findLastStep(matchId);
-    if (!step) return app.showToast({ message: t('live.nothingToUndo') });
-    const description = describeStep(t, app.getMatch(matchId), step, getNowMs());
-    app.undoStep(matchId, step);
-    reportUndo(description, step.kind === 'event' ? step.event : undefined);
-  }
-
-  function reportRefusal(message: string, action?: ToastAction): void {
-    playHaptic('refused');
-    app.showToast({ message, action, isError: true });
-  }
-
-  function handleRefusal(match: Match, refusal: Refusal): void {
-    const message = describeRefusal(t, match, refusal);
-    const isNotStarted = refusal.reason === 'matchNotStarted';
-    if (message)
-      reportRefusal(
-        message,
-        isNotStarted ? createAction(t('live.start'), { type: 'start' }) : undefined,
-      );
-  }
 
   function getEventAction(match: Match, event: MatchEvent): ToastAction | undefined {
     if (
@@ -85,33 +53,22 @@ export function useLiveCommands(matchId: string) {
     };
   }
 
-  function showCommandToast({ type }: Command, { match, event }: Acceptance): void {
+  function showCommandToast({ type }: Command, { match, events: [event] }: Acceptance): void {
     if (event && type !== 'callTimeout') {
-      const message = describeEvent(t, match, event, getNowMs());
-      const onUndo = () => {
-        app.undoStep(matchId, { kind: 'event', event });
-        reportUndo(message, event);
-      };
-      app.showToast({ message, action: getEventAction(match, event), onUndo });
+      app.showUndoToast(matchId, { action: getEventAction(match, event) });
     } else if (type === 'endHalf' && match.state === 'halftime') {
-      app.showToast({
-        message: t('live.halfEnded', { half: match.currentHalf - 1 }),
-        onUndo: () => app.undoCommand(matchId, type) && reportUndo(t('live.halfTime')),
-      });
+      app.showUndoToast(matchId, { message: t('live.halfEnded', { half: match.currentHalf - 1 }) });
     } else if (type === 'moveSlot') {
       const onPress = () => app.openOverlay(<SaveFormationSheet matchId={matchId} />);
       app.showToast({
         message: t('live.slotMoved'),
         action: { label: t('live.saveFormation'), onPress },
       });
-    } else if (type !== 'stop') {
-      // Stop often follows a suspension, whose toast still has to offer "Move to bench".
-      app.toasts.hideToast();
     }
   }
 
   function offerStoppingOtherClocks(): void {
-    const otherMatches = selectUnfinishedMatches(app.data.getState()).filter(
+    const otherMatches = selectUnfinishedMatches(app.getData()).filter(
       (match) => match.id !== matchId && match.state === 'running',
     );
     if (otherMatches.length === 0) return;
@@ -130,12 +87,12 @@ export function useLiveCommands(matchId: string) {
   function runLiveCommand(command: Command): void {
     const match = app.getMatch(matchId);
     const result = app.runCommand(matchId, command);
-    if (!result.ok) return handleRefusal(match, result);
+    if (!result) return;
     playHaptic('accepted');
     showCommandToast(command, result);
     offerRedCard(match, result);
     if (command.type === 'start' || command.type === 'resume') offerStoppingOtherClocks();
   }
 
-  return { runLiveCommand, undoLastStep, reportRefusal };
+  return { runLiveCommand, reportRefusal: app.reportRefusal };
 }

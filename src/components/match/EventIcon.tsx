@@ -19,7 +19,7 @@ import {
 } from '../ui/icons';
 
 const ICONS: Record<
-  Exclude<EventType, 'twoMin' | 'yellow' | 'red'>,
+  Exclude<EventType, 'twoMin' | 'oppTwoMin' | 'yellow' | 'red'>,
   [IconComponent, ColorName?]
 > = {
   goal: [VolleyballIcon, 'accent'],
@@ -36,7 +36,7 @@ const ICONS: Record<
 };
 
 export function EventIcon({ type, size = sizes.icon }: { type: EventType; size?: number }) {
-  if (type === 'twoMin') {
+  if (type === 'twoMin' || type === 'oppTwoMin') {
     return (
       <AppText variant="panelTitle" color="warning" allowFontScaling={false}>
         2′

@@ -17,7 +17,7 @@ import { ChevronRightIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Tappable } from '../ui/Tappable';
-import { getOpponentLabel } from './labels';
+import { getOpponentLabel } from '@/locales/matchLabels';
 
 interface MatchRowProps {
   match: Match;

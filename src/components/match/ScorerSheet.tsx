@@ -13,7 +13,7 @@ import { PlayerPicker } from './PlayerPicker';
 
 export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
   const { t } = useLocale();
-  const { runCommand, toasts } = useActions();
+  const { runCommand } = useActions();
   const navigation = useAppNavigation();
   const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
@@ -28,7 +28,6 @@ export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string
       .map((player) => ({
         ...player,
         onSelect() {
-          toasts.hideToast();
           runCommand(matchId, {
             type: 'editEvent',
             eventId,

@@ -8,12 +8,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { Dialog } from '../ui/Dialog';
 import { PencilIcon, TrashIcon } from '../ui/icons';
 import type { MenuItem } from '../ui/MenuSheet';
-import { getMatchTitle } from './labels';
+import { getMatchTitle } from '@/locales/matchLabels';
 
 /** Returns a function that gives the Edit and Delete items, which every match menu ends with. */
 export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
   const { t, formatDate } = useLocale();
-  const { openOverlay, getMatch, deleteMatch, toasts } = useActions();
+  const { openOverlay, getMatch, deleteMatch } = useActions();
   const navigation = useAppNavigation();
 
   function confirmDeletion(matchId: string): void {
@@ -26,8 +26,6 @@ export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
         confirmLabel={t('common.delete')}
         isDestructive
         onConfirm={() => {
-          // The toast's actions may refer to this match.
-          toasts.hideToast();
           deleteMatch(matchId);
           navigation.dispatch(StackActions.popTo('Home'));
         }}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useActions, useData } from '@/context/appContext';
+import { useActions, useData, useI18n } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type Backup, MAX_BACKUP_MB } from '@/domain/backup/backup';
 import { getActivePlayers } from '@/domain/squad/player';
@@ -15,6 +15,7 @@ import { PanelHeader } from '../ui/Panel';
 export function BackupPanel() {
   const { t, formatDate } = useLocale();
   const app = useActions();
+  const i18n = useI18n();
   const lastBackupAt = useData((state) => state.settings.lastBackupAt);
   const restoreAction = useData((state) => state.restoreAction);
   const runExclusively = useExclusiveAction();
@@ -40,14 +41,14 @@ export function BackupPanel() {
     await runExclusively(async () => {
       await switchDataset();
       // The data that is now active may have another language than t.
-      app.showToast({ message: app.i18n.t(messageKey) });
+      app.showToast({ message: i18n.t(messageKey) });
     }, t('backup.restoreFailed'));
     app.closeOverlay();
   }
 
   async function exportBackup(): Promise<void> {
     await app.exportBackup();
-    if (app.data.getState().unreadableRecords.some(({ rawText }) => rawText === null)) {
+    if (app.getData().unreadableRecords.some(({ rawText }) => rawText === null)) {
       app.showToast({ message: t('backup.incomplete'), isError: true });
     }
   }
@@ -61,7 +62,7 @@ export function BackupPanel() {
         isError: true,
       });
     const backup = result.value;
-    const state = app.data.getState();
+    const state = app.getData();
     const paragraphs = [
       t('backup.fileContents', {
         contents: describeContents(backup, backup.matches.length),

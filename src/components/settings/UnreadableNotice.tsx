@@ -11,6 +11,7 @@ import { TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 
 const KIND_LABEL_KEYS = {
+  teams: 'teams.title',
   players: 'tabs.squad',
   formations: 'settings.formations',
   settings: 'tabs.settings',
@@ -20,7 +21,7 @@ const KIND_LABEL_KEYS = {
 /** Reports the stored records that could not be read. A dismissible notice stays dismissed. */
 export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean }) {
   const { t } = useLocale();
-  const { data, rebuildSquad, showToast } = useActions();
+  const { loadData, waitForHistory, updateSettings, rebuildSquad, showToast } = useActions();
   const records = useData((state) => state.unreadableRecords);
   const dismissedKeys = useData((state) => state.settings.dismissedRecordKeys);
   if (records.every(({ key }) => isDismissible && dismissedKeys.includes(key))) return null;
@@ -30,7 +31,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
   );
 
   async function recoverSquad(): Promise<void> {
-    await data.waitForHistory();
+    await waitForHistory();
     showToast({
       message: t('squad.added', {
         player: t('common.playerCount', { count: rebuildSquad().length }),
@@ -56,7 +57,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
           <Button
             testID="retry-load"
             label={t('common.tryAgain')}
-            onPress={data.loadData}
+            onPress={loadData}
             style={layout.wrappingButton}
           />
         )}
@@ -72,9 +73,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
           <Button
             testID="dismiss-notice"
             label={t('common.close')}
-            onPress={() =>
-              data.updateSettings({ dismissedRecordKeys: records.map(({ key }) => key) })
-            }
+            onPress={() => updateSettings({ dismissedRecordKeys: records.map(({ key }) => key) })}
             style={layout.wrappingButton}
           />
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/context/LocaleProvider';
 import { type Format, FORMATS, getFormatLabel } from '@/domain/formations/formation';
 import type { MatchFormValues } from '@/domain/forms/matchForm';
-import { MAX_HALVES } from '@/domain/match/match';
+import { MAX_HALVES } from '@/domain/match/limits';
 import type { MatchSetup } from '@/domain/match/setup';
 import { createRange } from '@/domain/math';
 

@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 import { CardFace } from '../court/CardFace';
 import { CourtFloor } from '../court/CourtFloor';
 import { EmptySlot } from '../court/EmptySlot';
-import { getSlotLabel } from '../match/labels';
+import { getSlotLabel } from '@/locales/matchLabels';
 import { PlayerPicker } from '../match/PlayerPicker';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -35,7 +35,7 @@ interface PlayerSheetProps {
 
 export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps) {
   const { t } = useLocale();
-  const { addPlayers, updatePlayer, openOverlay } = useActions();
+  const { addPlayers, applySquadChanges, openOverlay } = useActions();
   const closeAndRun = useCloseAndRun();
   const otherPlayers = getActivePlayers(useData((state) => state.players)).filter(
     ({ id }) => id !== player?.id,
@@ -49,7 +49,7 @@ export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps
   const isBlank = () => getValues('shirtNumber') + getValues('name') === '';
 
   function savePlayer(identity: PlayerIdentity): void {
-    if (player) updatePlayer(player, identity);
+    if (player) applySquadChanges({ updates: [{ id: player.id, ...identity }] });
     else addPlayers([identity]).forEach((addedPlayer) => onAdded?.(addedPlayer));
   }
 
@@ -79,7 +79,7 @@ export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps
         message={t('squad.deleteMessage')}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={() => updatePlayer(deletedPlayer, { deleted: true })}
+        onConfirm={() => applySquadChanges({ updates: [{ id: deletedPlayer.id, deleted: true }] })}
       />,
     );
 

@@ -12,7 +12,7 @@ import { joinParts } from '@/locales/formatters';
 
 import { PlayingTimeRow } from '../charts/PlayingTimeRow';
 import { ScoreFlowChart } from '../charts/ScoreFlowChart';
-import { getMatchTitle } from '../match/labels';
+import { getMatchTitle } from '@/locales/matchLabels';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Panel, PanelHeader } from '../ui/Panel';
@@ -80,7 +80,7 @@ export const MatchReport = memo(function MatchReport({ match, replay }: ReportPr
       </View>
       <Panel
         title={t('summary.playingTime')}
-        caption={`| ${t('match.evenShare', { time: formatDuration(replay.evenShareSec) })}`}
+        caption={`| ${t('match.evenShare', { time: formatDuration(replay.fairShareSec) })}`}
       >
         {playersByTime.map((player) => (
           <PlayingTimeRow

@@ -14,7 +14,7 @@ import { formatPlayer } from '@/domain/squad/player';
 import { useReplay } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 
-import { getPlayerLabel, getSlotLabel } from '../match/labels';
+import { getPlayerLabel, getSlotLabel } from '@/locales/matchLabels';
 import { TimeFields } from '../match/TimeSheet';
 import { FormError } from '../ui/Field';
 import { layout } from '../ui/layout';

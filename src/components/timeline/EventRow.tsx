@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type ColorName, colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { EventIcon } from '../match/EventIcon';
-import { describePlayers, describeRefusal } from '../match/labels';
+import { describePlayers, describeRefusal } from '@/locales/matchLabels';
 import { ScorerSheet } from '../match/ScorerSheet';
 import { AppText } from '../ui/AppText';
 import { ChevronDownIcon, ChevronUpIcon, TriangleAlertIcon } from '../ui/icons';

@@ -22,7 +22,7 @@ import { EventRow, SubstitutionGroupRow } from './EventRow';
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
-  const { openOverlay, runCommand, showToast, undoCommand } = useActions();
+  const { openOverlay, runCommand, showUndoToast } = useActions();
   const { half, durationSec, score } = row;
   const title = t('match.half', { half });
   if (durationSec === null)
@@ -30,11 +30,8 @@ function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { 
   const label = t('timeline.halfDuration', { half });
 
   function saveDuration(totalSec: number): void {
-    runCommand(match.id, { type: 'setHalfDuration', half, durationSec: totalSec });
-    showToast({
-      message: joinParts(label, formatClock(totalSec)),
-      onUndo: () => undoCommand(match.id, 'setHalfDuration'),
-    });
+    if (!runCommand(match.id, { type: 'setHalfDuration', half, durationSec: totalSec })) return;
+    showUndoToast(match.id, { message: joinParts(label, formatClock(totalSec)) });
   }
 
   return (

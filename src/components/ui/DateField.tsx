@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { useActions } from '@/context/appContext';
+import { useActions, useServices } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { joinParts } from '@/locales/formatters';
 
@@ -17,7 +17,8 @@ interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ label, date, style, onChange }: DateFieldProps) {
-  const { services, openOverlay } = useActions();
+  const { openOverlay } = useActions();
+  const services = useServices();
   const { formatDate, language } = useLocale();
   // The element is kept in state, because Android's dialog resets when its props change.
   const [dialog, setDialog] = useState<ReactElement | null>(null);

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
-import { useActions } from '@/context/appContext';
+import { useActions, useStores } from '@/context/appContext';
 import type { Overlay } from '@/context/overlayStore';
 import { useStoreState } from '@/context/store';
 import { runIfCurrent } from '@/hooks/guards';
@@ -17,11 +17,12 @@ const OverlayContext = createContext<Overlay | undefined>(undefined);
  * that overlay has closed, so a double tap acts once.
  */
 export function useCloseAndRun(): (action?: () => void) => void {
-  const { overlays } = useActions();
+  const { overlays } = useStores();
+  const { closeOverlay } = useActions();
   const overlay = useContext(OverlayContext);
   return (action) =>
     runIfCurrent(overlays, overlay, () => {
-      overlays.closeOverlay();
+      closeOverlay();
       action?.();
     });
 }
@@ -62,7 +63,7 @@ export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
  * own gesture root on Android, and iOS cannot present one while another is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const overlay = useStoreState(useActions().overlays);
+  const overlay = useStoreState(useStores().overlays);
   return (
     <>
       <View

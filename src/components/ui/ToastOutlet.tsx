@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useActions } from '@/context/appContext';
+import { useActions, useStores } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { useStoreState } from '@/context/store';
 import { runIfCurrent } from '@/hooks/guards';
@@ -17,7 +17,8 @@ const MAX_LARGE_TEXT_LENGTH = 30;
 /** Shows the toast while its screen is focused. Only its buttons take touches. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useLocale();
-  const { toasts } = useActions();
+  const { toasts } = useStores();
+  const { pressToast } = useActions();
   const toast = useStoreState(toasts);
   const isFocused = useIsFocused();
   if (!toast || !isFocused) return null;
@@ -25,8 +26,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
 
   const closeAndRun = (callback: () => void) =>
     runIfCurrent(toasts, toast, () => {
-      toasts.pressedToast.setState(toast);
-      toasts.hideToast();
+      pressToast();
       callback();
     });
 

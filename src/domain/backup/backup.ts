@@ -4,6 +4,7 @@ import { formationSchema } from '../formations/formation';
 import { matchSchema } from '../match/match';
 import { settingsSchema } from '../settings';
 import { playerSchema } from '../squad/player';
+import { teamSchema } from '../teams/team';
 import { formatLocalDate } from '../time';
 import { parseVersionedJson, SCHEMA_VERSION } from './schemaVersion';
 
@@ -23,6 +24,7 @@ function hasUniqueIds(records: { id: string }[]): boolean {
 
 const backupSchema = z.object({
   createdAt: z.iso.datetime(),
+  teams: z.array(teamSchema).min(1).refine(hasUniqueIds),
   players: z.array(playerSchema).refine(hasUniqueIds),
   formations: z.array(formationSchema).refine(hasUniqueIds),
   settings: settingsSchema,

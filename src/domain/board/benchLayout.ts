@@ -1,4 +1,4 @@
-import type { BenchOrder } from '../match/fairTime';
+import type { BenchOrder } from './benchOrder';
 import { clamp } from '../math';
 import { getCardSize, MIN_CARD_WIDTH, type Rect, type Size } from './geometry';
 

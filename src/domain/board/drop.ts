@@ -1,5 +1,5 @@
 import type { Slot, SlotId } from '../formations/formation';
-import type { BenchOrder } from '../match/fairTime';
+import type { BenchOrder } from './benchOrder';
 import type { LineupCommand } from '../match/lineupCommands';
 import type { Lineup } from '../match/match';
 import { getBenchCellRect } from './benchLayout';

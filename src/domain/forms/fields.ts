@@ -12,6 +12,10 @@ export type FormErrorCode =
   | 'tooFewPlayers'
   | 'goalkeeperMissing'
   | 'slotsEmpty'
+  | 'halfLengthInvalid'
+  | 'startTimeInvalid'
+  | 'teamNameTaken'
+  | 'timeTooLarge'
   | 'timeInvalid'
   | 'playerMissing'
   | 'slotsEqual';
@@ -41,8 +45,7 @@ export interface TimeText {
   seconds: string;
 }
 
-const MAX_MINUTES = 9999;
-const MAX_HALF_DURATION_MIN = 99;
+const MAX_TIME_MIN = 60;
 
 export function toTimeText(totalSec: number): TimeText {
   return {
@@ -54,19 +57,19 @@ export function toTimeText(totalSec: number): TimeText {
 /** Returns the total seconds, or null if invalid. One empty part counts as 0. */
 export function parseTimeText({ minutes, seconds }: TimeText): number | null {
   if ((minutes + seconds).trim() === '') return null;
-  const minuteCount = parseInteger(minutes.trim() || '0', 0, MAX_MINUTES);
+  const minuteCount = parseInteger(minutes.trim() || '0', 0, Infinity);
   const secondCount = parseInteger(seconds.trim() || '0', 0, 59);
   return minuteCount === null || secondCount === null ? null : minuteCount * 60 + secondCount;
 }
 
 export function createTimeField(describeError: DescribeError) {
-  return createNumberField(parseTimeText, describeError('timeInvalid'));
+  return createNumberField(parseTimeText, describeError('timeInvalid')).refine(
+    (totalSec) => totalSec <= MAX_TIME_MIN * 60,
+    describeError('timeTooLarge', { limit: MAX_TIME_MIN }),
+  );
 }
 
 export function createHalfDurationField(describeError: DescribeError) {
-  const message = describeError('halfLengthOutOfRange', { limit: MAX_HALF_DURATION_MIN });
-  return createTimeField(describeError).refine(
-    (totalSec) => totalSec > 0 && totalSec <= MAX_HALF_DURATION_MIN * 60,
-    message,
-  );
+  const message = describeError('halfLengthOutOfRange', { limit: MAX_TIME_MIN });
+  return createTimeField(describeError).refine((totalSec) => totalSec > 0, message);
 }

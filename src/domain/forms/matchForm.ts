@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { type Formation, getSlotIds } from '../formations/formation';
 import { getDefaultFormation } from '../formations/presets';
 import { filterLineup } from '../match/lineup';
-import { type Lineup, type Match, MAX_HALF_LENGTH_MIN, MAX_HALVES } from '../match/match';
+import { MAX_HALF_LENGTH_MIN, MAX_HALVES } from '../match/limits';
+import { type Lineup, type Match, SUSPENSION_LENGTHS_SEC } from '../match/match';
 import {
   findShirtNumberConflict,
   getMatchFormation,
@@ -60,6 +61,9 @@ export function createMatchFormSchema(
     .object({
       opponent: createOptionalNameField(MAX_NAME_LENGTH, describeError),
       date: z.iso.date(),
+      startTime: z.string().nullable(),
+      suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
+      isScoreKept: z.boolean(),
       halves: z.int().min(1).max(MAX_HALVES),
       halfLengthMin: createNumberField(
         (text: string) => parseInteger(text, 1, MAX_HALF_LENGTH_MIN),
@@ -80,6 +84,9 @@ export function getDefaultMatchValues(date: string): MatchFormValues {
   return {
     opponent: '',
     date,
+    startTime: null,
+    suspensionSec: 120,
+    isScoreKept: true,
     halves: 2,
     halfLengthMin: '20',
     formation: getDefaultFormation(6),
@@ -92,6 +99,9 @@ export function getMatchValues(match: Match): MatchFormValues {
   return {
     opponent: match.opponent,
     date: match.date,
+    startTime: match.startTime,
+    suspensionSec: match.suspensionSec,
+    isScoreKept: match.isScoreKept,
     halves: match.halves,
     halfLengthMin: String(match.halfLengthSec / 60),
     formation: getMatchFormation(match),

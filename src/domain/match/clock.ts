@@ -1,5 +1,6 @@
 import { clamp, sumValues } from '../math';
 import type { Match, MatchState } from './match';
+import { getHalfLengthSec } from './periods';
 
 const TIMEOUT_SEC = 60;
 /** Ending a half with more overtime than this offers to end it at the half length. */
@@ -7,14 +8,24 @@ const TRIM_OFFER_OVERTIME_SEC = 60;
 /** Opening a match with more overtime than this makes the same offer. */
 const EXCESSIVE_OVERTIME_SEC = 600;
 
+/** An event logged this soon after Half-time belongs to the half just played. */
+const LATE_EVENT_MS = 60_000;
+
 export const IN_HALF_STATES: MatchState[] = ['running', 'paused', 'timeout'];
 
 export function isHalfInProgress({ state }: Match): boolean {
   return IN_HALF_STATES.includes(state);
 }
 
-export function isLastHalf(match: Match): boolean {
-  return match.currentHalf === match.halves;
+export function setClock(match: Match, state: MatchState, elapsedMs: number, nowMs: number): Match {
+  return {
+    ...match,
+    state,
+    clockSec: Math.floor(elapsedMs / 1000),
+    clockRemainderMs: elapsedMs % 1000,
+    clockStartedAt: state === 'running' ? nowMs : null,
+    timeoutStartedAt: state === 'timeout' ? (match.timeoutStartedAt ?? nowMs) : null,
+  };
 }
 
 /** Returns the clock fields' reading, which is too low if the device's time moved backwards. */
@@ -48,15 +59,35 @@ export function getHalfStartSec(match: Match, half: number): number {
 
 /** Negative until the half length is reached. */
 export function getOvertimeSec(match: Match, nowMs: number): number {
-  return getElapsedSec(match, nowMs) - match.halfLengthSec;
+  return getElapsedSec(match, nowMs) - getHalfLengthSec(match);
 }
 
 export function shouldOfferTrim(match: Match, nowMs: number): boolean {
   return isHalfInProgress(match) && getOvertimeSec(match, nowMs) > TRIM_OFFER_OVERTIME_SEC;
 }
 
+/** Returns the duration of the current half without its overtime. */
+export function getTrimmedSec(match: Match, nowMs: number): number {
+  return Math.min(getElapsedSec(match, nowMs), getHalfLengthSec(match));
+}
+
+export function isHalfJustEnded({ halfEndedAt }: Match, nowMs: number): boolean {
+  return halfEndedAt !== null && Math.abs(nowMs - halfEndedAt) <= LATE_EVENT_MS;
+}
+
+function getConfirmedSec(match: Match): number {
+  return Math.max(getHalfLengthSec(match), match.confirmedClockSec);
+}
+
+/** Returns match as Stats counts it: excessive overtime ends at the half's length or last event. */
+export function limitOvertime(match: Match, nowMs: number): Match {
+  if (!isOvertimeExcessive(match, nowMs)) return match;
+  return setClock(match, 'paused', getConfirmedSec(match) * 1000, nowMs);
+}
+
 export function isOvertimeExcessive(match: Match, nowMs: number): boolean {
-  return isHalfInProgress(match) && getOvertimeSec(match, nowMs) > EXCESSIVE_OVERTIME_SEC;
+  const excessSec = getElapsedSec(match, nowMs) - getConfirmedSec(match);
+  return isHalfInProgress(match) && excessSec > EXCESSIVE_OVERTIME_SEC;
 }
 
 export function getTimeoutRemainingSec(match: Match, nowMs: number): number {

@@ -1,13 +1,27 @@
-import { getElapsedMs, getElapsedSec, getRawElapsedMs, IN_HALF_STATES, isLastHalf } from './clock';
-import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
+import { getElapsedMs, getRawElapsedMs, IN_HALF_STATES, setClock } from './clock';
+import { acceptCommand, type CommandResult, refuseCommand, validateResult } from './commandResult';
+import { correctEventTimes } from './corrections';
 import { insertEvent } from './eventCommands';
-import { type EventTime, isLineupType, type MatchEvent, moveEvents } from './events';
+import {
+  closeHalf,
+  correctClock,
+  finishAtBreak,
+  mergeIntoPreviousHalf,
+  reopenMatch,
+  stopAtEnd,
+} from './halfCommands';
+import { clockSecSchema } from './limits';
 import type { Match, MatchState } from './match';
+import { isLastHalf } from './periods';
 
+/** isTrimmed ends a half that ran over at its length. */
 export type ClockCommand =
   | { type: 'start' | 'stop' | 'resume' | 'callTimeout' | 'returnToPreviousHalf' | 'reopen' }
-  /** isTrimmed ends a half that ran over at halfLengthSec. endHalf in the last half finishes. */
-  | { type: 'endHalf' | 'endMatch'; isTrimmed?: boolean }
+  /** Records that the time on the clock was played, although the half has run far over. */
+  | { type: 'confirmOvertime' }
+  /** endHalf in the last half finishes the match. */
+  | { type: 'endHalf' | 'endMatch' | 'startShootout'; isTrimmed?: boolean }
+  | { type: 'addExtraTime'; periodCount: 1 | 2; lengthSec: number; isTrimmed?: boolean }
   | { type: 'adjustClock'; deltaSec: number }
   | { type: 'setHalfDuration'; half: number; durationSec: number };
 
@@ -17,92 +31,45 @@ const SOURCE_STATES: Record<ClockCommand['type'], MatchState[]> = {
   resume: ['paused', 'timeout'],
   callTimeout: ['running', 'paused'],
   adjustClock: IN_HALF_STATES,
+  confirmOvertime: IN_HALF_STATES,
   endHalf: IN_HALF_STATES,
+  addExtraTime: IN_HALF_STATES,
+  startShootout: IN_HALF_STATES,
   endMatch: [...IN_HALF_STATES, 'halftime'],
-  returnToPreviousHalf: ['halftime'],
+  returnToPreviousHalf: [...IN_HALF_STATES, 'halftime'],
   reopen: ['finished'],
   setHalfDuration: [...IN_HALF_STATES, 'halftime', 'finished'],
 };
+
+const SHOOTOUT_COMMAND_TYPES = ['endHalf', 'endMatch', 'reopen', 'setHalfDuration'];
 
 export function isClockCommand(command: { type: string }): command is ClockCommand {
   return command.type in SOURCE_STATES;
 }
 
-export function isClockCommandAllowed(type: ClockCommand['type'], state: MatchState): boolean {
-  return SOURCE_STATES[type].includes(state);
-}
-
-function setClock(match: Match, state: MatchState, elapsedMs: number, nowMs: number): Match {
-  return {
-    ...match,
-    state,
-    clockSec: Math.floor(elapsedMs / 1000),
-    clockRemainderMs: elapsedMs % 1000,
-    clockStartedAt: state === 'running' ? nowMs : null,
-    timeoutStartedAt: state === 'timeout' ? (match.timeoutStartedAt ?? nowMs) : null,
-  };
-}
-
-/** Moves the events from end up to and including lastHalf back to end, in their order. */
-function clampEvents(events: MatchEvent[], end: EventTime, lastHalf = end.half): MatchEvent[] {
-  const isAtOrAfterEnd = ({ half, clockSec }: MatchEvent) =>
-    half === end.half ? clockSec >= end.clockSec : half > end.half && half <= lastHalf;
-  return moveEvents(events, isAtOrAfterEnd, end);
-}
-
-function setElapsedMs(match: Match, elapsedMs: number, nowMs: number): Match {
-  const nextMatch = setClock(match, match.state, elapsedMs, nowMs);
-  const end = { half: match.currentHalf, clockSec: nextMatch.clockSec };
-  return { ...nextMatch, events: clampEvents(match.events, end) };
-}
-
-function closeHalf(match: Match, isFinal: boolean, isTrimmed: boolean, nowMs: number): Match {
-  const durationSec = Math.min(
-    getElapsedSec(match, nowMs),
-    isTrimmed ? match.halfLengthSec : Infinity,
-  );
-  const closedMatch = {
-    ...setElapsedMs(match, durationSec * 1000, nowMs),
-    halfDurationsSec: [...match.halfDurationsSec, durationSec],
-  };
-  return isFinal
-    ? setClock(closedMatch, 'finished', durationSec * 1000, nowMs)
-    : setClock({ ...closedMatch, currentHalf: match.currentHalf + 1 }, 'halftime', 0, nowMs);
-}
-
-/** Reopens the last finished half. Changes made during half-time move to its end. */
-function reopenHalf(match: Match, nowMs: number): Match {
-  const end = { half: match.halfDurationsSec.length, clockSec: match.halfDurationsSec.at(-1)! };
-  const reopenedMatch = {
-    ...match,
-    currentHalf: end.half,
-    halfDurationsSec: match.halfDurationsSec.slice(0, -1),
-    events: clampEvents(match.events, end, match.currentHalf),
-  };
-  return setClock(reopenedMatch, 'paused', end.clockSec * 1000, nowMs);
-}
-
-function finishAtHalftime(match: Match, nowMs: number): Match {
-  const events = match.events.filter(
-    (event) => event.half < match.currentHalf || !isLineupType(event.type),
-  );
-  return closeHalf(reopenHalf({ ...match, events }, nowMs), true, false, nowMs);
-}
-
-function setHalfDuration(match: Match, half: number, durationSec: number): CommandResult {
-  if (match.halfDurationsSec[half - 1] === undefined) return refuseCommand('notApplicable');
-  if (!Number.isSafeInteger(durationSec) || durationSec < 0) {
-    return refuseCommand('timeOutsideHalf');
+export function isClockCommandAllowed(type: ClockCommand['type'], match: Match): boolean {
+  if (!SOURCE_STATES[type].includes(match.state)) return false;
+  if (match.shootout) return SHOOTOUT_COMMAND_TYPES.includes(type);
+  if (type === 'addExtraTime' || type === 'startShootout') {
+    return isLastHalf(match) && match.isScoreKept;
   }
-  return acceptCommand({
+  return type !== 'returnToPreviousHalf' || match.currentHalf > 1;
+}
+
+function setHalfDuration(match: Match, half: number, endSec: number, nowMs: number): CommandResult {
+  const previousSec = match.halfDurationsSec[half - 1];
+  if (previousSec === undefined || previousSec === endSec) return refuseCommand('notApplicable');
+  if (!clockSecSchema.safeParse(endSec).success) return refuseCommand('timeOutsideHalf');
+  const nextMatch = {
     ...match,
     // The clock of a finished match shows the duration of its last half.
-    clockSec: half === match.currentHalf ? durationSec : match.clockSec,
-    halfDurationsSec: match.halfDurationsSec.map((currentSec, halfIndex) =>
-      halfIndex === half - 1 ? durationSec : currentSec,
+    clockSec: half === match.currentHalf ? endSec : match.clockSec,
+    halfDurationsSec: match.halfDurationsSec.map((durationSec, halfIndex) =>
+      halfIndex === half - 1 ? endSec : durationSec,
     ),
-    events: clampEvents(match.events, { half, clockSec: durationSec }),
-  });
+  };
+  const deltaSec = endSec - previousSec;
+  return acceptCommand(correctEventTimes(nextMatch, { half, deltaSec, endSec }, nowMs));
 }
 
 export function applyClockCommand(
@@ -110,37 +77,63 @@ export function applyClockCommand(
   command: ClockCommand,
   nowMs: number,
 ): CommandResult {
-  if (!isClockCommandAllowed(command.type, match.state)) return refuseCommand('notApplicable');
+  if (!isClockCommandAllowed(command.type, match)) return refuseCommand('notApplicable');
   const elapsedMs = getElapsedMs(match, nowMs);
   switch (command.type) {
     case 'start':
     case 'resume': {
-      const startedMatch = { ...match, startedAt: match.startedAt ?? nowMs };
+      const startedAt = match.startedAt ?? nowMs;
+      const startedMatch = { ...match, startedAt, isDateAutomatic: false, dayDepartures: null };
       return acceptCommand(setClock(startedMatch, 'running', elapsedMs, nowMs));
     }
     case 'stop':
       return acceptCommand(setClock(match, 'paused', elapsedMs, nowMs));
     case 'callTimeout': {
-      const stoppedMatch = setClock(match, 'timeout', elapsedMs, nowMs);
+      const wasPausedAtTimeout = match.state === 'paused';
+      const stoppedMatch = setClock({ ...match, wasPausedAtTimeout }, 'timeout', elapsedMs, nowMs);
       const { currentHalf: half, clockSec } = stoppedMatch;
-      return insertEvent(stoppedMatch, { type: 'timeout', half, clockSec });
+      return insertEvent(stoppedMatch, { type: 'timeout', half, clockSec }, nowMs);
     }
-    case 'adjustClock':
-      if (!Number.isSafeInteger(command.deltaSec)) return refuseCommand('notApplicable');
-      return acceptCommand(
-        setElapsedMs(match, Math.max(0, elapsedMs + command.deltaSec * 1000), nowMs),
-      );
+    case 'confirmOvertime':
+      return acceptCommand({ ...match, confirmedClockSec: Math.floor(elapsedMs / 1000) });
+    case 'adjustClock': {
+      // Whole seconds are applied, so that the opposite correction restores the milliseconds.
+      const deltaSec = Math.max(command.deltaSec, -Math.floor(elapsedMs / 1000));
+      if (!Number.isSafeInteger(deltaSec) || deltaSec === 0) return refuseCommand('notApplicable');
+      return acceptCommand(correctClock(match, elapsedMs + deltaSec * 1000, nowMs));
+    }
     case 'endHalf':
     case 'endMatch': {
-      if (match.state === 'halftime') return acceptCommand(finishAtHalftime(match, nowMs));
+      if (match.state === 'halftime') return acceptCommand(finishAtBreak(match, nowMs));
       const isFinal = command.type === 'endMatch' || isLastHalf(match);
-      return acceptCommand(closeHalf(match, isFinal, command.isTrimmed ?? false, nowMs));
+      const stoppedMatch = stopAtEnd(match, command.isTrimmed, nowMs);
+      const shootout = match.shootout?.throws.length ? match.shootout : null;
+      return acceptCommand(closeHalf({ ...stoppedMatch, shootout }, isFinal, nowMs));
     }
-    case 'returnToPreviousHalf':
+    case 'addExtraTime': {
+      const extraLengthsSec = Array<number>(command.periodCount).fill(command.lengthSec);
+      const halfLengthsSec = [...match.halfLengthsSec, ...extraLengthsSec];
+      const stoppedMatch = stopAtEnd({ ...match, halfLengthsSec }, command.isTrimmed, nowMs);
+      return validateResult(acceptCommand(closeHalf(stoppedMatch, false, nowMs)));
+    }
+    case 'startShootout': {
+      const stoppedMatch = stopAtEnd(match, command.isTrimmed, nowMs);
+      return acceptCommand({
+        ...stoppedMatch,
+        confirmedClockSec: stoppedMatch.clockSec,
+        shootout: { firstSide: 'own', throws: [] },
+      });
+    }
+    case 'returnToPreviousHalf': {
+      // Returning from the first period of extra time cancels the extra time.
+      const isCancelled = match.currentHalf === match.halves + 1;
+      const halfLengthsSec = match.halfLengthsSec.slice(0, isCancelled ? match.halves : undefined);
+      return acceptCommand({ ...mergeIntoPreviousHalf(match, nowMs), halfLengthsSec });
+    }
     case 'reopen':
-      return acceptCommand(reopenHalf(match, nowMs));
+      return acceptCommand(reopenMatch(match, nowMs));
     case 'setHalfDuration':
-      return setHalfDuration(match, command.half, command.durationSec);
+      return setHalfDuration(match, command.half, command.durationSec, nowMs);
   }
 }
 
@@ -155,6 +148,6 @@ export function resyncClock(match: Match, previousNowMs: number, nowMs: number):
     return timeoutStartedAt === match.timeoutStartedAt ? match : { ...match, timeoutStartedAt };
   }
   const elapsedMs = getElapsedMs(match, latestNowMs);
-  const isBehind = match.state === 'running' && getRawElapsedMs(match, nowMs) < elapsedMs;
-  return isBehind ? setClock(match, 'running', elapsedMs, nowMs) : match;
+  const isReadingTooLow = match.state === 'running' && getRawElapsedMs(match, nowMs) < elapsedMs;
+  return isReadingTooLow ? setClock(match, 'running', elapsedMs, nowMs) : match;
 }

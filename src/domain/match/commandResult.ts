@@ -7,6 +7,10 @@ export type RefusalReason =
   /** The command does not apply in this state or would change nothing; shown to nobody. */
   | 'notApplicable'
   | 'matchNotStarted'
+  | 'halfNotStarted'
+  | 'matchFull'
+  | 'playerHasEvents'
+  | 'halvesFixedByExtraTime'
   | 'timeOutsideHalf'
   | 'halvesBelowCurrent'
   | 'shirtNumberTaken';
@@ -21,14 +25,14 @@ export interface Refusal {
 export interface Acceptance {
   ok: true;
   match: Match;
-  /** The event that the command added, edited or deleted. */
-  event?: MatchEvent;
+  /** The events that the command added, edited or deleted. */
+  events: MatchEvent[];
 }
 
 export type CommandResult = Acceptance | Refusal;
 
-export function acceptCommand(match: Match, event?: MatchEvent): Acceptance {
-  return { ok: true, match, event };
+export function acceptCommand(match: Match, events: MatchEvent[] = []): Acceptance {
+  return { ok: true, match, events };
 }
 
 export function refuseCommand(reason: RefusalReason, playerId: string | null = null): Refusal {
@@ -39,4 +43,20 @@ export function refuseCommand(reason: RefusalReason, playerId: string | null = n
 export function validateResult(result: CommandResult): CommandResult {
   const isUnreadable = result.ok && !matchSchema.safeParse(result.match).success;
   return isUnreadable ? refuseCommand('notApplicable') : result;
+}
+
+/** Applies each of steps to the result of the one before. The first refusal refuses them all. */
+export function applyInSequence<Step>(
+  match: Match,
+  steps: readonly Step[],
+  applyStep: (match: Match, step: Step) => CommandResult,
+): CommandResult {
+  if (steps.length === 0) return refuseCommand('notApplicable');
+  let acceptance = acceptCommand(match);
+  for (const step of steps) {
+    const result = applyStep(acceptance.match, step);
+    if (!result.ok) return result;
+    acceptance = acceptCommand(result.match, [...acceptance.events, ...result.events]);
+  }
+  return acceptance;
 }

@@ -1,12 +1,28 @@
+import type { RotationSettings } from '../rotation/rotationSettings';
 import { applyClockCommand, type ClockCommand } from './clockCommands';
-import { type CommandResult, validateResult } from './commandResult';
+import {
+  acceptCommand,
+  applyInSequence,
+  type CommandResult,
+  validateResult,
+} from './commandResult';
 import { applyEventCommand, type EventCommand } from './eventCommands';
 import { applyLineupCommand, type LineupCommand } from './lineupCommands';
 import type { Match } from './match';
 import { applyRosterCommand, type RosterCommand } from './rosterCommands';
 import { type SetupCommand, updateSetup } from './setup';
+import { applyShootoutCommand, type ShootoutCommand } from './shootoutCommands';
 
-export type Command = ClockCommand | EventCommand | LineupCommand | RosterCommand | SetupCommand;
+export type Command =
+  | ClockCommand
+  | EventCommand
+  | LineupCommand
+  | RosterCommand
+  | SetupCommand
+  | ShootoutCommand
+  | { type: 'setRotation'; changes: Partial<RotationSettings> }
+  /** Applies all of commands or none, as one undo step. */
+  | { type: 'batch'; commands: Command[] };
 
 /** Returns the next match record or a typed refusal. match is never mutated. */
 export function applyCommand(match: Match, command: Command, nowMs: number): CommandResult {
@@ -15,19 +31,33 @@ export function applyCommand(match: Match, command: Command, nowMs: number): Com
     case 'addEvent':
     case 'editEvent':
     case 'deleteEvent':
-    case 'restoreEvent':
+    case 'retimeEvents':
+    case 'deleteEvents':
       return applyEventCommand(match, command, nowMs);
     case 'movePlayer':
-      return applyLineupCommand(match, command, nowMs);
+    case 'movePlayers':
     case 'moveSlot':
     case 'setFormation':
-      return validateResult(applyLineupCommand(match, command, nowMs));
+      return applyLineupCommand(match, command, nowMs);
     case 'logArrival':
     case 'logDeparture':
+    case 'markAbsent':
     case 'setShirtNumber':
-      return validateResult(applyRosterCommand(match, command, nowMs));
+      return applyRosterCommand(match, command, nowMs);
+    case 'logThrow':
+    case 'editThrow':
+    case 'deleteThrow':
+    case 'setFirstSide':
+    case 'removeShootout':
+      return applyShootoutCommand(match, command);
     case 'updateSetup':
-      return validateResult(updateSetup(match, command.setup));
+      return validateResult(updateSetup(match, command.setup, nowMs));
+    case 'setRotation':
+      return acceptCommand({ ...match, rotation: { ...match.rotation, ...command.changes } });
+    case 'batch':
+      return applyInSequence(match, command.commands, (current, part) =>
+        applyCommand(current, part, nowMs),
+      );
     default:
       return applyClockCommand(match, command, nowMs);
   }

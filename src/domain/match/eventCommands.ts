@@ -1,52 +1,35 @@
-import { getElapsedSec, getHalfDurationSec } from './clock';
-import { acceptCommand, type Acceptance, type CommandResult, refuseCommand } from './commandResult';
+import { getElapsedSec, getHalfDurationSec, isHalfJustEnded } from './clock';
+import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
+import { commitCorrections } from './corrections';
 import {
   type CountedEventType,
   type EventDraft,
   eventSchema,
   type EventTime,
-  getEventPlayerId,
+  isLineupType,
   type MatchEvent,
   sortEvents,
 } from './events';
-import { assertPlayerId, assertSlotId, type Match } from './match';
-import { getLineupAt } from './replay';
+import { validateEvent } from './eventValidation';
+import { MAX_EVENT_COUNT } from './limits';
+import type { Match } from './match';
 
 export type LiveEventDetails =
   | { type: CountedEventType; playerId: string }
   | { type: 'goal'; playerId: null }
-  | { type: 'oppGoal' };
+  | { type: 'oppGoal' | 'oppTwoMin' };
 
 export type EventCommand =
-  /** Stamps the event with the clock. */
-  | { type: 'logEvent'; details: LiveEventDetails }
+  /**
+   * Stamps the event with the clock. More than a minute into a break it is refused, unless
+   * isInPreviousHalf confirms that it belongs at the end of the half just played.
+   */
+  | { type: 'logEvent'; details: LiveEventDetails; isInPreviousHalf?: boolean }
   | { type: 'addEvent'; draft: EventDraft }
   | { type: 'editEvent'; eventId: string; draft: EventDraft }
   | { type: 'deleteEvent'; eventId: string }
-  /** Reverses deleteEvent. */
-  | { type: 'restoreEvent'; event: MatchEvent };
-
-function assertReferences(match: Match, event: MatchEvent): void {
-  const playerId = getEventPlayerId(event);
-  if (playerId !== null) assertPlayerId(match, playerId);
-  if ('slotId' in event) assertSlotId(match, event.slotId);
-  if ('otherSlotId' in event) assertSlotId(match, event.otherSlotId);
-}
-
-function upsertEvent(match: Match, event: MatchEvent): Acceptance {
-  assertReferences(match, event);
-  const events = sortEvents([...match.events.filter(({ id }) => id !== event.id), event]);
-  const nextSequence = Math.max(match.nextSequence, event.sequence + 1);
-  return acceptCommand({ ...match, events, nextSequence }, event);
-}
-
-function createEvent(match: Match, draft: EventDraft): MatchEvent {
-  return { ...draft, id: `e${match.nextSequence}`, sequence: match.nextSequence };
-}
-
-export function insertEvent(match: Match, draft: EventDraft): Acceptance {
-  return upsertEvent(match, createEvent(match, draft));
-}
+  | { type: 'retimeEvents'; eventIds: string[]; time: EventTime }
+  | { type: 'deleteEvents'; eventIds: string[] };
 
 export function findEvent(match: Match, eventId: string | undefined): MatchEvent | undefined {
   return match.events.find((event) => event.id === eventId);
@@ -63,32 +46,50 @@ export function getLastPlayedTime(match: Match, nowMs: number): EventTime {
   return { half, clockSec: getHalfDurationSec(match, half, nowMs) };
 }
 
-function isWithinHalf(match: Match, { half, clockSec }: EventTime, nowMs: number): boolean {
-  return (
-    Number.isInteger(half) &&
-    half >= 1 &&
-    half <= match.currentHalf &&
-    Number.isInteger(clockSec) &&
-    clockSec >= 0 &&
-    clockSec <= getHalfDurationSec(match, half, nowMs)
-  );
-}
-
-function saveEvent(match: Match, event: MatchEvent, nowMs: number): CommandResult {
-  if (!isWithinHalf(match, event, nowMs)) return refuseCommand('timeOutsideHalf');
-  if (event.type === 'save' && getLineupAt(match, event, event).goalkeeper !== event.playerId) {
-    return refuseCommand('saveByFieldPlayer', event.playerId);
+/** Adds savedEvents, or replaces those with their ids, if all of them are valid. */
+function saveEvents(match: Match, savedEvents: MatchEvent[], nowMs: number): CommandResult {
+  const savedIds = savedEvents.map((event) => event.id);
+  const otherEvents = match.events.filter(({ id }) => !savedIds.includes(id));
+  const nextMatch = { ...match, events: sortEvents([...otherEvents, ...savedEvents]) };
+  for (const event of savedEvents) {
+    const refusal = validateEvent(nextMatch, event, nowMs);
+    if (refusal) return refusal;
   }
-  // Parsing drops the fields of another type that a draft copied from the edited event.
-  return upsertEvent(match, eventSchema.parse(event));
+  return acceptCommand(nextMatch, savedEvents);
 }
 
-function restoreEvent(match: Match, event: MatchEvent, nowMs: number): CommandResult {
-  if (findEvent(match, event.id)) return refuseCommand('notApplicable');
-  if (!isWithinHalf(match, event, nowMs)) return refuseCommand('timeOutsideHalf');
-  // Undoing a clock command since the deletion can have given the sequence to another event.
-  const isSequenceTaken = match.events.some(({ sequence }) => sequence === event.sequence);
-  return upsertEvent(match, isSequenceTaken ? { ...event, sequence: match.nextSequence } : event);
+/** Drops the fields that draft copied from an event of another type, time or group. */
+function createEvent(draft: EventDraft, id: string, sequence: number): MatchEvent {
+  const { half, clockSec } = draft;
+  const event = eventSchema.parse({ ...draft, id, sequence, half: 1, clockSec: 0 });
+  delete event.groupId;
+  delete event.originalClockSec;
+  return { ...event, half, clockSec };
+}
+
+export function insertEvent(match: Match, draft: EventDraft, nowMs: number): CommandResult {
+  const eventCount = match.events.length + (match.breakEvents?.length ?? 0);
+  if (eventCount >= MAX_EVENT_COUNT) return refuseCommand('matchFull');
+  const sequence = match.nextSequence;
+  const nextMatch = { ...commitCorrections(match, draft.half), nextSequence: sequence + 1 };
+  return saveEvents(nextMatch, [createEvent(draft, `e${sequence}`, sequence)], nowMs);
+}
+
+function editEvent(match: Match, previous: MatchEvent, draft: EventDraft, nowMs: number) {
+  const event = createEvent(draft, previous.id, previous.sequence);
+  if (event.half !== previous.half || event.clockSec !== previous.clockSec) {
+    return saveEvents(commitCorrections(match, event.half), [event], nowMs);
+  }
+  if (previous.originalClockSec) event.originalClockSec = previous.originalClockSec;
+  if (previous.groupId && isLineupType(event.type)) event.groupId = previous.groupId;
+  return saveEvents(match, [event], nowMs);
+}
+
+export function deleteEvents(match: Match, eventIds: readonly string[]): CommandResult {
+  const deletedEvents = match.events.filter(({ id }) => eventIds.includes(id));
+  if (deletedEvents.length === 0) return refuseCommand('notApplicable');
+  const events = match.events.filter((event) => !deletedEvents.includes(event));
+  return acceptCommand({ ...match, events }, deletedEvents);
 }
 
 export function applyEventCommand(
@@ -100,43 +101,27 @@ export function applyEventCommand(
   switch (command.type) {
     case 'logEvent': {
       if (match.state === 'finished') return refuseCommand('notApplicable');
-      const { details } = command;
-      if (
-        details.type === 'red' &&
-        match.events.some((event) => event.type === 'red' && event.playerId === details.playerId)
-      )
-        return refuseCommand('playerSentOff', details.playerId);
-      const draft = { ...details, ...getLastPlayedTime(match, nowMs) };
-      return saveEvent(match, createEvent(match, draft), nowMs);
+      const isHalfUnknown = match.state === 'halftime' && !isHalfJustEnded(match, nowMs);
+      if (isHalfUnknown && !command.isInPreviousHalf) return refuseCommand('halfNotStarted');
+      return insertEvent(match, { ...command.details, ...getLastPlayedTime(match, nowMs) }, nowMs);
     }
     case 'addEvent':
-      return saveEvent(match, createEvent(match, command.draft), nowMs);
-    case 'restoreEvent':
-      return restoreEvent(match, command.event, nowMs);
-    case 'editEvent':
-    case 'deleteEvent': {
+      return insertEvent(match, command.draft, nowMs);
+    case 'editEvent': {
       const event = findEvent(match, command.eventId);
-      if (!event) return refuseCommand('notApplicable');
-      if (command.type === 'editEvent') {
-        const { id, sequence } = event;
-        return saveEvent(match, { ...command.draft, id, sequence }, nowMs);
-      }
-      const events = match.events.filter((candidate) => candidate !== event);
-      return acceptCommand({ ...match, events }, event);
+      return event ? editEvent(match, event, command.draft, nowMs) : refuseCommand('notApplicable');
     }
+    case 'retimeEvents': {
+      const { half, clockSec } = command.time;
+      const events = match.events
+        .filter(({ id }) => command.eventIds.includes(id))
+        .map(({ originalClockSec: _originalClockSec, ...event }) => ({ ...event, half, clockSec }));
+      if (events.length === 0) return refuseCommand('notApplicable');
+      return saveEvents(commitCorrections(match, half), events, nowMs);
+    }
+    case 'deleteEvent':
+      return deleteEvents(match, [command.eventId]);
+    case 'deleteEvents':
+      return deleteEvents(match, command.eventIds);
   }
-}
-
-/** Returns the player whom result gave a third or later twoMin and who has no red card. */
-export function getRedCardCandidateId(previousMatch: Match, result: Acceptance): string | null {
-  if (result.event?.type !== 'twoMin') return null;
-  const { playerId } = result.event;
-  const countEvents = (match: Match, type: CountedEventType) =>
-    match.events.filter((event) => event.type === type && event.playerId === playerId).length;
-  const suspensionCount = countEvents(result.match, 'twoMin');
-  const isCandidate =
-    suspensionCount >= 3 &&
-    suspensionCount > countEvents(previousMatch, 'twoMin') &&
-    countEvents(result.match, 'red') === 0;
-  return isCandidate ? playerId : null;
 }

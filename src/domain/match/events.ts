@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { slotIdSchema } from '../formations/formation';
 import { idSchema } from '../squad/player';
+import { clockSecSchema, halfSchema, sequenceSchema } from './limits';
 
 const GOAL_TYPES = ['goal', 'sevenGoal'] as const;
 const NON_GOAL_TYPES = ['sevenMiss', 'miss', 'save', 'twoMin', 'yellow', 'red'] as const;
 const PRESENCE_TYPES = ['playerArrival', 'playerDeparture'] as const;
-const TEAM_TYPES = ['oppGoal', 'timeout'] as const;
+const TEAM_TYPES = ['oppGoal', 'oppTwoMin', 'timeout'] as const;
 
 /** The event types that are counted per player. */
 export const COUNTED_EVENT_TYPES = [...GOAL_TYPES, ...NON_GOAL_TYPES] as const;
@@ -20,9 +21,13 @@ export const EVENT_TYPES = [
 
 const baseSchema = z.object({
   id: idSchema,
-  sequence: z.int().min(1),
-  half: z.int().min(1),
-  clockSec: z.int().min(0),
+  sequence: sequenceSchema,
+  half: halfSchema,
+  clockSec: clockSecSchema,
+  // Present while a clock correction holds the event before its own time.
+  originalClockSec: clockSecSchema.optional(),
+  // Shared by the events of one command.
+  groupId: idSchema.optional(),
 });
 
 export const eventSchema = z.discriminatedUnion('type', [
@@ -31,7 +36,7 @@ export const eventSchema = z.discriminatedUnion('type', [
   baseSchema.extend({ type: z.enum(NON_GOAL_TYPES), playerId: idSchema }),
   baseSchema.extend({ type: z.enum(PRESENCE_TYPES), playerId: idSchema }),
   baseSchema.extend({ type: z.enum(TEAM_TYPES) }),
-  // outId records the occupant when the event was logged; replay derives its own.
+  // inId takes the slot that outId holds at that time, or else slotId.
   baseSchema.extend({
     type: z.literal('sub'),
     slotId: slotIdSchema,
@@ -60,6 +65,10 @@ export function isGoalType(type: EventType): type is (typeof GOAL_TYPES)[number]
   return type === 'goal' || type === 'sevenGoal';
 }
 
+export function isShotType(type: EventType): boolean {
+  return isGoalType(type) || type === 'miss' || type === 'sevenMiss';
+}
+
 export function isLineupType(type: EventType): type is 'sub' | 'slotSwap' {
   return type === 'sub' || type === 'slotSwap';
 }
@@ -73,6 +82,13 @@ export function getEventPlayerId(event: EventDetails): string | null {
   return 'playerId' in event ? event.playerId : null;
 }
 
+/** Returns every player whom event names. */
+export function getEventPlayerIds(event: EventDetails): string[] {
+  return [getEventPlayerId(event), event.type === 'sub' ? event.outId : null].filter(
+    (playerId) => playerId !== null,
+  );
+}
+
 type EventOrder = EventTime & Pick<MatchEvent, 'sequence'>;
 
 export function compareEvents(left: EventOrder, right: EventOrder): number {
@@ -84,19 +100,19 @@ export function sortEvents(events: readonly MatchEvent[]): MatchEvent[] {
 }
 
 /**
- * Moves the selected events to time. Their sequence numbers are redistributed among them, so
+ * Applies moveEvent to the selected events. Their sequence numbers are redistributed among them, so
  * that they keep their order once their times are equal.
  */
 export function moveEvents(
   events: readonly MatchEvent[],
   isSelected: (event: MatchEvent) => boolean,
-  time: EventTime,
+  moveEvent: (event: MatchEvent) => MatchEvent,
 ): MatchEvent[] {
   const sequences = events
     .filter(isSelected)
     .map((event) => event.sequence)
     .sort((left, right) => right - left);
   return events.map((event) =>
-    isSelected(event) ? { ...event, ...time, sequence: sequences.pop()! } : event,
+    isSelected(event) ? { ...moveEvent(event), sequence: sequences.pop()! } : event,
   );
 }

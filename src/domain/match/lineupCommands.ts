@@ -1,27 +1,29 @@
 import type { Formation, SlotId } from '../formations/formation';
 import { clamp } from '../math';
-import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
+import { acceptCommand, applyInSequence, type CommandResult, refuseCommand } from './commandResult';
 import { getClockTime, insertEvent } from './eventCommands';
 import type { EventDetails } from './events';
 import { moveInLineup } from './lineup';
 import { assertSlotId, type Match } from './match';
 import { findPlayerState } from './replay';
 import { getCachedReplay } from './replayCache';
-import { getEntryConflict } from './replayState';
 import { getFormationFields } from './setup';
 
+/** slotId null is the bench. */
+export interface Move {
+  playerId: string;
+  slotId: SlotId | null;
+}
+
 export type LineupCommand =
-  /** Substitutes or swaps, depending on where the player is. slotId null is the bench. */
-  | { type: 'movePlayer'; playerId: string; slotId: SlotId | null }
+  /** Substitutes or swaps, depending on where the player is. */
+  | ({ type: 'movePlayer' } & Move)
+  /** Makes all moves at one time, as one group of events. */
+  | { type: 'movePlayers'; moves: Move[] }
   | { type: 'moveSlot'; slotId: SlotId; x: number; y: number }
   | { type: 'setFormation'; formation: Formation };
 
-function movePlayer(
-  match: Match,
-  playerId: string,
-  slotId: SlotId | null,
-  nowMs: number,
-): CommandResult {
+function movePlayer(match: Match, { playerId, slotId }: Move, nowMs: number): CommandResult {
   if (slotId) assertSlotId(match, slotId);
   const replay = getCachedReplay(match, nowMs);
   const player = findPlayerState(replay, playerId);
@@ -32,16 +34,21 @@ function movePlayer(
     return acceptCommand({ ...match, startingLineup });
   }
   const logChange = (details: EventDetails) =>
-    insertEvent(match, { ...details, ...getClockTime(match, nowMs) });
+    insertEvent(match, { ...details, ...getClockTime(match, nowMs) }, nowMs);
   if (slotId === null) {
     return logChange({ type: 'sub', slotId: player.slotId!, inId: null, outId: playerId });
   }
   if (player.slotId) {
     return logChange({ type: 'slotSwap', slotId: player.slotId, otherSlotId: slotId });
   }
-  const conflict = getEntryConflict(player);
-  if (conflict) return refuseCommand(conflict, playerId);
   return logChange({ type: 'sub', slotId, inId: playerId, outId: replay.lineup[slotId] ?? null });
+}
+
+function movePlayers(match: Match, moves: readonly Move[], nowMs: number): CommandResult {
+  const result = applyInSequence(match, moves, (current, move) => movePlayer(current, move, nowMs));
+  // The events are new objects, which no earlier record shares.
+  if (result.ok) for (const event of result.events) event.groupId = result.events[0]!.id;
+  return result;
 }
 
 export function applyLineupCommand(
@@ -52,9 +59,12 @@ export function applyLineupCommand(
   if (match.state === 'finished') return refuseCommand('notApplicable');
   switch (command.type) {
     case 'movePlayer':
-      return movePlayer(match, command.playerId, command.slotId, nowMs);
+      return movePlayer(match, command, nowMs);
+    case 'movePlayers':
+      return movePlayers(match, command.moves, nowMs);
     case 'moveSlot': {
       assertSlotId(match, command.slotId);
+      if (Number.isNaN(command.x + command.y)) return refuseCommand('notApplicable');
       const position = { x: clamp(command.x, 0, 1), y: clamp(command.y, 0, 1) };
       const slots = match.slots.map((slot) =>
         slot.slotId === command.slotId ? { ...slot, ...position } : slot,

@@ -8,11 +8,23 @@ import {
   slotIdSchema,
   slotSchema,
 } from '../formations/formation';
-import { idSchema, nameSchema, shirtNumberSchema } from '../squad/player';
-import { eventSchema, getEventPlayerId, sortEvents } from './events';
+import { rotationSchema } from '../rotation/rotationSettings';
+import { idSchema, MAX_NAME_LENGTH, nameSchema, shirtNumberSchema } from '../squad/player';
+import { eventSchema, getEventPlayerIds, sortEvents } from './events';
+import {
+  clockSecSchema,
+  halfLengthSchema,
+  halfSchema,
+  MAX_EVENT_COUNT,
+  MAX_HALVES,
+  MAX_PERIOD_COUNT,
+  MAX_ROSTER_SIZE,
+  sequenceSchema,
+  timestampSchema,
+} from './limits';
+import { shootoutSchema } from './shootout';
 
-export const MAX_HALVES = 4;
-export const MAX_HALF_LENGTH_MIN = 40;
+export const SUSPENSION_LENGTHS_SEC = [120, 60] as const;
 export const MATCH_STATES = [
   'setup',
   'running',
@@ -22,7 +34,7 @@ export const MATCH_STATES = [
   'finished',
 ] as const;
 
-const rosterEntrySchema = z.object({
+export const rosterEntrySchema = z.object({
   playerId: idSchema,
   shirtNumber: shirtNumberSchema,
   name: nameSchema,
@@ -30,37 +42,66 @@ const rosterEntrySchema = z.object({
   isLateArrival: z.boolean(),
 });
 
+const lineupSchema = z.partialRecord(slotIdSchema, idSchema);
+
+// A correction that shortened half to clockSec. laterDeltaSec is the sum of the corrections since.
+const clockCutSchema = z.object({
+  half: halfSchema,
+  clockSec: clockSecSchema,
+  laterDeltaSec: z.int(),
+  updatedAt: timestampSchema,
+});
+
 const matchFieldsSchema = z.object({
   id: idSchema,
-  opponent: z.string(),
+  teamId: idSchema,
+  opponent: z.string().max(MAX_NAME_LENGTH),
   date: z.iso.date(),
-  // createdAt and startedAt are epoch milliseconds.
-  createdAt: z.number(),
-  startedAt: z.number().nullable(),
+  // True while date follows today, which it does until Start unless the coach chose it.
+  isDateAutomatic: z.boolean(),
+  // A local HH:mm.
+  startTime: z.iso.time({ precision: -1 }).nullable(),
+  createdAt: timestampSchema,
+  startedAt: timestampSchema.nullable(),
   format: formatSchema,
+  // halves and halfLengthSec are the setup's, without extra time.
   halves: z.int().min(1).max(MAX_HALVES),
-  halfLengthSec: z
-    .int()
-    .min(60)
-    .max(MAX_HALF_LENGTH_MIN * 60),
+  halfLengthSec: halfLengthSchema,
+  // One length per half, followed by one per period of extra time.
+  halfLengthsSec: z.array(halfLengthSchema).max(MAX_PERIOD_COUNT),
+  suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
+  isScoreKept: z.boolean(),
+  rotation: rotationSchema,
   formationId: idSchema,
-  formationName: z.string(),
+  formationName: z.string().max(MAX_NAME_LENGTH),
   slots: z.array(slotSchema),
-  roster: z.array(rosterEntrySchema),
-  startingLineup: z.partialRecord(slotIdSchema, idSchema),
+  roster: z.array(rosterEntrySchema).max(MAX_ROSTER_SIZE),
+  startingLineup: lineupSchema,
+  // Before Start: the players who left another match of that day, and the lineup that had them.
+  dayDepartures: z.object({ playerIds: z.array(idSchema), lineup: lineupSchema }).nullable(),
   state: z.enum(MATCH_STATES),
-  currentHalf: z.int().min(1),
-  clockSec: z.int().min(0),
+  currentHalf: halfSchema,
+  clockSec: clockSecSchema,
   clockRemainderMs: z.number().min(0).lt(1000),
-  // clockStartedAt is epoch milliseconds; null unless state is "running".
-  clockStartedAt: z.number().nullable(),
-  // timeoutStartedAt is epoch milliseconds; null unless state is "timeout".
-  timeoutStartedAt: z.number().nullable(),
+  // clockStartedAt is null unless state is "running".
+  clockStartedAt: timestampSchema.nullable(),
+  // timeoutStartedAt is null unless state is "timeout".
+  timeoutStartedAt: timestampSchema.nullable(),
+  wasPausedAtTimeout: z.boolean(),
+  // When the last finished half was ended.
+  halfEndedAt: timestampSchema.nullable(),
+  // The time of the current half that the coach has confirmed as played.
+  confirmedClockSec: clockSecSchema,
   // One duration per finished half.
-  halfDurationsSec: z.array(z.int().min(0)),
+  halfDurationsSec: z.array(clockSecSchema),
+  clockCuts: z.array(clockCutSchema),
   // Always sorted by (half, clockSec, sequence).
-  events: z.array(eventSchema).overwrite(sortEvents),
-  nextSequence: z.int().min(1),
+  events: z.array(eventSchema).max(MAX_EVENT_COUNT).overwrite(sortEvents),
+  // The events of the break in which a finished match was ended; otherwise null.
+  breakEvents: z.array(eventSchema).max(MAX_EVENT_COUNT).nullable(),
+  nextSequence: sequenceSchema,
+  // A shoot-out is in progress while state is "paused".
+  shootout: shootoutSchema.nullable(),
 });
 
 export type Match = z.infer<typeof matchFieldsSchema>;
@@ -72,7 +113,7 @@ export type Lineup = Partial<Record<SlotId, string>>;
 function hasConsistentClock(match: Match): boolean {
   const finishedHalfCount = match.currentHalf - (match.state === 'finished' ? 0 : 1);
   return (
-    match.currentHalf <= match.halves &&
+    Math.max(match.currentHalf, match.halves) <= match.halfLengthsSec.length &&
     match.halfDurationsSec.length === finishedHalfCount &&
     (match.state !== 'halftime' || finishedHalfCount > 0) &&
     (match.state === 'running') === (match.clockStartedAt !== null) &&
@@ -91,22 +132,24 @@ function hasValidReferences(match: Match): boolean {
     playerIds.size === match.roster.length &&
     starterIds.size === Object.keys(match.startingLineup).length &&
     [...starterIds].every((playerId) => playerIds.has(playerId)) &&
-    match.events.every((event) => {
-      const playerId = getEventPlayerId(event);
-      return (
-        event.sequence < match.nextSequence &&
-        (playerId === null || playerIds.has(playerId)) &&
-        (!('slotId' in event) || slotIds.includes(event.slotId)) &&
-        (!('otherSlotId' in event) || slotIds.includes(event.otherSlotId))
-      );
-    })
+    new Set(match.events.map((event) => event.id)).size === match.events.length &&
+    !match.shootout?.throws.some(({ playerId }) => playerId && !playerIds.has(playerId)) &&
+    match.events
+      .concat(match.breakEvents ?? [])
+      .every(
+        (event) =>
+          event.sequence < match.nextSequence &&
+          getEventPlayerIds(event).every((playerId) => playerIds.has(playerId)) &&
+          (!('slotId' in event) || slotIds.includes(event.slotId)) &&
+          (!('otherSlotId' in event) || slotIds.includes(event.otherSlotId)),
+      )
   );
 }
 
 export const matchSchema = matchFieldsSchema
   .refine(hasSlotsOfFormat, 'slots do not match format')
   .refine(hasConsistentClock, 'state, currentHalf, halfDurationsSec and event times disagree')
-  .refine(hasValidReferences, 'a playerId, slotId or sequence is unknown or duplicated');
+  .refine(hasValidReferences, 'a playerId, slotId, event id or sequence is unknown or duplicated');
 
 /** Orders matches newest first: by date, then by when they started. */
 export function compareMatches(left: Match, right: Match): number {

@@ -1,17 +1,12 @@
 import { getSlotIds, type SlotId } from '../formations/formation';
 import { createRange } from '../math';
+import { getFairShareSec, getShareRate } from '../rotation/fairShare';
 import { sortByShirtNumber } from '../squad/player';
-import { getHalfDurationSec } from './clock';
+import { getHalfDurationSec, getHalfStartSec } from './clock';
 import { compareEvents, type EventTime, type MatchEvent } from './events';
 import type { Lineup, Match } from './match';
-import {
-  advanceReplay,
-  applyEvent,
-  createReplayState,
-  type EventOutcome,
-  type PlayerState,
-  type ReplayState,
-} from './replayState';
+import { applyEvent, type EventOutcome } from './replayEvents';
+import { createReplayState, creditTime, type PlayerState, type ReplayState } from './replayState';
 
 export interface Score {
   ownScore: number;
@@ -29,8 +24,10 @@ export interface MatchReplay extends Score {
   matchSec: number;
   /** The cumulative score at the end of each half, the current one included. */
   halfScores: Score[];
-  /** The even share of a player who was in the field rotation throughout. */
-  evenShareSec: number;
+  /** This match's fair share for a field player who was eligible throughout. */
+  fairShareSec: number;
+  /** The countdown of each running suspension of the opposition, shortest first. */
+  oppSuspensionsSec: number[];
   lineup: Lineup;
   /** The countdown of each empty slot that a suspended or sent-off player left. */
   slotPenaltiesSec: Partial<Record<SlotId, number>>;
@@ -39,9 +36,9 @@ export interface MatchReplay extends Score {
   entries: TimelineEntry[];
 }
 
-function getSlotPenaltiesSec(state: ReplayState): MatchReplay['slotPenaltiesSec'] {
+function getSlotPenaltiesSec(match: Match, state: ReplayState): MatchReplay['slotPenaltiesSec'] {
   return Object.fromEntries(
-    getSlotIds(state.format).flatMap((slotId) => {
+    getSlotIds(match.format).flatMap((slotId) => {
       const playerId = state.vacatedBy[slotId];
       const remainingSec = playerId && state.players.get(playerId)?.teamPenaltyRemainingSec;
       return remainingSec ? [[slotId, remainingSec]] : [];
@@ -57,28 +54,42 @@ export function replayMatch(match: Match, nowMs: number): MatchReplay {
     const halfStartSec = state.matchSec;
     for (const event of match.events) {
       if (event.half !== half) continue;
-      advanceReplay(state, halfStartSec + event.clockSec);
-      const { playerId, outId, conflict } = applyEvent(state, event);
+      state.matchSec = halfStartSec + event.clockSec;
+      const { playerId, outId, conflict, conflictPlayerId } = applyEvent(state, event);
       const { matchSec, ownScore, oppScore } = state;
-      entries.push({ event, playerId, outId, conflict, matchSec, ownScore, oppScore });
+      entries.push({
+        event,
+        playerId,
+        outId,
+        conflict,
+        conflictPlayerId,
+        matchSec,
+        ownScore,
+        oppScore,
+      });
     }
-    advanceReplay(state, halfStartSec + getHalfDurationSec(match, half, nowMs));
+    state.matchSec = halfStartSec + getHalfDurationSec(match, half, nowMs);
     return { ownScore: state.ownScore, oppScore: state.oppScore };
   });
-  // A late arrival whom no event mentions, as after undoing the arrival, took no part.
+  creditTime(state);
+  // A late arrival whom no event mentions has not come.
   const players = [...state.players.values()].filter(
     ({ isLateArrival, playerId }) =>
       !isLateArrival || entries.some((entry) => entry.playerId === playerId),
   );
-  for (const player of players) player.evenShareSec = Math.round(player.evenShareSec);
+  const shareRate = getShareRate(players);
+  for (const player of players) player.fairShareSec = getFairShareSec(player, shareRate);
   return {
     matchSec: state.matchSec,
     ownScore: state.ownScore,
     oppScore: state.oppScore,
     halfScores,
-    evenShareSec: Math.round(state.evenShareSec),
+    fairShareSec: shareRate * state.matchSec,
+    oppSuspensionsSec: state.oppSuspensionEndsSec
+      .map((endSec) => endSec - state.matchSec)
+      .filter((remainingSec) => remainingSec > 0),
     lineup: state.lineup,
-    slotPenaltiesSec: getSlotPenaltiesSec(state),
+    slotPenaltiesSec: getSlotPenaltiesSec(match, state),
     players: sortByShirtNumber(players),
     entries,
   };
@@ -91,16 +102,23 @@ export function findPlayerState(
   return replay.players.find((player) => player.playerId === playerId);
 }
 
-/** Returns the lineup that a new event at time, or editedEvent moved to time, would meet. */
-export function getLineupAt(match: Match, time: EventTime, editedEvent?: MatchEvent): Lineup {
+/** Returns the state that a new event at time, or editedEvent moved to time, is applied to. */
+export function replayUntil(match: Match, time: EventTime, editedEvent?: MatchEvent): ReplayState {
   const position = { ...time, sequence: editedEvent?.sequence ?? match.nextSequence };
+  const halfStartsSec = createRange(time.half).map((half) => getHalfStartSec(match, half));
   const state = createReplayState(match);
   for (const event of match.events) {
-    if (event.id !== editedEvent?.id && compareEvents(event, position) < 0) {
-      applyEvent(state, event);
-    }
+    if (compareEvents(event, position) >= 0) break;
+    state.matchSec = halfStartsSec[event.half - 1]! + event.clockSec;
+    if (event.id !== editedEvent?.id) applyEvent(state, event);
   }
-  return state.lineup;
+  state.matchSec = halfStartsSec.at(-1)! + time.clockSec;
+  creditTime(state);
+  return state;
+}
+
+export function getLineupAt(match: Match, time: EventTime, editedEvent?: MatchEvent): Lineup {
+  return replayUntil(match, time, editedEvent).lineup;
 }
 
 export function formatScore({ ownScore, oppScore }: Score): string {

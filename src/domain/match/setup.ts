@@ -1,17 +1,29 @@
 import type { Formation } from '../formations/formation';
+import { createRange } from '../math';
+import { DEFAULT_ROTATION } from '../rotation/rotationSettings';
 import type { Player } from '../squad/player';
+import { formatLocalDate } from '../time';
+import { getHalfDurationSec } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
-import type { Lineup, Match, RosterEntry } from './match';
+import { findSlotId } from './lineup';
+import { findRosterEntry, type Lineup, type Match, type RosterEntry } from './match';
+import { hasExtraTime } from './periods';
 
 export type MatchPlayer = Omit<RosterEntry, 'isLateArrival'>;
 
-export interface MatchSetup extends Pick<Match, 'opponent' | 'date' | 'halves' | 'halfLengthSec'> {
+/** The part of the setup that can be edited after Start. */
+export type MatchDetails = Pick<
+  Match,
+  'opponent' | 'date' | 'startTime' | 'halves' | 'halfLengthSec' | 'suspensionSec' | 'isScoreKept'
+>;
+
+export interface MatchSetup extends MatchDetails {
   formation: Formation;
   players: MatchPlayer[];
   startingLineup: Lineup;
 }
 
-/** After Start only opponent, date, halves and halfLengthSec are taken from setup. */
+/** After Start only the MatchDetails are taken from setup. */
 export interface SetupCommand {
   type: 'updateSetup';
   setup: MatchSetup;
@@ -39,36 +51,83 @@ export function getMatchFormation(match: Match): Formation {
   return { id, name, format, slots, preset: false };
 }
 
-export function createMatch(id: string, setup: MatchSetup, nowMs: number): Match {
-  const { formation, players, ...fields } = setup;
+export function getMatchDetails(source: MatchDetails): MatchDetails {
+  const { opponent, date, startTime, halves, halfLengthSec, suspensionSec, isScoreKept } = source;
+  return { opponent, date, startTime, halves, halfLengthSec, suspensionSec, isScoreKept };
+}
+
+export function createMatch(id: string, teamId: string, setup: MatchSetup, nowMs: number): Match {
   return {
     id,
-    ...fields,
-    ...getFormationFields(formation),
+    teamId,
+    ...getMatchDetails(setup),
+    isDateAutomatic: setup.date === formatLocalDate(nowMs),
     createdAt: nowMs,
     startedAt: null,
-    roster: players.map(({ playerId, shirtNumber, name }) => ({
+    halfLengthsSec: createRange(setup.halves).map(() => setup.halfLengthSec),
+    rotation: DEFAULT_ROTATION,
+    ...getFormationFields(setup.formation),
+    roster: setup.players.map(({ playerId, shirtNumber, name }) => ({
       playerId,
       shirtNumber,
       name,
       isLateArrival: false,
     })),
+    startingLineup: setup.startingLineup,
+    dayDepartures: null,
     state: 'setup',
     currentHalf: 1,
     clockSec: 0,
     clockRemainderMs: 0,
     clockStartedAt: null,
     timeoutStartedAt: null,
+    wasPausedAtTimeout: false,
+    halfEndedAt: null,
+    confirmedClockSec: 0,
     halfDurationsSec: [],
+    clockCuts: [],
     events: [],
+    breakEvents: null,
     nextSequence: 1,
+    shootout: null,
   };
 }
 
-export function updateSetup(match: Match, setup: MatchSetup): CommandResult {
-  if (match.state === 'setup') return acceptCommand(createMatch(match.id, setup, match.createdAt));
-  const { opponent, date, halves, halfLengthSec } = setup;
-  return halves < match.currentHalf
-    ? refuseCommand('halvesBelowCurrent')
-    : acceptCommand({ ...match, opponent, date, halves, halfLengthSec });
+/** Moves an automatic date to today. Returns match itself when nothing changes. */
+export function syncMatchDate(match: Match, today: string): Match {
+  return match.isDateAutomatic && match.date !== today ? { ...match, date: today } : match;
+}
+
+function replaceSetup(match: Match, setup: MatchSetup): Match {
+  const nextMatch = createMatch(match.id, match.teamId, setup, match.createdAt);
+  const isStillAbsent = (playerId: string) =>
+    !!findRosterEntry(match, playerId)?.isLateArrival &&
+    !findSlotId(setup.startingLineup, playerId);
+  return {
+    ...nextMatch,
+    isDateAutomatic: match.isDateAutomatic && setup.date === match.date,
+    rotation: match.rotation,
+    dayDepartures: match.dayDepartures,
+    roster: nextMatch.roster.map((entry) => ({
+      ...entry,
+      isLateArrival: isStillAbsent(entry.playerId),
+    })),
+  };
+}
+
+export function updateSetup(match: Match, setup: MatchSetup, nowMs: number): CommandResult {
+  if (match.state === 'setup') return acceptCommand(replaceSetup(match, setup));
+  const { halves, halfLengthSec } = setup;
+  if (halves !== match.halves) {
+    if (hasExtraTime(match) || match.shootout) return refuseCommand('halvesFixedByExtraTime');
+    if (halves < match.currentHalf) return refuseCommand('halvesBelowCurrent');
+  }
+  // A half that is already longer than the new length keeps the length it was played under.
+  const regularLengthsSec = createRange(halves).map((half) =>
+    half <= match.currentHalf && getHalfDurationSec(match, half, nowMs) > halfLengthSec
+      ? Math.max(halfLengthSec, match.halfLengthsSec[half - 1]!)
+      : halfLengthSec,
+  );
+  const halfLengthsSec = [...regularLengthsSec, ...match.halfLengthsSec.slice(match.halves)];
+  return acceptCommand({ ...match, ...getMatchDetails(setup), halfLengthsSec });
 }

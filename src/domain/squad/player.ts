@@ -10,6 +10,7 @@ export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 export const playerSchema = z.object({
   id: idSchema,
+  teamId: idSchema,
   shirtNumber: shirtNumberSchema,
   name: nameSchema,
   deleted: z.boolean(),

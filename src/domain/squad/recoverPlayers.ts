@@ -14,7 +14,7 @@ export function recoverPlayers(players: readonly Player[], matches: readonly Mat
     for (const { playerId: id, shirtNumber, name } of match.roster) {
       if (knownIds.has(id)) continue;
       const deleted = takenNumbers.has(shirtNumber);
-      recoveredPlayers.push({ id, shirtNumber, name, deleted, createdAt });
+      recoveredPlayers.push({ id, teamId: match.teamId, shirtNumber, name, deleted, createdAt });
       knownIds.add(id);
       takenNumbers.add(shirtNumber);
     }

@@ -8,6 +8,7 @@ export const events = {
   yellow: 'Yellow card',
   red: 'Red card',
   oppGoal: 'Opposition goal',
+  oppTwoMin: 'Opposition suspension',
   timeout: 'Team timeout',
   sub: 'Substitution',
   slotSwap: 'Position swap',

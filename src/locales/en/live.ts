@@ -10,6 +10,8 @@ export const live = {
   goalForUs: 'Goal for us',
   halfTime: 'Half-time',
   fullTime: 'Full-time',
+  extraTime: 'Extra time',
+  shootout: 'Shoot-out',
   addMinute: 'Add a minute',
   subtractMinute: 'Take off a minute',
   setClock: 'Set the clock',

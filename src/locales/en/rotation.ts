@@ -1,1 +1,5 @@
-export const rotation = {} as const;
+export const rotation = {
+  title: 'Rotation',
+  fairShare: 'Fair share {{time}}',
+  owed: 'Owed {{time}}',
+} as const;

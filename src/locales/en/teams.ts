@@ -1,1 +1,1 @@
-export const teams = {} as const;
+export const teams = { title: 'Teams' } as const;

@@ -21,6 +21,7 @@ import {
   playersRecordSchema,
   serializeRecord,
   settingsRecordSchema,
+  teamsRecordSchema,
 } from './records';
 import type { WriteQueue } from './writeQueue';
 
@@ -54,6 +55,7 @@ export interface Dataset {
 type RawRecord = Pick<UnreadableRecord, 'key' | 'rawText'>;
 
 const COLLECTION_SCHEMAS: Record<CollectionName, z.ZodType<Partial<Collections>>> = {
+  teams: teamsRecordSchema,
   players: playersRecordSchema,
   formations: formationsRecordSchema,
   settings: settingsRecordSchema,
@@ -69,7 +71,7 @@ function mergeSettings(earlier: Settings, later: Settings): Settings {
   return {
     ...later,
     language: later.language === DEFAULT_SETTINGS.language ? earlier.language : later.language,
-    lastMatchId: later.lastMatchId ?? earlier.lastMatchId,
+    currentTeamId: later.currentTeamId ?? earlier.currentTeamId,
     lastBackupAt: later.lastBackupAt ?? earlier.lastBackupAt,
   };
 }
@@ -79,6 +81,7 @@ function mergeCollections(recordsByName: ReadonlyMap<string, Partial<Collections
     .sort(([left], [right]) => getRevision(left) - getRevision(right))
     .map(([, record]) => record);
   return {
+    teams: mergeById(records.flatMap((record) => record.teams ?? [])),
     players: mergeById(records.flatMap((record) => record.players ?? [])),
     formations: mergeById(records.flatMap((record) => record.formations ?? [])),
     settings: records
@@ -148,9 +151,7 @@ export async function openDataset(
   const collections = mergeCollections(collectionRecords);
   const index = parseVersionedJson(rawIndex.rawText ?? '', indexRecordSchema);
   let indexedIds: readonly string[] = index.ok ? index.value.matchIds : [];
-  const priorityNames = indexedIds
-    .concat(collections.settings.lastMatchId ?? [])
-    .map(getMatchRecordName);
+  const priorityNames = indexedIds.map(getMatchRecordName);
   const matchNames = listRecordNames('match').reverse();
   const launchNames = matchNames.filter(
     (name, nameIndex) => nameIndex < LAUNCH_MATCH_COUNT || priorityNames.includes(name),

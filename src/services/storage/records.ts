@@ -4,18 +4,21 @@ import { SCHEMA_VERSION } from '@/domain/backup/schemaVersion';
 import { formationSchema } from '@/domain/formations/formation';
 import { settingsSchema } from '@/domain/settings';
 import { playerSchema } from '@/domain/squad/player';
+import { teamSchema } from '@/domain/teams/team';
 
-export const COLLECTION_NAMES = ['players', 'formations', 'settings'] as const;
+export const COLLECTION_NAMES = ['teams', 'players', 'formations', 'settings'] as const;
 /** The record that lists the unfinished matches. It is a cache, rebuilt at every launch. */
 export const INDEX_RECORD_NAME = 'unfinished';
 
+export const teamsRecordSchema = z.object({ teams: z.array(teamSchema) });
 export const playersRecordSchema = z.object({ players: z.array(playerSchema) });
 export const formationsRecordSchema = z.object({ formations: z.array(formationSchema) });
 export const settingsRecordSchema = z.object({ settings: settingsSchema });
 export const indexRecordSchema = z.object({ matchIds: z.array(z.string()) });
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
-export type Collections = z.infer<typeof playersRecordSchema> &
+export type Collections = z.infer<typeof teamsRecordSchema> &
+  z.infer<typeof playersRecordSchema> &
   z.infer<typeof formationsRecordSchema> &
   z.infer<typeof settingsRecordSchema>;
 

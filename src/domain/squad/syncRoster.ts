@@ -1,6 +1,6 @@
-import type { Player } from '../squad/player';
-import { moveInLineup } from './lineup';
-import { findRosterEntry, type Match } from './match';
+import type { Player } from './player';
+import { moveInLineup } from '../match/lineup';
+import { findRosterEntry, type Match } from '../match/match';
 
 /**
  * Carries an edit of a squad player into an unfinished match. A started match takes the name

@@ -5,8 +5,8 @@ import {
   createPlayerFixtures,
 } from '@test/matchFixtures';
 
-import { formatPlayer } from '../squad/player';
-import { findRosterEntry, matchSchema } from './match';
+import { formatPlayer } from './player';
+import { findRosterEntry, matchSchema } from '../match/match';
 import { syncRoster } from './syncRoster';
 
 const PLAYER = createPlayerFixtures()[6]!;
