@@ -16,7 +16,7 @@ export function isDoubleTap(previousTapAtMs: number): boolean {
 
 /** For an action that removes entry (an overlay or a toast) from store. */
 export function runIfCurrent<Entry>(
-  store: Pick<Store<Entry>, 'getState'>,
+  store: Pick<ReadableStore<Entry>, 'getState'>,
   entry: Entry | undefined,
   action: () => void,
 ): void {
