@@ -13,7 +13,8 @@ export type StackParams = {
   /** matchId edits that match; previousMatchId proposes the match that follows it. */
   MatchSetup: { matchId?: string; previousMatchId?: string };
   LiveMatch: { matchId: string };
-  Timeline: { matchId: string };
+  /** isReview shows only the events that need a look. */
+  Timeline: { matchId: string; isReview?: boolean };
   /** Without eventId, adds an event. */
   EventEditor: { matchId: string; eventId?: string };
   Summary: { matchId: string };

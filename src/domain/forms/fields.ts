@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_HALF_LENGTH_MIN } from '../match/limits';
 import { normalizeName, parseInteger } from '../squad/player';
 
 export type FormErrorCode =
@@ -72,4 +73,22 @@ export function createTimeField(describeError: DescribeError) {
 export function createHalfDurationField(describeError: DescribeError) {
   const message = describeError('halfLengthOutOfRange', { limit: MAX_TIME_MIN });
   return createTimeField(describeError).refine((totalSec) => totalSec > 0, message);
+}
+
+/** Returns the seconds of "12", "12.5", "12,5" or "12:30"; null unless whole or half minutes. */
+export function parseHalfLength(text: string): number | null {
+  // A decimal pad has no colon, so "12.30" is how 12:30 is typed on it.
+  const parts = /^(\d+)(?:[.,:]0*|([.,]50*|[.,:]30))?$/.exec(text.trim());
+  const lengthSec = parts ? Number(parts[1]) * 60 + (parts[2] ? 30 : 0) : 0;
+  return lengthSec >= 60 && lengthSec <= MAX_HALF_LENGTH_MIN * 60 ? lengthSec : null;
+}
+
+/** 750 gives "12.5", with the decimal separator of language. */
+export function formatHalfLength(lengthSec: number, language = 'en'): string {
+  return lengthSec % 60 === 0 ? String(lengthSec / 60) : (lengthSec / 60).toLocaleString(language);
+}
+
+export function createHalfLengthField(describeError: DescribeError) {
+  const message = describeError('halfLengthInvalid', { limit: MAX_HALF_LENGTH_MIN });
+  return createNumberField(parseHalfLength, message);
 }

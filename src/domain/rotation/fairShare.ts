@@ -43,19 +43,26 @@ export function getDeficitSec(time: Pick<FairTime, 'fairShareSec' | 'courtSec'>)
   return time.fairShareSec - time.courtSec;
 }
 
+/** Adds up times by playerId. */
+export function sumTimes(times: readonly (PlayingTime & Partial<FairTime>)[]) {
+  const totals = new Map<string, FairTime>();
+  for (const { playerId, courtSec, goalkeeperSec, eligibleSec, fairShareSec = 0 } of times) {
+    const total = totals.get(playerId);
+    if (total) {
+      total.courtSec += courtSec;
+      total.goalkeeperSec += goalkeeperSec;
+      total.eligibleSec += eligibleSec;
+      total.fairShareSec += fairShareSec;
+    } else {
+      totals.set(playerId, { playerId, courtSec, goalkeeperSec, eligibleSec, fairShareSec });
+    }
+  }
+  return totals;
+}
+
 /** Adds up times by playerId and computes the fair shares once, from those totals. */
 export function sumFairTimes(times: readonly PlayingTime[]): Map<string, FairTime> {
-  const totals = new Map<string, FairTime>();
-  for (const { playerId, courtSec, goalkeeperSec, eligibleSec } of times) {
-    const total = totals.get(playerId);
-    totals.set(playerId, {
-      playerId,
-      courtSec: courtSec + (total?.courtSec ?? 0),
-      goalkeeperSec: goalkeeperSec + (total?.goalkeeperSec ?? 0),
-      eligibleSec: eligibleSec + (total?.eligibleSec ?? 0),
-      fairShareSec: 0,
-    });
-  }
+  const totals = sumTimes(times);
   const rate = getShareRate([...totals.values()]);
   totals.forEach((total) => (total.fairShareSec = getFairShareSec(total, rate)));
   return totals;
