@@ -1,3 +1,4 @@
+import { isGoalType } from '../match/events';
 import type { Match } from '../match/match';
 import type { MatchReplay, Score, TimelineEntry } from '../match/replay';
 
@@ -10,6 +11,11 @@ export type TimelineRow = { key: string } & (
   | { kind: 'group'; entries: TimelineEntry[]; isExpanded: boolean }
   | { kind: 'empty' }
 );
+
+/** True for a flagged event and for a goal without a scorer. */
+export function needsReview({ event, playerId, conflict }: TimelineEntry): boolean {
+  return conflict !== null || (isGoalType(event.type) && playerId === null);
+}
 
 /** A flagged substitution is never folded, so that its reason stays visible. */
 function isFoldable({ event, conflict }: TimelineEntry): boolean {
