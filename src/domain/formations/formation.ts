@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../squad/player';
+import { idSchema } from '../ids';
 
 export const FORMATS = [6, 5, 4, 3] as const;
 export const MAX_FORMATION_NAME_LENGTH = 24;

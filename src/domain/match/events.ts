@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { slotIdSchema } from '../formations/formation';
-import { idSchema } from '../squad/player';
+import { idSchema } from '../ids';
 import { clockSecSchema, halfSchema, sequenceSchema } from './limits';
 
 const GOAL_TYPES = ['goal', 'sevenGoal'] as const;

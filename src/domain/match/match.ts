@@ -9,7 +9,8 @@ import {
   slotSchema,
 } from '../formations/formation';
 import { rotationSchema } from '../rotation/rotationSettings';
-import { idSchema, MAX_NAME_LENGTH, nameSchema, shirtNumberSchema } from '../squad/player';
+import { idSchema } from '../ids';
+import { MAX_NAME_LENGTH, nameSchema, shirtNumberSchema } from '../squad/player';
 import { eventSchema, getEventPlayerIds, sortEvents } from './events';
 import {
   clockSecSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../squad/player';
+import { idSchema } from '../ids';
 import { MAX_THROW_COUNT } from './limits';
 import type { Score } from './replay';
 

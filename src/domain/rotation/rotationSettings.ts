@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../squad/player';
+import { idSchema } from '../ids';
 
 /** A number is the approximate time between changes, in seconds. */
 export const ROTATION_INTERVALS = [180, 240, 300, 420, 600, 'breaks', 'off'] as const;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { idSchema } from '../ids';
+
 export const MIN_SHIRT_NUMBER = 1;
 export const MAX_SHIRT_NUMBER = 99;
 export const MAX_NAME_LENGTH = 40;
 
-export const idSchema = z.string().min(1);
 export const shirtNumberSchema = z.int().min(MIN_SHIRT_NUMBER).max(MAX_SHIRT_NUMBER);
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 

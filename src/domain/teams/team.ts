@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, MAX_NAME_LENGTH } from '../squad/player';
+import { idSchema } from '../ids';
+import { MAX_NAME_LENGTH } from '../squad/player';
 
 export const STATS_PERIODS = ['all', 'today', 'fromDate'] as const;
 
