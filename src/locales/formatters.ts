@@ -21,6 +21,12 @@ export function createFormatters(translate: TFunction, language: string, today: 
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
+  function formatDay(date: string, patternKey: 'formats.date' | 'formats.shortDate'): string {
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return dayjs(date)
+      .locale(language)
+      .format(t(isThisYear ? patternKey : 'formats.dateWithYear'));
+  }
   return {
     t,
     language,
@@ -37,12 +43,10 @@ export function createFormatters(translate: TFunction, language: string, today: 
       const [hours = '', minutes = ''] = formatHoursAndMinutes(totalSec).split(':');
       return t('formats.hours', { hours, minutes });
     },
-    formatDate(date: string): string {
-      if (date === today) return t('common.today');
-      const isThisYear = dayjs(date).isSame(today, 'year');
-      const pattern = t(isThisYear ? 'formats.date' : 'formats.dateWithYear');
-      return dayjs(date).locale(language).format(pattern);
-    },
+    formatDate: (date: string) =>
+      date === today ? t('common.today') : formatDay(date, 'formats.date'),
+    /** Gives "1 Aug", for today too. */
+    formatShortDate: (date: string) => formatDay(date, 'formats.shortDate'),
   };
 }
 

@@ -48,7 +48,7 @@ export function MatchesScreen() {
       openOverlay(<MenuSheet title={getMatchTitle(t, match)} items={getMenuItems(match.id)} />),
   });
 
-  const resultCounts = countResults(playedMatches.map(getScore));
+  const resultCounts = countResults(playedMatches, getData().nowMs);
   const hasResults = isHistoryLoaded && Object.values(resultCounts).some(Boolean);
   const listHeader = (
     <View style={layout.sections}>

@@ -73,7 +73,7 @@ export function UnfinishedMatchCard({ match, score, ...pressProps }: MatchRowPro
 
 export function PlayedMatchRow({ match, score, ...pressProps }: MatchRowProps) {
   const { t, formatDate } = useLocale();
-  const result = getMatchResult(score);
+  const result = getMatchResult(match, score);
   const title = getOpponentLabel(t, match);
   const caption = joinParts(formatDate(match.date), getFormatLabel(match.format));
   const scoreText = result ? formatScore(score) : t('matches.noScore');

@@ -68,7 +68,7 @@ function PlayerTable({ replay }: Pick<ReportProps, 'replay'>) {
 /** Everything on Summary above the timeline. A match with no goals leads with playing time. */
 export const MatchReport = memo(function MatchReport({ match, replay }: ReportProps) {
   const { t, formatDate } = useLocale();
-  const hasScore = getMatchResult(replay) !== null;
+  const hasScore = getMatchResult(match, replay) !== null;
   const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
   return (
     <View style={layout.sections}>

@@ -37,7 +37,10 @@ function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { 
   return (
     <PanelHeader
       title={title}
-      caption={joinParts(formatClock(durationSec), getMatchResult(score) && formatScore(score))}
+      caption={joinParts(
+        formatClock(durationSec),
+        getMatchResult(match, score) && formatScore(score),
+      )}
       action={
         <IconButton
           testID={`edit-half-${half}`}

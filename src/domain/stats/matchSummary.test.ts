@@ -1,12 +1,27 @@
-import { createMatchInState, toEpochMs } from '@test/matchFixtures';
+import {
+  createLogCommand,
+  createMatchInState,
+  createStartedMatch,
+  toEpochMs,
+} from '@test/matchFixtures';
 
-import { countResults, summarizeMatch } from './matchSummary';
+import type { Shootout } from '../match/shootout';
+import { countResults, formatResult, getMatchResult, summarizeMatch } from './matchSummary';
 
 describe('summarizeMatch', () => {
   it('follows a running clock', () => {
     const match = createMatchInState('running');
     expect(summarizeMatch(match, toEpochMs(400)).players[0]?.courtSec).toBe(400);
     expect(summarizeMatch(match, toEpochMs(500)).players[0]?.courtSec).toBe(500);
+  });
+
+  it('counts a clock left running overnight up to the half length or the last event', () => {
+    const getCourtSec = (goalSec: number) =>
+      summarizeMatch(
+        createStartedMatch([[goalSec, createLogCommand('goal', 'p7')]]),
+        toEpochMs(99_600),
+      ).players[0]?.courtSec;
+    expect([getCourtSec(60), getCourtSec(1290)]).toEqual([1200, 1290]);
   });
 
   it('memoises the summary of a stopped match', () => {
@@ -17,13 +32,39 @@ describe('summarizeMatch', () => {
   });
 });
 
-test('countResults gives a match without goals no result', () => {
-  const scores = [
-    { ownScore: 3, oppScore: 2 },
-    { ownScore: 1, oppScore: 0 },
-    { ownScore: 2, oppScore: 2 },
-    { ownScore: 0, oppScore: 1 },
-    { ownScore: 0, oppScore: 0 },
+function createShootout(ownScore: number, oppScore: number): Shootout {
+  const throws = [0, 1, 2].flatMap((index) => [
+    { side: 'own' as const, isGoal: index < ownScore, playerId: null },
+    { side: 'opponent' as const, isGoal: index < oppScore, playerId: null },
+  ]);
+  return { firstSide: 'own', throws };
+}
+
+test.each([
+  ['3–2', 'won', 3, 2, null],
+  ['2–2', 'drawn', 2, 2, null],
+  ['0–0', null, 0, 0, null],
+  ['1–1 (3–2)', 'won', 1, 1, createShootout(3, 2)],
+  ['0–0 (1–2)', 'lost', 0, 0, createShootout(1, 2)],
+  ['1–1 (0–0)', 'drawn', 1, 1, createShootout(0, 0)],
+  ['0–1', 'lost', 0, 1, createShootout(3, 2)],
+  ['1–1', 'drawn', 1, 1, { firstSide: 'own' as const, throws: [] }],
+])('%s has the result %s', (expectedText, expectedResult, ownScore, oppScore, shootout) => {
+  const score = { ownScore, oppScore };
+  expect(formatResult({ isScoreKept: true, shootout }, score)).toBe(expectedText);
+  expect(getMatchResult({ isScoreKept: true, shootout }, score)).toBe(expectedResult);
+  expect(getMatchResult({ isScoreKept: false, shootout }, score)).toBeNull();
+});
+
+test('countResults skips unfinished matches and those without a result', () => {
+  const goal = createLogCommand('goal', 'p7');
+  const matches = [
+    createStartedMatch([
+      [60, goal],
+      [90, { type: 'endMatch' }],
+    ]),
+    createStartedMatch([[60, goal]]),
+    createMatchInState('finished'),
   ];
-  expect(countResults(scores)).toEqual({ won: 2, drawn: 1, lost: 1 });
+  expect(countResults(matches, toEpochMs(400))).toEqual({ won: 1, drawn: 0, lost: 0 });
 });

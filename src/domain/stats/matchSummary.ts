@@ -1,31 +1,57 @@
+import { getElapsedSec, limitOvertime } from '../match/clock';
 import type { Match } from '../match/match';
-import { type MatchReplay, replayMatch, type Score } from '../match/replay';
+import { formatScore, type MatchReplay, replayMatch, type Score } from '../match/replay';
+import { getShootoutScore } from '../match/shootout';
 
 export type MatchSummary = Pick<MatchReplay, 'ownScore' | 'oppScore' | 'players'>;
 export type MatchResult = 'won' | 'drawn' | 'lost';
+type ResultFields = Pick<Match, 'isScoreKept' | 'shootout'>;
 
-const summaryCache = new WeakMap<Match, MatchSummary>();
+const summaryCache = new WeakMap<Match, { elapsedSec: number; summary: MatchSummary }>();
 
-/** Returns the totals of replayMatch, memoised per match record unless its clock is running. */
+/** Returns the totals of limitOvertime(match), memoised per match record and clock second. */
 export function summarizeMatch(match: Match, nowMs: number): MatchSummary {
-  const cachedSummary = summaryCache.get(match);
-  if (cachedSummary) return cachedSummary;
-  const { ownScore, oppScore, players } = replayMatch(match, nowMs);
+  const cached = summaryCache.get(match);
+  if (cached && match.state !== 'running') return cached.summary;
+  const countedMatch = limitOvertime(match, nowMs);
+  const elapsedSec = getElapsedSec(countedMatch, nowMs);
+  if (cached?.elapsedSec === elapsedSec) return cached.summary;
+  const { ownScore, oppScore, players } = replayMatch(countedMatch, nowMs);
   const summary = { ownScore, oppScore, players };
-  if (match.state !== 'running') summaryCache.set(match, summary);
+  summaryCache.set(match, { elapsedSec, summary });
   return summary;
 }
 
-/** Returns null for a match with no goals logged: the youngest teams keep no score. */
-export function getMatchResult({ ownScore, oppScore }: Score): MatchResult | null {
-  if (ownScore === oppScore) return ownScore === 0 ? null : 'drawn';
+/** Returns the shoot-out's tally if it counts: it has a throw, and score is kept and level. */
+export function getTieBreakScore(match: ResultFields, score: Score): Score | null {
+  const isLevel = match.isScoreKept && score.ownScore === score.oppScore;
+  return isLevel && match.shootout?.throws.length ? getShootoutScore(match.shootout) : null;
+}
+
+/** Returns null if the match keeps no score, or has neither a goal nor a shoot-out. */
+export function getMatchResult(match: ResultFields, score: Score): MatchResult | null {
+  const tieBreakScore = getTieBreakScore(match, score);
+  const { ownScore, oppScore } = tieBreakScore ?? score;
+  if (!match.isScoreKept || (!tieBreakScore && ownScore + oppScore === 0)) return null;
+  if (ownScore === oppScore) return 'drawn';
   return ownScore > oppScore ? 'won' : 'lost';
 }
 
-export function countResults(scores: readonly Score[]): Record<MatchResult, number> {
+/** Gives "9–6", or "1–1 (3–2)" after a shoot-out. */
+export function formatResult(match: ResultFields, score: Score): string {
+  const tieBreakScore = getTieBreakScore(match, score);
+  return formatScore(score) + (tieBreakScore ? ` (${formatScore(tieBreakScore)})` : '');
+}
+
+/** Counts the finished matches only. */
+export function countResults(
+  matches: readonly Match[],
+  nowMs: number,
+): Record<MatchResult, number> {
   const resultCounts = { won: 0, drawn: 0, lost: 0 };
-  for (const score of scores) {
-    const result = getMatchResult(score);
+  for (const match of matches) {
+    if (match.state !== 'finished') continue;
+    const result = getMatchResult(match, summarizeMatch(match, nowMs));
     if (result) resultCounts[result] += 1;
   }
   return resultCounts;

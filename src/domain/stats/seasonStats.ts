@@ -3,6 +3,9 @@ import type { PlayerState } from '../match/replayState';
 import { type Player, type PlayerIdentity, sortByShirtNumber } from '../squad/player';
 import { summarizeMatch } from './matchSummary';
 import { countGoals, getRatio, type StatLine, sumStatLines } from './statLine';
+import { selectCountedMatches } from './statsPeriod';
+
+export { type DateRange, selectCountedMatches } from './statsPeriod';
 
 export interface Appearance {
   match: Match;
@@ -14,20 +17,6 @@ export interface PlayerStats extends StatLine, PlayerIdentity {
   isFormer: boolean;
   /** Newest first. */
   appearances: Appearance[];
-}
-
-/** Inclusive YYYY-MM-DD bounds. */
-export interface DateRange {
-  from?: string;
-  to?: string;
-}
-
-/** Returns the started matches within range; a match in setup counts nowhere. */
-export function selectCountedMatches(matches: readonly Match[], range: DateRange = {}): Match[] {
-  return matches.filter(
-    ({ state, date }) =>
-      state !== 'setup' && date >= (range.from ?? date) && date <= (range.to ?? date),
-  );
 }
 
 /** Returns the totals of every active player and of everyone else who appeared, by number. */

@@ -1,6 +1,7 @@
 export const stats = {
   allMatches: 'All matches',
   fromDate: 'From date',
+  sinceDate: 'From {{date}}',
   emptyTitle: 'No stats yet',
   emptyMessage:
     'Playing time, goals, saves and cards for each player appear here after your first match.',
