@@ -1,5 +1,5 @@
 import { COURT_SIZE_M } from '../formations/courtGeometry';
-import type { Format } from '../formations/formation';
+import type { Format, Formation } from '../formations/formation';
 import { getPresetDepthM, MAX_PRESET_DEPTH_M, MIN_PRESET_ROW_GAP_M } from '../formations/presets';
 import { clamp } from '../math';
 import {
@@ -103,4 +103,10 @@ export function getSlotPosition({ rect, depthScale }: CourtLayout, center: Point
     x: (center.x - rect.left) / rect.width,
     y: 1 - (rect.top + rect.height - center.y) / depthScale / COURT_SIZE_M,
   };
+}
+
+/** Returns the layout of a court that has no controls on it. */
+export function getCourtPreviewLayout(width: number, { format, id }: Formation): CourtLayout {
+  const height = Math.ceil(getPreferredCourtHeight(width, format, 24));
+  return getCourtLayout({ left: 0, top: 0, width, height }, { format, formationId: id }, 24, 0);
 }
