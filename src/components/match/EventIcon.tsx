@@ -35,11 +35,21 @@ const ICONS: Record<
   playerDeparture: [UserMinusIcon],
 };
 
-export function EventIcon({ type, size = sizes.icon }: { type: EventType; size?: number }) {
+interface EventIconProps {
+  type: EventType;
+  size?: number;
+  suspensionSec?: number;
+}
+
+export function EventIcon({ type, size = sizes.icon, suspensionSec = 120 }: EventIconProps) {
   if (type === 'twoMin' || type === 'oppTwoMin') {
     return (
-      <AppText variant="panelTitle" color="warning" allowFontScaling={false}>
-        2′
+      <AppText
+        variant="panelTitle"
+        color={type === 'twoMin' ? 'warning' : 'opponent'}
+        allowFontScaling={false}
+      >
+        {`${suspensionSec / 60}′`}
       </AppText>
     );
   }

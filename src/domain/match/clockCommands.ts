@@ -1,3 +1,4 @@
+import { formatLocalDate } from '../time';
 import { getElapsedMs, getRawElapsedMs, IN_HALF_STATES, setClock } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand, validateResult } from './commandResult';
 import { correctEventTimes } from './corrections';
@@ -12,7 +13,8 @@ import {
 } from './halfCommands';
 import { clockSecSchema } from './limits';
 import type { Match, MatchState } from './match';
-import { isLastHalf } from './periods';
+import { appendExtraTime, cancelExtraTime, isLastHalf } from './periods';
+import { syncMatchDate } from './setup';
 
 /** isTrimmed ends a half that ran over at its length. */
 export type ClockCommand =
@@ -79,11 +81,16 @@ export function applyClockCommand(
 ): CommandResult {
   if (!isClockCommandAllowed(command.type, match)) return refuseCommand('notApplicable');
   const elapsedMs = getElapsedMs(match, nowMs);
+  const elapsedSec = Math.floor(elapsedMs / 1000);
   switch (command.type) {
     case 'start':
     case 'resume': {
-      const startedAt = match.startedAt ?? nowMs;
-      const startedMatch = { ...match, startedAt, isDateAutomatic: false, dayDepartures: null };
+      const startedMatch = {
+        ...syncMatchDate(match, formatLocalDate(nowMs)),
+        startedAt: match.startedAt ?? nowMs,
+        isDateAutomatic: false,
+        dayDepartures: null,
+      };
       return acceptCommand(setClock(startedMatch, 'running', elapsedMs, nowMs));
     }
     case 'stop':
@@ -95,11 +102,13 @@ export function applyClockCommand(
       return insertEvent(stoppedMatch, { type: 'timeout', half, clockSec }, nowMs);
     }
     case 'confirmOvertime':
-      return acceptCommand({ ...match, confirmedClockSec: Math.floor(elapsedMs / 1000) });
+      return acceptCommand({ ...match, confirmedClockSec: elapsedSec });
     case 'adjustClock': {
       // Whole seconds are applied, so that the opposite correction restores the milliseconds.
-      const deltaSec = Math.max(command.deltaSec, -Math.floor(elapsedMs / 1000));
-      if (!Number.isSafeInteger(deltaSec) || deltaSec === 0) return refuseCommand('notApplicable');
+      const deltaSec = Math.max(command.deltaSec, -elapsedSec);
+      if (deltaSec === 0 || !clockSecSchema.safeParse(elapsedSec + deltaSec).success) {
+        return refuseCommand('notApplicable');
+      }
       return acceptCommand(correctClock(match, elapsedMs + deltaSec * 1000, nowMs));
     }
     case 'endHalf':
@@ -111,9 +120,8 @@ export function applyClockCommand(
       return acceptCommand(closeHalf({ ...stoppedMatch, shootout }, isFinal, nowMs));
     }
     case 'addExtraTime': {
-      const extraLengthsSec = Array<number>(command.periodCount).fill(command.lengthSec);
-      const halfLengthsSec = [...match.halfLengthsSec, ...extraLengthsSec];
-      const stoppedMatch = stopAtEnd({ ...match, halfLengthsSec }, command.isTrimmed, nowMs);
+      const extendedMatch = appendExtraTime(match, command.periodCount, command.lengthSec);
+      const stoppedMatch = stopAtEnd(extendedMatch, command.isTrimmed, nowMs);
       return validateResult(acceptCommand(closeHalf(stoppedMatch, false, nowMs)));
     }
     case 'startShootout': {
@@ -124,12 +132,8 @@ export function applyClockCommand(
         shootout: { firstSide: 'own', throws: [] },
       });
     }
-    case 'returnToPreviousHalf': {
-      // Returning from the first period of extra time cancels the extra time.
-      const isCancelled = match.currentHalf === match.halves + 1;
-      const halfLengthsSec = match.halfLengthsSec.slice(0, isCancelled ? match.halves : undefined);
-      return acceptCommand({ ...mergeIntoPreviousHalf(match, nowMs), halfLengthsSec });
-    }
+    case 'returnToPreviousHalf':
+      return acceptCommand(cancelExtraTime(mergeIntoPreviousHalf(match, nowMs)));
     case 'reopen':
       return acceptCommand(reopenMatch(match, nowMs));
     case 'setHalfDuration':

@@ -1,3 +1,4 @@
+import { isDeepEqual } from '../equality';
 import type { RotationSettings } from '../rotation/rotationSettings';
 import { applyClockCommand, type ClockCommand } from './clockCommands';
 import {
@@ -24,8 +25,16 @@ export type Command =
   /** Applies all of commands or none, as one undo step. */
   | { type: 'batch'; commands: Command[] };
 
-/** Returns the next match record or a typed refusal. match is never mutated. */
+/**
+ * Returns the next match record or a typed refusal. match is never mutated, and is itself the
+ * result of an accepted command that changes nothing, such as saving an untouched form.
+ */
 export function applyCommand(match: Match, command: Command, nowMs: number): CommandResult {
+  const result = routeCommand(match, command, nowMs);
+  return result.ok && isDeepEqual(result.match, match) ? acceptCommand(match) : result;
+}
+
+function routeCommand(match: Match, command: Command, nowMs: number): CommandResult {
   switch (command.type) {
     case 'logEvent':
     case 'addEvent':
@@ -52,8 +61,10 @@ export function applyCommand(match: Match, command: Command, nowMs: number): Com
       return applyShootoutCommand(match, command);
     case 'updateSetup':
       return validateResult(updateSetup(match, command.setup, nowMs));
-    case 'setRotation':
-      return acceptCommand({ ...match, rotation: { ...match.rotation, ...command.changes } });
+    case 'setRotation': {
+      const rotation = { ...match.rotation, ...command.changes };
+      return validateResult(acceptCommand({ ...match, rotation }));
+    }
     case 'batch':
       return applyInSequence(match, command.commands, (current, part) =>
         applyCommand(current, part, nowMs),

@@ -22,13 +22,15 @@ export function correctEventTimes(
     (latest, event) => (event.half === half ? Math.max(latest, getOriginalSec(event)) : latest),
     0,
   );
-  const cuts = match.clockCuts
+  let cuts = match.clockCuts
     .filter((cut) => cut.half === half)
     .filter((cut) => getLimitSec(cut) < latestSec || nowMs - cut.updatedAt <= CUT_RETENTION_MS)
     .map((cut) => ({ ...cut, laterDeltaSec: cut.laterDeltaSec + deltaSec, updatedAt: nowMs }));
   let limitSec = Math.min(latestSec, ...cuts.map(getLimitSec));
   if (endSec < limitSec) {
     limitSec = endSec;
+    // An earlier cut that can never be the lower limit again is dropped.
+    cuts = cuts.filter((cut) => cut.clockSec + Math.min(0, cut.laterDeltaSec) < endSec);
     cuts.push({ half, clockSec: endSec, laterDeltaSec: 0, updatedAt: nowMs });
   }
   const clockCuts = [...match.clockCuts.filter((cut) => cut.half !== half), ...cuts];

@@ -1,4 +1,10 @@
-import { getElapsedSec, getHalfDurationSec, isHalfJustEnded } from './clock';
+import {
+  getElapsedMs,
+  getElapsedSec,
+  getHalfDurationSec,
+  isHalfJustEnded,
+  setClock,
+} from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
 import { commitCorrections } from './corrections';
 import {
@@ -85,7 +91,7 @@ function editEvent(match: Match, previous: MatchEvent, draft: EventDraft, nowMs:
   return saveEvents(match, [event], nowMs);
 }
 
-export function deleteEvents(match: Match, eventIds: readonly string[]): CommandResult {
+function deleteEvents(match: Match, eventIds: readonly string[]): CommandResult {
   const deletedEvents = match.events.filter(({ id }) => eventIds.includes(id));
   if (deletedEvents.length === 0) return refuseCommand('notApplicable');
   const events = match.events.filter((event) => !deletedEvents.includes(event));
@@ -98,6 +104,15 @@ export function applyEventCommand(
   nowMs: number,
 ): CommandResult {
   if (match.state === 'setup') return refuseCommand('matchNotStarted');
+  const result = changeEvents(match, command, nowMs);
+  if (!result.ok || match.state !== 'timeout') return result;
+  // Without its event the running timeout ends. The clock stays stopped until Resume.
+  const timeoutId = match.events.filter((event) => event.type === 'timeout').at(-1)?.id;
+  if (findEvent(result.match, timeoutId)?.type === 'timeout') return result;
+  return { ...result, match: setClock(result.match, 'paused', getElapsedMs(match, nowMs), nowMs) };
+}
+
+function changeEvents(match: Match, command: EventCommand, nowMs: number): CommandResult {
   switch (command.type) {
     case 'logEvent': {
       if (match.state === 'finished') return refuseCommand('notApplicable');

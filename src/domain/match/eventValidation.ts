@@ -1,9 +1,16 @@
 import { getHalfDurationSec } from './clock';
 import { type Refusal, refuseCommand } from './commandResult';
-import { type EventTime, getEventPlayerIds, type MatchEvent } from './events';
+import {
+  type EventTime,
+  getEventPlayerIds,
+  isLineupType,
+  isPresenceType,
+  type MatchEvent,
+} from './events';
 import { assertPlayerId, assertSlotId, type Match } from './match';
 import { replayUntil } from './replay';
 import { applyEvent } from './replayEvents';
+import { findPlayerEvents } from './sanctions';
 
 function isWithinHalf(match: Match, { half, clockSec }: EventTime, nowMs: number): boolean {
   return (
@@ -23,6 +30,14 @@ export function validateEvent(match: Match, event: MatchEvent, nowMs: number): R
   if ('slotId' in event) assertSlotId(match, event.slotId);
   if ('otherSlotId' in event) assertSlotId(match, event.otherSlotId);
   if (!isWithinHalf(match, event, nowMs)) return refuseCommand('timeOutsideHalf');
+  const isInUnplayedHalf = match.state === 'halftime' && event.half === match.currentHalf;
+  if (isInUnplayedHalf && !isLineupType(event.type) && !isPresenceType(event.type)) {
+    return refuseCommand('halfNotStarted');
+  }
+  // A second red card is refused even before the first, where replay would flag only the other.
+  if (event.type === 'red' && findPlayerEvents(match, 'red', event.playerId).length > 1) {
+    return refuseCommand('playerSentOff', event.playerId);
+  }
   if (playerIds.length === 0) return null;
   const { conflict, conflictPlayerId } = applyEvent(replayUntil(match, event, event), event);
   // The incoming player can enter an occupied slot; replay flags the occupant who goes off.

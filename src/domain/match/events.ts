@@ -73,6 +73,15 @@ export function isLineupType(type: EventType): type is 'sub' | 'slotSwap' {
   return type === 'sub' || type === 'slotSwap';
 }
 
+export function isPresenceType(type: EventType): type is (typeof PRESENCE_TYPES)[number] {
+  return type === 'playerArrival' || type === 'playerDeparture';
+}
+
+/** True for the types that have no fields of their own. */
+export function isTeamType(type: EventType): type is (typeof TEAM_TYPES)[number] {
+  return TEAM_TYPES.some((teamType) => teamType === type);
+}
+
 export function createEventCounts(): EventCounts {
   return { goal: 0, sevenGoal: 0, sevenMiss: 0, miss: 0, save: 0, twoMin: 0, yellow: 0, red: 0 };
 }

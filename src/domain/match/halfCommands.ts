@@ -7,7 +7,8 @@ import { isLastHalf } from './periods';
 export function correctClock(match: Match, elapsedMs: number, nowMs: number): Match {
   const endSec = Math.floor(elapsedMs / 1000);
   const deltaSec = endSec - getElapsedSec(match, nowMs);
-  const nextMatch = setClock(match, match.state, elapsedMs, nowMs);
+  const confirmedClockSec = Math.min(match.confirmedClockSec, endSec);
+  const nextMatch = setClock({ ...match, confirmedClockSec }, match.state, elapsedMs, nowMs);
   return correctEventTimes(nextMatch, { half: match.currentHalf, deltaSec, endSec }, nowMs);
 }
 

@@ -70,6 +70,8 @@ const matchFieldsSchema = z.object({
   halfLengthSec: halfLengthSchema,
   // One length per half, followed by one per period of extra time.
   halfLengthsSec: z.array(halfLengthSchema).max(MAX_PERIOD_COUNT),
+  // The half with which each added extra time begins.
+  extraTimeStarts: z.array(halfSchema).max(MAX_PERIOD_COUNT).optional(),
   suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
   isScoreKept: z.boolean(),
   rotation: rotationSchema,

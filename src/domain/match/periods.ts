@@ -16,6 +16,26 @@ export function isLastHalf(match: PeriodFields): boolean {
   return match.currentHalf === match.halfLengthsSec.length;
 }
 
+/** False for a match that was ended in the break before its extra time. */
 export function hasExtraTime(match: PeriodFields): boolean {
-  return match.halfLengthsSec.length > match.halves;
+  return match.currentHalf > match.halves;
+}
+
+export function appendExtraTime(match: Match, periodCount: number, lengthSec: number): Match {
+  return {
+    ...match,
+    halfLengthsSec: [...match.halfLengthsSec, ...Array<number>(periodCount).fill(lengthSec)],
+    extraTimeStarts: [...(match.extraTimeStarts ?? []), match.halfLengthsSec.length + 1],
+  };
+}
+
+/** Removes an extra time that was added after the current half, which is then the last again. */
+export function cancelExtraTime(match: Match): Match {
+  const { currentHalf, extraTimeStarts } = match;
+  if (extraTimeStarts?.at(-1) !== currentHalf + 1) return match;
+  return {
+    ...match,
+    halfLengthsSec: match.halfLengthsSec.slice(0, currentHalf),
+    extraTimeStarts: extraTimeStarts.slice(0, -1),
+  };
 }

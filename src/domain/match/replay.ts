@@ -46,6 +46,17 @@ function getSlotPenaltiesSec(match: Match, state: ReplayState): MatchReplay['slo
   );
 }
 
+/** False for a late arrival who never came, or came only once play was over. */
+function hasAttended(match: Match, player: PlayerState): boolean {
+  return (
+    !player.isLateArrival ||
+    player.courtSec + player.benchSec > 0 ||
+    (player.isAvailable && (match.state !== 'finished' || player.slotId !== null)) ||
+    Object.values(player.counts).some(Boolean) ||
+    !!match.shootout?.throws.some((attempt) => attempt.playerId === player.playerId)
+  );
+}
+
 /** Derives the score, lineup, playing time and suspensions at nowMs from the match record. */
 export function replayMatch(match: Match, nowMs: number): MatchReplay {
   const state = createReplayState(match);
@@ -72,11 +83,7 @@ export function replayMatch(match: Match, nowMs: number): MatchReplay {
     return { ownScore: state.ownScore, oppScore: state.oppScore };
   });
   creditTime(state);
-  // A late arrival whom no event mentions has not come.
-  const players = [...state.players.values()].filter(
-    ({ isLateArrival, playerId }) =>
-      !isLateArrival || entries.some((entry) => entry.playerId === playerId),
-  );
+  const players = [...state.players.values()].filter((player) => hasAttended(match, player));
   const shareRate = getShareRate(players);
   for (const player of players) player.fairShareSec = getFairShareSec(player, shareRate);
   return {

@@ -51,28 +51,33 @@ export interface ReplayState {
   oppSuspensionEndsSec: number[];
 }
 
-/** Returns the substitutes whose first event is an arrival, as when one is added afterwards. */
-function findIdsAbsentAtStart({ events, startingLineup }: Match): string[] {
+/**
+ * Returns the late arrivals of the roster, and the substitutes whose first event is an arrival, as
+ * when one is added afterwards.
+ */
+export function findIdsAbsentAtStart({ events, roster, startingLineup }: Match): string[] {
   return events
     .filter((event) => event.type === 'playerArrival')
     .flatMap((arrival) => {
       const playerId = getEventPlayerId(arrival)!;
       const isFirst = events.find((event) => getEventPlayerId(event) === playerId) === arrival;
       return isFirst && !findSlotId(startingLineup, playerId) ? playerId : [];
-    });
+    })
+    .concat(roster.flatMap((entry) => (entry.isLateArrival ? entry.playerId : [])));
 }
 
 export function createReplayState(match: Match): ReplayState {
   const absentIds = findIdsAbsentAtStart(match);
   const players = new Map<string, PlayerState>();
-  for (const { playerId, shirtNumber, name, isLateArrival } of match.roster) {
+  for (const { playerId, shirtNumber, name } of match.roster) {
+    const isLateArrival = absentIds.includes(playerId);
     players.set(playerId, {
       playerId,
       shirtNumber,
       name,
       isLateArrival,
       slotId: null,
-      isAvailable: !isLateArrival && !absentIds.includes(playerId),
+      isAvailable: !isLateArrival,
       isSentOff: false,
       courtSec: 0,
       benchSec: 0,

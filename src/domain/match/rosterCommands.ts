@@ -1,11 +1,12 @@
 import { acceptCommand, type CommandResult, type Refusal, refuseCommand } from './commandResult';
 import { getClockTime, insertEvent } from './eventCommands';
-import { type EventTime, getEventPlayerId } from './events';
+import { type EventTime, getEventPlayerId, type MatchEvent } from './events';
 import { MAX_ROSTER_SIZE } from './limits';
 import { findSlotId, moveInLineup } from './lineup';
 import { findRosterEntry, type Match, type RosterEntry, rosterEntrySchema } from './match';
 import { findPlayerState } from './replay';
 import { getCachedReplay } from './replayCache';
+import { findIdsAbsentAtStart } from './replayState';
 import { findShirtNumberConflict, type MatchPlayer } from './setup';
 
 export type RosterCommand =
@@ -27,8 +28,9 @@ export function canMarkAbsent(match: Match, playerId: string): boolean {
 
 /** Returns the players who were on the bench from the start, and so can replace a starter. */
 export function getStartingSubstitutes(match: Match): RosterEntry[] {
+  const absentIds = findIdsAbsentAtStart(match);
   return match.roster.filter(
-    ({ playerId, isLateArrival }) => !isLateArrival && !findSlotId(match.startingLineup, playerId),
+    ({ playerId }) => !absentIds.includes(playerId) && !findSlotId(match.startingLineup, playerId),
   );
 }
 
@@ -53,16 +55,18 @@ function markAbsent(match: Match, playerId: string, replacementId?: string): Com
     return refuseCommand('playerAlreadyOnCourt', starterId);
   }
   const entry = { ...findRosterEntry(match, playerId)!, isLateArrival: true };
+  // The substitution that took the absent player off now takes off whoever started instead.
+  function replaceOutgoingPlayer(event: MatchEvent): MatchEvent | MatchEvent[] {
+    if (event.type !== 'sub' || event.outId !== playerId) return event;
+    return event.inId === starterId ? [] : { ...event, outId: starterId };
+  }
   return acceptCommand({
     ...saveRosterEntry(match, entry),
     startingLineup: starterId
       ? moveInLineup(match.startingLineup, starterId, slotId)
       : moveInLineup(match.startingLineup, playerId, null),
-    // The substitution that took the absent player off now takes off whoever started instead.
-    events: match.events.flatMap((event) => {
-      if (event.type !== 'sub' || event.outId !== playerId) return event;
-      return event.inId === starterId ? [] : { ...event, outId: starterId };
-    }),
+    events: match.events.flatMap(replaceOutgoingPlayer),
+    breakEvents: match.breakEvents?.flatMap(replaceOutgoingPlayer) ?? null,
   });
 }
 

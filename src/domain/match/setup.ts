@@ -1,3 +1,4 @@
+import { isDeepEqual } from '../equality';
 import type { Formation } from '../formations/formation';
 import { createRange } from '../math';
 import { DEFAULT_ROTATION } from '../rotation/rotationSettings';
@@ -7,7 +8,6 @@ import { getHalfDurationSec } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
 import { findSlotId } from './lineup';
 import { findRosterEntry, type Lineup, type Match, type RosterEntry } from './match';
-import { hasExtraTime } from './periods';
 
 export type MatchPlayer = Omit<RosterEntry, 'isLateArrival'>;
 
@@ -98,16 +98,33 @@ export function syncMatchDate(match: Match, today: string): Match {
   return match.isDateAutomatic && match.date !== today ? { ...match, date: today } : match;
 }
 
-function replaceSetup(match: Match, setup: MatchSetup): Match {
+/** The lineup to restore is dropped once the coach has changed the starters or removed one. */
+function updateDayDepartures({ dayDepartures, startingLineup }: Match, nextMatch: Match) {
+  if (!dayDepartures) return null;
+  const isRestorable =
+    isDeepEqual(startingLineup, nextMatch.startingLineup) &&
+    Object.entries(dayDepartures.lineup).every(
+      ([slotId, playerId]) =>
+        findRosterEntry(nextMatch, playerId) &&
+        nextMatch.slots.some((slot) => slot.slotId === slotId),
+    );
+  return isRestorable ? dayDepartures : { ...dayDepartures, lineup: nextMatch.startingLineup };
+}
+
+function replaceSetup(match: Match, setup: MatchSetup, nowMs: number): Match {
   const nextMatch = createMatch(match.id, match.teamId, setup, match.createdAt);
   const isStillAbsent = (playerId: string) =>
     !!findRosterEntry(match, playerId)?.isLateArrival &&
     !findSlotId(setup.startingLineup, playerId);
   return {
     ...nextMatch,
-    isDateAutomatic: match.isDateAutomatic && setup.date === match.date,
+    // Choosing today again on the day of creation returns to the default date.
+    isDateAutomatic:
+      setup.date === match.date
+        ? match.isDateAutomatic
+        : nextMatch.isDateAutomatic && setup.date === formatLocalDate(nowMs),
     rotation: match.rotation,
-    dayDepartures: match.dayDepartures,
+    dayDepartures: updateDayDepartures(match, nextMatch),
     roster: nextMatch.roster.map((entry) => ({
       ...entry,
       isLateArrival: isStillAbsent(entry.playerId),
@@ -116,10 +133,11 @@ function replaceSetup(match: Match, setup: MatchSetup): Match {
 }
 
 export function updateSetup(match: Match, setup: MatchSetup, nowMs: number): CommandResult {
-  if (match.state === 'setup') return acceptCommand(replaceSetup(match, setup));
+  if (match.state === 'setup') return acceptCommand(replaceSetup(match, setup, nowMs));
   const { halves, halfLengthSec } = setup;
   if (halves !== match.halves) {
-    if (hasExtraTime(match) || match.shootout) return refuseCommand('halvesFixedByExtraTime');
+    const isExtended = match.halfLengthsSec.length > match.halves || match.shootout;
+    if (isExtended) return refuseCommand('halvesFixedByExtraTime');
     if (halves < match.currentHalf) return refuseCommand('halvesBelowCurrent');
   }
   // A half that is already longer than the new length keeps the length it was played under.

@@ -31,7 +31,9 @@ export interface LoggedMatch {
 
 export const EMPTY_UNDO_LOG: UndoLog = { applied: [], undone: [] };
 
+/** Returns log itself for a transaction that changed nothing. */
 export function recordTransaction(log: UndoLog, transaction: Transaction): UndoLog {
+  if (transaction.before === transaction.after) return log;
   return { applied: [...log.applied, transaction].slice(-MAX_LOG_LENGTH), undone: [] };
 }
 

@@ -5,6 +5,7 @@ export const events = {
   miss: 'Missed shot',
   save: 'Save',
   twoMin: '2 min',
+  oneMin: '1 min',
   yellow: 'Yellow card',
   red: 'Red card',
   oppGoal: 'Opposition goal',
