@@ -1,17 +1,21 @@
 import type { i18n as I18n } from 'i18next';
 
+import { getElapsedSec } from '@/domain/match/clock';
 import type { Acceptance, Refusal } from '@/domain/match/commandResult';
 import { applyCommand, type Command } from '@/domain/match/commands';
 import type { Match } from '@/domain/match/match';
 import {
   findUndoTransaction,
   type LoggedMatch,
+  needsUndoConfirmation,
   recordTransaction,
   redoTransaction,
   type Transaction,
   undoTransaction,
 } from '@/domain/match/undo';
-import { describeRefusal, describeTransaction } from '@/locales/matchLabels';
+import { joinParts } from '@/locales/formatters';
+import { describeRefusal } from '@/locales/matchLabels';
+import { describeCorrectionEffects, describeTransaction } from '@/locales/stepLabels';
 import { playHaptic } from '@/services/haptics';
 
 import type { DataStore } from './dataStore';
@@ -22,6 +26,8 @@ import type { Toast, ToastStore } from './toastStore';
 /** Returns true if it has shown refusal itself, such as beside a form field. */
 export type RefusalHandler = (refusal: Refusal, message: string) => boolean;
 
+const STOP_AND_RESUME_TYPES: Command['type'][] = ['stop', 'callTimeout', 'resume'];
+
 /** The one path by which the coach's actions change a match. */
 export function createMatchActions(
   data: DataStore,
@@ -30,15 +36,27 @@ export function createMatchActions(
   { t }: I18n,
 ) {
   const getLoggedMatch = (matchId: string) => selectLoggedMatch(data.getState(), matchId);
+  // The step of the latest runCommand; null if that command changed nothing.
+  let latestStep: Transaction | null = null;
+  const undoQuestionListeners = new Set<(transaction: Transaction) => void>();
+
+  // A restore, a merge or a deleted team changes a match without a command.
+  let previousLogs = data.getState().undoLogs;
+  data.subscribe(() => {
+    const { undoLogs } = data.getState();
+    const matchId = toasts.getState()?.matchId;
+    if (matchId && undoLogs[matchId] !== previousLogs[matchId]) toasts.retireToasts();
+    previousLogs = undoLogs;
+  });
 
   function commitMatch({ match, log }: LoggedMatch): void {
     toasts.retireToasts();
     data.setMatch(match.id, match, log);
   }
 
-  function reportRefusal(message: string): void {
+  function reportRefusal(message: string, matchId?: string): void {
     playHaptic('refused');
-    toasts.showToast({ message, isError: true });
+    toasts.showToast({ message, matchId, isError: true });
   }
 
   /** Returns null after a refusal, which is shown in a toast unless handleRefusal shows it. */
@@ -50,45 +68,66 @@ export function createMatchActions(
     const appliedAtMs = ticker.syncTime();
     const { match: before, log } = getLoggedMatch(matchId);
     const result = applyCommand(before, command, appliedAtMs);
+    latestStep = null;
     if (!result.ok) {
       const message = describeRefusal(t, before, result);
-      if (!handleRefusal?.(result, message) && message) reportRefusal(message);
+      if (!handleRefusal?.(result, message) && message) reportRefusal(message, matchId);
       return null;
     }
-    const transaction = {
+    if (result.match === before) return result;
+    latestStep = {
       command,
       before,
       after: result.match,
       events: result.events,
       appliedAtMs,
     };
-    commitMatch({ match: result.match, log: recordTransaction(log, transaction) });
+    const toast = toasts.getCurrentToast();
+    commitMatch({ match: result.match, log: recordTransaction(log, latestStep) });
+    const isActionValid =
+      toast?.matchId === matchId &&
+      toast.action?.isClockIndependent &&
+      STOP_AND_RESUME_TYPES.includes(command.type);
+    // Its Undo is dropped, because the step that it names is no longer the latest.
+    if (isActionValid) toasts.showToast({ ...toast, onUndo: undefined });
     return result;
   }
 
-  function findUndoStep(matchId: string): Transaction | null {
-    const nowMs = ticker.syncTime();
-    return findUndoTransaction(getLoggedMatch(matchId), nowMs);
-  }
-
-  /** Shows a toast whose Undo reverses the latest action. message defaults to that action's name. */
+  /** Follows runCommand with a toast whose Undo reverses it. message defaults to the step's name. */
   function showUndoToast(matchId: string, toast: Partial<Toast> = {}): void {
-    const message =
-      toast.message ?? describeTransaction(t, getLoggedMatch(matchId).log.applied.at(-1)!);
-    toasts.showToast({ ...toast, message, onUndo: () => undoStep(matchId) });
+    if (!latestStep) return;
+    const message = toast.message ?? describeTransaction(t, latestStep);
+    toasts.showToast({ ...toast, message, matchId, onUndo: () => undoStep(matchId) });
   }
 
-  function getRedoAction(matchId: string): Toast['action'] {
-    if (getLoggedMatch(matchId).log.undone.length === 0) return undefined;
-    return { label: t('live.redo'), onPress: () => redoStep(matchId) };
+  /** As showUndoToast, after a correction: always if isTyped, otherwise only if it had effects. */
+  function showCorrectionToast(matchId: string, isTyped = false): void {
+    if (!latestStep) return;
+    const effects = describeCorrectionEffects(t, latestStep);
+    if (!effects && !isTyped) return;
+    showUndoToast(matchId, { message: joinParts(describeTransaction(t, latestStep), effects) });
   }
 
-  function undoStep(matchId: string): void {
-    const transaction = findUndoStep(matchId);
-    if (!transaction) return toasts.showToast({ message: t('live.nothingToUndo') });
+  /** Redo is the only button, so that repeated taps on it never reach an Undo. */
+  function showRedoToast(matchId: string, message: string): void {
+    const canRedo = getLoggedMatch(matchId).log.undone.length > 0;
+    const action = { label: t('live.redo'), onPress: () => redoStep(matchId) };
+    toasts.showToast({ message, matchId, action: canRedo ? action : undefined });
+  }
+
+  /** A step that needs confirmation is passed to subscribeToUndoQuestions until isConfirmed. */
+  function undoStep(matchId: string, isConfirmed = false): void {
+    const nowMs = ticker.syncTime();
+    const loggedMatch = getLoggedMatch(matchId);
+    const transaction = findUndoTransaction(loggedMatch, nowMs);
+    if (!transaction) return showRedoToast(matchId, t('live.nothingToUndo'));
+    if (!isConfirmed && needsUndoConfirmation(transaction, nowMs)) {
+      return [...undoQuestionListeners].at(-1)?.(transaction);
+    }
     const message = t('live.undone', { action: describeTransaction(t, transaction) });
-    commitMatch(undoTransaction(getLoggedMatch(matchId).log, transaction));
-    toasts.showToast({ message, action: getRedoAction(matchId) });
+    commitMatch(undoTransaction(loggedMatch.log, transaction));
+    playHaptic('accepted');
+    showRedoToast(matchId, message);
   }
 
   function redoStep(matchId: string): void {
@@ -96,8 +135,10 @@ export function createMatchActions(
     const { log } = getLoggedMatch(matchId);
     const transaction = log.undone.at(-1);
     if (!transaction) return;
+    const message = t('live.redone', { action: describeTransaction(t, transaction) });
     commitMatch(redoTransaction(log, transaction));
-    showUndoToast(matchId, { action: getRedoAction(matchId) });
+    playHaptic('accepted');
+    showRedoToast(matchId, message);
   }
 
   return {
@@ -107,10 +148,24 @@ export function createMatchActions(
       toasts.retireToasts();
       data.setMatch(matchId, null);
     },
+    /** Returns the clock's reading at the device's time, for an event handler. */
+    readClockSec(matchId: string): number {
+      const nowMs = ticker.syncTime();
+      return getElapsedSec(getLoggedMatch(matchId).match, nowMs);
+    },
+    /** Hides the toast of any other match, whose buttons would seem to act on matchId. */
+    retireOtherToasts(matchId: string): void {
+      if ((toasts.getState()?.matchId ?? matchId) !== matchId) toasts.retireToasts();
+    },
+    /** The latest listener asks the question. Returns the function that unsubscribes. */
+    subscribeToUndoQuestions(listener: (transaction: Transaction) => void): () => void {
+      undoQuestionListeners.add(listener);
+      return () => void undoQuestionListeners.delete(listener);
+    },
     runCommand,
     reportRefusal,
     showUndoToast,
-    findUndoStep,
+    showCorrectionToast,
     undoStep,
     redoStep,
   };

@@ -31,23 +31,32 @@ export function createTicker(
     replay: getCachedReplay(match, nowMs),
   });
 
+  let today = { epochMinute: NaN, date: '' };
+
+  /** Formats the date once a minute; every time zone's midnight falls on a whole minute. */
+  function getToday(nowMs: number): string {
+    const epochMinute = Math.floor(nowMs / 60_000);
+    if (today.epochMinute !== epochMinute) today = { epochMinute, date: formatLocalDate(nowMs) };
+    return today.date;
+  }
+
   function syncTime(): number {
     const previousMs = data.getState().nowMs;
     const nowMs = Date.now();
+    const date = getToday(nowMs);
+    const matches = selectUnfinishedMatches(data.getState());
     // Sampled before setNowMs, whose subscribers replace the cached replay of previousMs.
-    const samples = selectUnfinishedMatches(data.getState()).map((match) => ({
-      match,
-      previous:
-        nowMs - previousMs >= getTickDelayMs(match, previousMs) && sampleMatch(match, previousMs),
-    }));
+    const samples = matches
+      .filter((match) => nowMs - previousMs >= getTickDelayMs(match, previousMs))
+      .map((match) => ({ match, previous: sampleMatch(match, previousMs) }));
     data.setNowMs(nowMs);
+    const syncMatch = (match: Match) => syncMatchDate(resyncClock(match, previousMs, nowMs), date);
+    for (const match of matches) {
+      if (syncMatch(match) !== match) data.transformMatch(match.id, syncMatch);
+    }
     for (const { match, previous } of samples) {
-      data.transformMatch(match.id, (record) =>
-        syncMatchDate(resyncClock(record, previousMs, nowMs), formatLocalDate(nowMs)),
-      );
-      if (previous) {
-        for (const alert of getAlerts(match, previous, sampleMatch(match, nowMs)))
-          onAlert(alert, match);
+      for (const alert of getAlerts(match, previous, sampleMatch(match, nowMs))) {
+        onAlert(alert, match);
       }
     }
     return nowMs;

@@ -7,46 +7,80 @@ const LONG_DURATION_MS = 7000;
 
 export interface ToastAction {
   label: string;
+  /** The action is offered again after Stop, Timeout or Resume. */
+  isClockIndependent?: boolean;
   onPress(): void;
 }
 
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** The match whose next change outdates the toast. */
+  matchId?: string;
   action?: ToastAction;
   onUndo?(): void;
 }
 
+type Announcement = Pick<Toast, 'message' | 'isError'>;
+
 export type ToastStore = ReturnType<typeof createToastStore>;
 
-/** Holds the one visible toast; a new toast replaces it. */
+/**
+ * Holds the one visible toast. A new toast replaces the previous one, whereas an announcement is
+ * shown for its whole duration, above the text of whichever toast is current.
+ */
 export function createToastStore() {
   const store = createStore<Toast | null>(null);
+  const pressedToast = createStore<Toast | null>(null);
+  let currentToast: Toast | null = null;
+  const announcements: Announcement[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishToast(): void {
+    if (announcements.length === 0) return store.setState(currentToast);
+    const parts = announcements.concat(currentToast ?? []);
+    store.setState({
+      ...currentToast,
+      message: parts.map((part) => part.message).join('\n'),
+      isError: parts.some((part) => part.isError),
+    });
+  }
 
   function hideToast(): void {
     clearTimeout(timer);
-    store.setState(null);
+    currentToast = null;
+    publishToast();
   }
-
-  function showToast(toast: Toast): void {
-    clearTimeout(timer);
-    const isLong = toast.isError || toast.action || toast.onUndo;
-    timer = setTimeout(hideToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
-    store.setState(toast);
-    AccessibilityInfo.announceForAccessibility(toast.message);
-  }
-
-  const pressedToast = createStore<Toast | null>(null);
 
   return {
     ...store,
-    showToast,
     hideToast,
+    /** Returns the toast without the announcements. */
+    getCurrentToast: () => currentToast,
+    showToast(toast: Toast): void {
+      clearTimeout(timer);
+      const isLong = toast.isError || toast.action || toast.onUndo;
+      timer = setTimeout(hideToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
+      currentToast = toast;
+      publishToast();
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    },
+    /** For a message that no tap of the coach caused, and that no tap may remove. */
+    showAnnouncement(announcement: Announcement): void {
+      setTimeout(() => {
+        announcements.shift();
+        publishToast();
+      }, LONG_DURATION_MS);
+      announcements.push(announcement);
+      publishToast();
+      AccessibilityInfo.announceForAccessibility(store.getState()!.message);
+    },
     /** The toast whose button was pressed last. */
     pressedToast,
-    /** Hides a toast whose buttons a change of the data has outdated. */
-    retireToasts: hideToast,
+    /** Hides a toast that a change of the data has outdated: one with a button or a matchId. */
+    retireToasts(): void {
+      if (currentToast?.matchId || currentToast?.action || currentToast?.onUndo) hideToast();
+    },
     /** Hides the toast because one of its buttons was pressed. */
     pressToast(): void {
       pressedToast.setState(store.getState());

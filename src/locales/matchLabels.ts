@@ -1,17 +1,16 @@
-import type { ParseKeys, TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 
 import { getSlotIds, type SlotId } from '@/domain/formations/formation';
+import type { ClockPhase } from '@/domain/match/clock';
 import type { Refusal } from '@/domain/match/commandResult';
-import type { Command } from '@/domain/match/commands';
 import { findRosterEntry, type Match } from '@/domain/match/match';
-import { getPeriod } from '@/domain/match/periods';
+import { getPeriod, isLastHalf } from '@/domain/match/periods';
 import type { TimelineEntry } from '@/domain/match/replay';
-import { getCachedReplay } from '@/domain/match/replayCache';
-import type { Transaction } from '@/domain/match/undo';
 import { formatPlayer } from '@/domain/squad/player';
 import type { Team } from '@/domain/teams/team';
 import { formatDuration } from '@/domain/time';
 
+import { getEventLabel } from './eventLabels';
 import { joinParts } from './formatters';
 
 export function getOpponentLabel(t: TFunction, { opponent }: Match): string {
@@ -30,6 +29,21 @@ export function getTeamLabel(t: TFunction, { name }: Team): string {
 export function getHalfLabel(t: TFunction, match: Pick<Match, 'halves'>, half: number): string {
   const { kind, number } = getPeriod(match, half);
   return t(`match.${kind}`, { half: number });
+}
+
+/** Only the break between two halves is half-time. */
+const isHalfTimeAfter = ({ halves }: Match, half: number) => halves === 2 && half === 1;
+
+/** Names the end of the current half: "Half-time", "Break" or "Full-time". */
+export function getEndLabel(t: TFunction, match: Match): string {
+  if (isLastHalf(match)) return t('live.fullTime');
+  return t(isHalfTimeAfter(match, match.currentHalf) ? 'live.halfTime' : 'phases.break');
+}
+
+export function getPhaseLabel(t: TFunction, match: Match, phase: ClockPhase = match.state): string {
+  if (match.shootout && phase !== 'finished') return t('live.shootout');
+  const isBreak = phase === 'halftime' && !isHalfTimeAfter(match, match.currentHalf - 1);
+  return t(`phases.${isBreak ? 'break' : phase}`);
 }
 
 export function getSlotLabel(t: TFunction, slotId: SlotId): string {
@@ -68,61 +82,9 @@ export function describePlayers(
 }
 
 export function describeEntry(t: TFunction, match: Match, entry: TimelineEntry): string {
-  return joinParts(t(`events.${entry.event.type}`), describePlayers(t, match, entry));
+  return joinParts(getEventLabel(t, match, entry.event.type), describePlayers(t, match, entry));
 }
 
 export function describeTimeout(t: TFunction, remainingSec: number): string {
   return `${t('phases.timeout')} ${formatDuration(remainingSec)}`;
-}
-
-/** A null label names the command by its events. */
-const COMMAND_LABEL_KEYS = {
-  start: 'live.start',
-  stop: 'live.stop',
-  resume: 'live.resume',
-  callTimeout: null,
-  endHalf: 'live.halfTime',
-  endMatch: 'live.endMatch',
-  returnToPreviousHalf: 'live.previousHalf',
-  reopen: 'match.reopen',
-  adjustClock: 'live.clockChange',
-  setHalfDuration: 'live.clockChange',
-  confirmOvertime: 'live.clockChange',
-  addExtraTime: 'live.extraTime',
-  startShootout: 'live.shootout',
-  logThrow: 'live.shootout',
-  editThrow: 'live.shootout',
-  deleteThrow: 'live.shootout',
-  setFirstSide: 'live.shootout',
-  removeShootout: 'live.shootout',
-  movePlayer: null,
-  movePlayers: null,
-  moveSlot: 'live.slotMoved',
-  setFormation: 'setup.formation',
-  setRotation: 'rotation.title',
-  logEvent: null,
-  addEvent: null,
-  logArrival: null,
-  logDeparture: null,
-  batch: null,
-  editEvent: 'timeline.editEvent',
-  retimeEvents: 'timeline.editEvent',
-  deleteEvent: 'common.delete',
-  deleteEvents: 'common.delete',
-  markAbsent: 'match.markAbsent',
-  setShirtNumber: 'match.changeNumber',
-  updateSetup: 'match.edit',
-} as const satisfies Record<Command['type'], ParseKeys | null>;
-
-export function describeTransaction(
-  t: TFunction,
-  { command, after, events, appliedAtMs }: Transaction,
-): string {
-  const labelKey = command && COMMAND_LABEL_KEYS[command.type];
-  if (labelKey) return t(labelKey);
-  if (events.length > 1) return t('timeline.substitutionCount', { count: events.length });
-  const entry = getCachedReplay(after, appliedAtMs).entries.find(
-    ({ event }) => event.id === events[0]?.id,
-  );
-  return entry ? describeEntry(t, after, entry) : t('setup.startingLineup');
 }

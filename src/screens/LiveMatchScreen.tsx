@@ -1,48 +1,37 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect } from 'react';
-import { AppState, View } from 'react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 
+import { useOvertimeCheck } from '@/components/clock/useOvertimeCheck';
 import { Board } from '@/components/live/Board';
 import { LiveMenu } from '@/components/live/LiveMenu';
-import { useEndHalf } from '@/components/live/useEndHalf';
-import { getMatchTitle } from '@/locales/matchLabels';
 import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
 import { UndoButton } from '@/components/match/UndoButton';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import type { ScreenProps } from '@/context/routes';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMatchValue } from '@/hooks/useMatch';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import type { ScreenProps } from '@/context/routes';
+import { getMatchTitle } from '@/locales/matchLabels';
 
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
   const { openOverlay } = useActions();
-  const offerTrimIfExcessive = useStableCallback(useEndHalf(matchId).offerTrimIfExcessive);
   const [size, handleLayout] = useLayoutSize();
   const opponent = useMatchValue(matchId, (match) => match.opponent);
-  const isFinished = useMatchValue(matchId, (match) => match.state === 'finished');
+  const nextRouteName = useMatchValue(matchId, ({ state, shootout }) =>
+    state === 'finished' ? 'Summary' : shootout && 'Shootout',
+  );
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useOvertimeCheck(matchId);
 
   useEffect(() => {
-    if (isFinished) navigation.replace('Summary', { matchId });
-  }, [isFinished, matchId, navigation]);
-
-  useEffect(offerTrimIfExcessive, [offerTrimIfExcessive]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = AppState.addEventListener('change', (status) => {
-        if (status === 'active') offerTrimIfExcessive();
-      });
-      return () => subscription.remove();
-    }, [offerTrimIfExcessive]),
-  );
+    if (nextRouteName) navigation.replace(nextRouteName, { matchId });
+  }, [nextRouteName, matchId, navigation]);
 
   return (
     <Screen

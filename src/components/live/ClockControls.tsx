@@ -26,6 +26,7 @@ export const ClockControls = memo(function ClockControls({
     matchId,
     (match) => TOGGLE_TYPES.find((type) => isClockCommandAllowed(type, match)) ?? 'start',
   );
+  const isScoreKept = useMatchValue(matchId, (match) => match.isScoreKept);
   const isStacked = rect.height > rect.width / 2;
   return (
     <View style={[styles.controls, !isStacked && styles.row, rect]}>
@@ -40,6 +41,7 @@ export const ClockControls = memo(function ClockControls({
       />
       <Button
         testID="toggle-clock"
+        ignoresDoubleTap
         isCompact
         variant={toggleType === 'stop' ? 'primary' : 'solid'}
         icon={toggleType === 'stop' ? PauseIcon : PlayIcon}
@@ -47,15 +49,18 @@ export const ClockControls = memo(function ClockControls({
         onPress={() => runLiveCommand({ type: toggleType })}
         style={layout.fill}
       />
-      <Button
-        testID="log-opponent-goal"
-        isCompact
-        variant="opponent"
-        icon={PlusIcon}
-        label={t('live.oppGoal')}
-        onPress={() => runLiveCommand({ type: 'logEvent', details: { type: 'oppGoal' } })}
-        style={layout.fill}
-      />
+      {isScoreKept && (
+        <Button
+          testID="log-opponent-goal"
+          ignoresDoubleTap
+          isCompact
+          variant="opponent"
+          icon={PlusIcon}
+          label={t('live.oppGoal')}
+          onPress={() => runLiveCommand({ type: 'logEvent', details: { type: 'oppGoal' } })}
+          style={layout.fill}
+        />
+      )}
     </View>
   );
 });

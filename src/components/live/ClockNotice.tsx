@@ -11,11 +11,12 @@ import type { Match } from '@/domain/match/match';
 import { formatScore } from '@/domain/match/replay';
 import { getCachedReplay } from '@/domain/match/replayCache';
 import { formatPlayer } from '@/domain/squad/player';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
+import { describeTimeout, getPhaseLabel } from '@/locales/matchLabels';
 import { colors, spacing } from '@/theme';
 
-import { describeTimeout } from '@/locales/matchLabels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { PHASE_STYLES } from './phaseStyles';
@@ -45,7 +46,9 @@ function getHeadline(t: TFunction, match: Match, nowMs: number): string {
     case 'overtime':
       return `${t('phases.overtime')} +${formatDuration(getOvertimeSec(match, nowMs))}`;
     case 'halftime':
-      return `${t('phases.halftime')} ${formatScore(getCachedReplay(match, nowMs))}`;
+      return match.isScoreKept
+        ? `${getPhaseLabel(t, match)} ${formatScore(getCachedReplay(match, nowMs))}`
+        : getPhaseLabel(t, match);
     default:
       return '';
   }
@@ -63,11 +66,11 @@ function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
 
 function LeastPlayed({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const players = useReplayValue(matchId, (replay) =>
-    getLeastPlayed(replay.players, LEAST_PLAYED_COUNT)
-      .map(({ shirtNumber, name }) => formatPlayer({ shirtNumber, name: name.split(' ')[0]! }))
-      .join(', '),
-  );
+  const { players: allPlayers } = useReplayValue(matchId, (replay) => replay);
+  const names = getShortNames(allPlayers);
+  const players = getLeastPlayed(allPlayers, LEAST_PLAYED_COUNT)
+    .map(({ shirtNumber, playerId }) => formatPlayer({ shirtNumber, name: names.get(playerId)! }))
+    .join(', ');
   return (
     <AppText
       testID="least-played"

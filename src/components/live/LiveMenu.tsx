@@ -1,11 +1,24 @@
-import { useActions } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { getElapsedSec, isHalfInProgress } from '@/domain/match/clock';
+import { isHalfInProgress } from '@/domain/match/clock';
+import { isClockCommandAllowed } from '@/domain/match/clockCommands';
+import { getPeriod } from '@/domain/match/periods';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type MatchProps, useMatch } from '@/hooks/useMatch';
+import { describeTransaction } from '@/locales/stepLabels';
 
-import { TimeSheet } from '../match/TimeSheet';
+import { PreviousHalfDialog } from '../clock/PreviousHalfDialog';
+import { SetClockSheet } from '../clock/SetClockSheet';
 import { useMatchMenuItems } from '../match/useMatchMenuItems';
-import { ClockIcon, FlagIcon, RotateCcwIcon, UserPlusIcon } from '../ui/icons';
+import {
+  ClockIcon,
+  FlagIcon,
+  RedoIcon,
+  RepeatIcon,
+  RotateCcwIcon,
+  TimerIcon,
+  UserPlusIcon,
+} from '../ui/icons';
 import { MenuSheet } from '../ui/MenuSheet';
 import { ArrivalSheet } from './ArrivalSheet';
 import { useEndHalf } from './useEndHalf';
@@ -13,34 +26,47 @@ import { useLiveCommands } from './useLiveCommands';
 
 export function LiveMenu({ matchId }: MatchProps) {
   const { t } = useLocale();
-  const { openOverlay, getMatch, syncTime } = useActions();
+  const { openOverlay, readClockSec, redoStep } = useActions();
+  const navigation = useAppNavigation();
   const { runLiveCommand } = useLiveCommands(matchId);
   const { requestEnd } = useEndHalf(matchId);
   const getCommonItems = useMatchMenuItems();
   const match = useMatch(matchId);
+  const undoneStep = useData((state) => state.undoLogs[matchId]?.undone.at(-1));
   const isStarted = match.state !== 'setup';
+  const isAfterHalf = getPeriod(match, match.currentHalf - 1).kind === 'half';
 
-  function readClockSec(): number {
-    const nowMs = syncTime();
-    return getElapsedSec(getMatch(matchId), nowMs);
+  function requestPreviousHalf(): void {
+    const runReturn = () => void runLiveCommand({ type: 'returnToPreviousHalf' });
+    if (match.state === 'halftime') return runReturn();
+    openOverlay(<PreviousHalfDialog match={match} onConfirm={runReturn} />);
   }
-
-  const openClockSheet = () =>
-    openOverlay(
-      <TimeSheet
-        title={t('live.setClock')}
-        initialSec={readClockSec()}
-        onSave={(clockSec) =>
-          runLiveCommand({ type: 'adjustClock', deltaSec: clockSec - readClockSec() })
-        }
-      />,
-    );
 
   return (
     <MenuSheet
       title={t('match.menu')}
       items={[
-        isStarted && {
+        !!undoneStep && {
+          testID: 'redo',
+          icon: RedoIcon,
+          title: t('live.redo'),
+          caption: describeTransaction(t, undoneStep),
+          onPress: () => redoStep(matchId),
+        },
+        isStarted &&
+          match.isScoreKept && {
+            testID: 'log-opponent-suspension',
+            icon: TimerIcon,
+            title: t('events.oppTwoMin'),
+            onPress: () => runLiveCommand({ type: 'logEvent', details: { type: 'oppTwoMin' } }),
+          },
+        {
+          testID: 'menu-rotation',
+          icon: RepeatIcon,
+          title: t('rotation.title'),
+          onPress: () => navigation.navigate('Rotation', { matchId }),
+        },
+        (isStarted || match.roster.some((entry) => entry.isLateArrival)) && {
           testID: 'late-arrival',
           icon: UserPlusIcon,
           title: t('live.lateArrival'),
@@ -50,13 +76,14 @@ export function LiveMenu({ matchId }: MatchProps) {
           testID: 'set-clock',
           icon: ClockIcon,
           title: t('live.setClock'),
-          onPress: openClockSheet,
+          onPress: () =>
+            openOverlay(<SetClockSheet matchId={matchId} initialSec={readClockSec(matchId)} />),
         },
-        match.state === 'halftime' && {
+        isClockCommandAllowed('returnToPreviousHalf', match) && {
           testID: 'previous-half',
           icon: RotateCcwIcon,
-          title: t('live.previousHalf'),
-          onPress: () => runLiveCommand({ type: 'returnToPreviousHalf' }),
+          title: t(isAfterHalf ? 'live.previousHalf' : 'live.previousPeriod'),
+          onPress: requestPreviousHalf,
         },
         isStarted && {
           testID: 'end-match',

@@ -3,18 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
+import { formatHalfLength } from '@/domain/forms/fields';
 import {
   getClockPhase,
   getElapsedSec,
   getTimeoutRemainingSec,
   isHalfInProgress,
 } from '@/domain/match/clock';
-import { formatClock } from '@/domain/time';
+import { getHalfLengthSec, getPeriod } from '@/domain/match/periods';
+import { getCachedReplay } from '@/domain/match/replayCache';
+import { formatClock, formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
+import { describeTimeout, getHalfLabel } from '@/locales/matchLabels';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
-import { describeTimeout } from '@/locales/matchLabels';
 import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
@@ -62,32 +65,63 @@ function Digits({
   );
 }
 
-function Caption({ children }: { children: string }) {
+function Caption(props: AppTextProps) {
   return (
     <AppText
       variant="caption"
       numberOfLines={1}
       maxFontSizeMultiplier={fontScaleLimits.fixed}
       style={layout.centeredText}
-    >
-      {children}
-    </AppText>
+      {...props}
+    />
   );
 }
 
-/** Repeats a timeout's countdown, since the toasts of substitutions cover the court's notice. */
 function ClockCaption({ matchId }: MatchProps) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const half = useMatchValue(matchId, (match) => match.currentHalf);
   const halves = useMatchValue(matchId, (match) => match.halves);
-  const minutes = useMatchValue(matchId, (match) => match.halfLengthSec / 60);
+  const lengthSec = useMatchValue(matchId, (match) => getHalfLengthSec(match));
   const timeoutSec = useMatchValue(matchId, getTimeoutRemainingSec);
-  return (
-    <Caption>
-      {timeoutSec > 0
-        ? describeTimeout(t, timeoutSec)
-        : t('live.halfOf', { half, halves, minutes })}
+  const totalSec = useMatchValue(matchId, (match, nowMs) =>
+    match.currentHalf > 1 ? getCachedReplay(match, nowMs).matchSec : null,
+  );
+  const halfLabel = getHalfLabel(t, { halves }, half);
+
+  function getText(): string {
+    // Repeated here, since the toasts of substitutions cover the court's notice.
+    if (timeoutSec > 0) return describeTimeout(t, timeoutSec);
+    if (totalSec !== null)
+      return t('live.totalTime', { half: halfLabel, time: formatClock(totalSec) });
+    const isPeriod = getPeriod({ halves }, half).kind === 'period';
+    const minutes = formatHalfLength(lengthSec, language);
+    return t(isPeriod ? 'live.periodOf' : 'live.halfOf', { half, halves, minutes });
+  }
+
+  return <Caption testID="clock-caption">{getText()}</Caption>;
+}
+
+/** Counts down the opposition's suspension that ends first; "2×" gives their number if several. */
+function OpponentCaption({ matchId }: MatchProps) {
+  const { t } = useLocale();
+  const countdown = useMatchValue(matchId, (match, nowMs) => {
+    const remainingSec = getCachedReplay(match, nowMs).oppSuspensionsSec;
+    if (remainingSec.length === 0) return null;
+    const prefix =
+      remainingSec.length > 1 ? `${remainingSec.length}×` : `${match.suspensionSec / 60}′`;
+    return `${prefix} ${formatDuration(remainingSec[0]!)}`;
+  });
+  return countdown ? (
+    <Caption
+      testID="opponent-suspension"
+      variant="smallLabel"
+      color="warning"
+      allowFontScaling={false}
+    >
+      {countdown}
     </Caption>
+  ) : (
+    <Caption>{t('live.them')}</Caption>
   );
 }
 
@@ -118,6 +152,7 @@ function TeamScore({
   return (
     <Tappable
       label={joinParts(`${t(`live.${name}`)} ${goalCount}`, t(`live.${action}`))}
+      ignoresDoubleTap
       onPress={onPress}
       style={{ width }}
     >
@@ -128,7 +163,7 @@ function TeamScore({
         width={width - spacing.small}
         height={height}
       />
-      <Caption>{t(`live.${name}`)}</Caption>
+      {team === 'own' ? <Caption>{t('live.us')}</Caption> : <OpponentCaption matchId={matchId} />}
     </Tappable>
   );
 }
@@ -137,8 +172,9 @@ export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps
   const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const isAdjustable = useMatchValue(matchId, isHalfInProgress);
+  const isScoreKept = useMatchValue(matchId, (match) => match.isScoreKept);
   const height = Math.max(sizes.touchTarget, Math.round(rect.height * 0.66));
-  const scoreProps = { matchId, height, width: Math.round(rect.width * 0.155) };
+  const scoreProps = { matchId, height, width: isScoreKept ? Math.round(rect.width * 0.155) : 0 };
   const buttonSide = Math.max(sizes.touchTarget, Math.round(height * 0.7));
   const clockWidth = rect.width - 2 * (scoreProps.width + buttonSide + spacing.tiny);
 
@@ -158,13 +194,15 @@ export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps
 
   return (
     <View style={[styles.row, styles.scoreboard, rect]}>
-      <TeamScore
-        team="own"
-        {...scoreProps}
-        onPress={() =>
-          runLiveCommand({ type: 'logEvent', details: { type: 'goal', playerId: null } })
-        }
-      />
+      {isScoreKept && (
+        <TeamScore
+          team="own"
+          {...scoreProps}
+          onPress={() =>
+            runLiveCommand({ type: 'logEvent', details: { type: 'goal', playerId: null } })
+          }
+        />
+      )}
       <View style={layout.fill}>
         <View style={styles.row}>
           {renderMinuteButton('subtract-minute', t('live.subtractMinute'), '−1′', -60)}
@@ -173,11 +211,13 @@ export const Scoreboard = memo(function Scoreboard({ matchId, rect }: MatchProps
         </View>
         <ClockCaption matchId={matchId} />
       </View>
-      <TeamScore
-        team="opponent"
-        {...scoreProps}
-        onPress={() => runLiveCommand({ type: 'logEvent', details: { type: 'oppGoal' } })}
-      />
+      {isScoreKept && (
+        <TeamScore
+          team="opponent"
+          {...scoreProps}
+          onPress={() => runLiveCommand({ type: 'logEvent', details: { type: 'oppGoal' } })}
+        />
+      )}
     </View>
   );
 });

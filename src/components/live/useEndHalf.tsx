@@ -1,70 +1,89 @@
-import { useRef } from 'react';
+import { useActions } from '@/context/appContext';
+import { getElapsedSec, shouldOfferTrim } from '@/domain/match/clock';
+import { type ClockCommand, isClockCommandAllowed } from '@/domain/match/clockCommands';
+import { isLastHalf } from '@/domain/match/periods';
+import { formatScore } from '@/domain/match/replay';
+import { getCachedReplay } from '@/domain/match/replayCache';
 
-import { useActions, useStores } from '@/context/appContext';
-import { useLocale } from '@/context/LocaleProvider';
-import { getElapsedSec, isOvertimeExcessive, shouldOfferTrim } from '@/domain/match/clock';
-import { isClockCommandAllowed } from '@/domain/match/clockCommands';
-import { getHalfLengthSec, isLastHalf } from '@/domain/match/periods';
-import { formatClock } from '@/domain/time';
-
-import { Dialog } from '../ui/Dialog';
+import { EndDialog, type TieBreak } from '../clock/EndDialog';
+import { ExtraTimeSheet } from '../clock/ExtraTimeSheet';
 import { useLiveCommands } from './useLiveCommands';
 
-type EndCommandType = 'endHalf' | 'endMatch';
+type EndCommand = Extract<ClockCommand, { isTrimmed?: boolean }>;
 
 /** The questions that precede the end of a half or of the match. */
 export function useEndHalf(matchId: string) {
-  const { t } = useLocale();
-  const { getMatch, openOverlay, syncTime } = useActions();
-  const { overlays } = useStores();
+  const { getMatch, openOverlay, readClockSec, syncTime } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const offeredHalf = useRef<number>(undefined);
-  const isFinal = (type: EndCommandType) => type === 'endMatch' || isLastHalf(getMatch(matchId));
+  const isFinal = ({ type }: EndCommand) =>
+    type === 'endMatch' || (type === 'endHalf' && isLastHalf(getMatch(matchId)));
 
-  function offerTrim(type: EndCommandType, nowMs: number, onKeep?: () => void): void {
+  /** Ends the half as of endedAtMs, so that the time spent on a question is not playing time. */
+  function endHalfAt(endedAtMs: number, command: EndCommand, tieBreak?: TieBreak): void {
     const match = getMatch(matchId);
-    const elapsed = formatClock(getElapsedSec(match, nowMs));
-    const length = formatClock(getHalfLengthSec(match));
+    const elapsedSec = getElapsedSec(match, endedAtMs);
+
+    function keepTime(): void {
+      const deltaSec = elapsedSec - readClockSec(matchId);
+      runLiveCommand(
+        deltaSec < 0
+          ? { type: 'batch', commands: [{ type: 'adjustClock', deltaSec }, command] }
+          : command,
+      );
+    }
+
+    if (!shouldOfferTrim(match, endedAtMs)) return keepTime();
     openOverlay(
-      <Dialog
-        title={t(onKeep && isFinal(type) ? 'live.endTitle' : 'live.overtimeTitle')}
-        message={t('live.overtimeMessage', { elapsed, length })}
-        confirmLabel={t('live.endAt', { time: length })}
-        cancelLabel={t('live.keepTime', { time: elapsed })}
-        onConfirm={() => runLiveCommand({ type, isTrimmed: true })}
-        onCancel={onKeep}
+      <EndDialog
+        match={match}
+        isFinal={isFinal(command)}
+        overtime={{ elapsedSec, onKeep: keepTime }}
+        tieBreak={tieBreak}
+        onConfirm={() => runLiveCommand({ ...command, isTrimmed: true })}
       />,
     );
   }
 
-  function requestEnd(type: EndCommandType): void {
-    if (!isClockCommandAllowed(type, getMatch(matchId))) return;
+  function openExtraTimeSheet(): void {
     const nowMs = syncTime();
-    const runEnd = () => runLiveCommand({ type });
-    if (shouldOfferTrim(getMatch(matchId), nowMs)) return offerTrim(type, nowMs, runEnd);
-    if (!isFinal(type)) return runEnd();
     openOverlay(
-      <Dialog
-        title={t('live.endTitle')}
-        message={t('live.endMessage')}
-        confirmLabel={t('live.endMatch')}
-        onConfirm={runEnd}
+      <ExtraTimeSheet
+        match={getMatch(matchId)}
+        onSave={(extraTime) => endHalfAt(nowMs, { type: 'addExtraTime', ...extraTime })}
       />,
     );
   }
 
-  function offerTrimIfExcessive(): void {
-    const nowMs = syncTime();
+  function getTieBreak(nowMs: number): TieBreak | undefined {
     const match = getMatch(matchId);
-    if (
-      !isOvertimeExcessive(match, nowMs) ||
-      offeredHalf.current === match.currentHalf ||
-      overlays.getState()
-    )
+    const replay = getCachedReplay(match, nowMs);
+    if (replay.ownScore !== replay.oppScore || !isClockCommandAllowed('addExtraTime', match))
       return;
-    offeredHalf.current = match.currentHalf;
-    offerTrim('endHalf', nowMs);
+    return {
+      score: formatScore(replay),
+      onExtraTime: openExtraTimeSheet,
+      onShootout: () => endHalfAt(syncTime(), { type: 'startShootout' }),
+    };
   }
 
-  return { requestEnd, offerTrimIfExcessive };
+  function requestEnd(type: 'endHalf' | 'endMatch'): void {
+    const nowMs = syncTime();
+    const match = getMatch(matchId);
+    if (!isClockCommandAllowed(type, match)) return;
+    const command = { type };
+    const tieBreak = getTieBreak(nowMs);
+    if (!isFinal(command) || shouldOfferTrim(match, nowMs)) {
+      return endHalfAt(nowMs, command, tieBreak);
+    }
+    openOverlay(
+      <EndDialog
+        match={match}
+        isFinal
+        tieBreak={tieBreak}
+        onConfirm={() => endHalfAt(syncTime(), command)}
+      />,
+    );
+  }
+
+  return { requestEnd };
 }

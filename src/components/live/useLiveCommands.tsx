@@ -1,97 +1,58 @@
 import { useActions } from '@/context/appContext';
-import { selectUnfinishedMatches } from '@/context/selectors';
-import { useLocale } from '@/context/LocaleProvider';
-import type { ToastAction } from '@/context/toastStore';
-import type { Acceptance } from '@/domain/match/commandResult';
+import { getSlotIds } from '@/domain/formations/formation';
+import type { Acceptance, Refusal } from '@/domain/match/commandResult';
 import type { Command } from '@/domain/match/commands';
-import type { EventType, MatchEvent } from '@/domain/match/events';
-import type { Match } from '@/domain/match/match';
-import { findPlayerState } from '@/domain/match/replay';
-import { getCachedReplay } from '@/domain/match/replayCache';
 import { playHaptic } from '@/services/haptics';
 
-import { getMatchTitle } from '@/locales/matchLabels';
-import { ScorerSheet } from '../match/ScorerSheet';
+import { EmptySlotsDialog, StartAndLogDialog } from '../clock/StartDialogs';
+import { useCommandToast } from '../clock/useCommandToast';
+import { useForgottenClocks } from '../clock/useForgottenClocks';
 import { useRedCardPrompt } from '../match/useRedCardPrompt';
-import { Dialog } from '../ui/Dialog';
-import { SaveFormationSheet } from './SaveFormationSheet';
 
-const SHOT_TYPES: EventType[] = ['goal', 'sevenGoal', 'sevenMiss', 'miss', 'save', 'oppGoal'];
+function hasStart(command: Command): boolean {
+  return command.type === 'batch' ? command.commands.some(hasStart) : command.type === 'start';
+}
 
-/** Runs the commands of Live Match, each with its haptic signal, toast and follow-up prompt. */
+/** Runs the commands of Live Match, each with its haptic signal, toast and questions. */
 export function useLiveCommands(matchId: string) {
-  const { t } = useLocale();
   const app = useActions();
   const offerRedCard = useRedCardPrompt();
-  const getNowMs = () => app.getData().nowMs;
-  const createAction = (label: string, command: Command) => ({
-    label,
-    onPress: () => runLiveCommand(command),
-  });
+  const showCommandToast = useCommandToast(matchId);
+  const { checkOtherClocks } = useForgottenClocks();
 
-  function getEventAction(match: Match, event: MatchEvent): ToastAction | undefined {
-    if (
-      event.type === 'twoMin' &&
-      findPlayerState(getCachedReplay(match, getNowMs()), event.playerId)?.slotId
-    ) {
-      return createAction(t('live.moveToBench'), {
-        type: 'movePlayer',
-        playerId: event.playerId,
-        slotId: null,
-      });
-    }
-    if (
-      SHOT_TYPES.includes(event.type) &&
-      (match.state === 'paused' || match.state === 'timeout')
-    ) {
-      return createAction(t('live.resume'), { type: 'resume' });
-    }
-    if (event.type !== 'goal' || event.playerId !== null) return undefined;
-    return {
-      label: t('match.chooseScorer'),
-      onPress: () => app.openOverlay(<ScorerSheet matchId={matchId} eventId={event.id} />),
-    };
-  }
-
-  function showCommandToast({ type }: Command, { match, events: [event] }: Acceptance): void {
-    if (event && type !== 'callTimeout') {
-      app.showUndoToast(matchId, { action: getEventAction(match, event) });
-    } else if (type === 'endHalf' && match.state === 'halftime') {
-      app.showUndoToast(matchId, { message: t('live.halfEnded', { half: match.currentHalf - 1 }) });
-    } else if (type === 'moveSlot') {
-      const onPress = () => app.openOverlay(<SaveFormationSheet matchId={matchId} />);
-      app.showToast({
-        message: t('live.slotMoved'),
-        action: { label: t('live.saveFormation'), onPress },
-      });
-    }
-  }
-
-  function offerStoppingOtherClocks(): void {
-    const otherMatches = selectUnfinishedMatches(app.getData()).filter(
-      (match) => match.id !== matchId && match.state === 'running',
-    );
-    if (otherMatches.length === 0) return;
-    app.openOverlay(
-      <Dialog
-        title={t('live.otherRunningTitle')}
-        caption={otherMatches.map((match) => getMatchTitle(t, match)).join(', ')}
-        message={t('live.otherRunningMessage')}
-        confirmLabel={t('live.stopOther')}
-        cancelLabel={t('live.keepRunning')}
-        onConfirm={() => otherMatches.forEach(({ id }) => app.runCommand(id, { type: 'stop' }))}
-      />,
-    );
-  }
-
-  function runLiveCommand(command: Command): void {
+  /** Returns null if command was refused, or waits for the answer to a question. */
+  function runLiveCommand(command: Command, areEmptySlotsAccepted = false): Acceptance | null {
     const match = app.getMatch(matchId);
-    const result = app.runCommand(matchId, command);
-    if (!result) return;
+
+    function offerStart({ reason }: Refusal): boolean {
+      const isNotStarted = reason === 'matchNotStarted' || reason === 'halfNotStarted';
+      if (!isNotStarted || command.type !== 'logEvent') return false;
+      app.openOverlay(
+        <StartAndLogDialog
+          match={match}
+          onStart={() => runLiveCommand({ type: 'batch', commands: [{ type: 'start' }, command] })}
+          onLogInPreviousHalf={() => runLiveCommand({ ...command, isInPreviousHalf: true })}
+        />,
+      );
+      return true;
+    }
+
+    if (match.state === 'setup' && hasStart(command) && !areEmptySlotsAccepted) {
+      const slotIds = getSlotIds(match.format).filter((slotId) => !match.startingLineup[slotId]);
+      if (slotIds.length > 0) {
+        app.openOverlay(
+          <EmptySlotsDialog slotIds={slotIds} onStart={() => runLiveCommand(command, true)} />,
+        );
+        return null;
+      }
+    }
+    const result = app.runCommand(matchId, command, offerStart);
+    if (!result) return null;
     playHaptic('accepted');
-    showCommandToast(command, result);
+    showCommandToast(command, result, runLiveCommand);
+    if (match.state !== 'running' && result.match.state === 'running') checkOtherClocks(matchId);
     offerRedCard(match, result);
-    if (command.type === 'start' || command.type === 'resume') offerStoppingOtherClocks();
+    return result;
   }
 
   return { runLiveCommand, reportRefusal: app.reportRefusal };

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -49,11 +50,21 @@ interface TimeSheetProps {
   title: string;
   initialSec: number;
   isHalfDuration?: boolean;
+  /** Shown below the inputs while they have no error. */
+  children?: ReactNode;
+  onChange?(value: TimeText): void;
   onSave(totalSec: number): void;
 }
 
 /** Edits the clock or a half's duration. */
-export function TimeSheet({ title, initialSec, isHalfDuration, onSave }: TimeSheetProps) {
+export function TimeSheet({
+  title,
+  initialSec,
+  isHalfDuration,
+  children,
+  onChange,
+  onSave,
+}: TimeSheetProps) {
   const { t } = useLocale();
   const closeAndRun = useCloseAndRun();
   const createField = isHalfDuration ? createHalfDurationField : createTimeField;
@@ -75,12 +86,16 @@ export function TimeSheet({ title, initialSec, isHalfDuration, onSave }: TimeShe
             <TimeFields
               value={field.value}
               isInvalid={fieldState.invalid}
-              onChange={field.onChange}
+              onChange={(value) => {
+                field.onChange(value);
+                onChange?.(value);
+              }}
             />
           )}
         />
       </View>
       <FormError message={formState.errors.time?.message} />
+      {!formState.errors.time && children}
       <Button
         testID="save-time"
         variant="primary"

@@ -3,14 +3,14 @@ import { useLocale } from '@/context/LocaleProvider';
 import type { Acceptance } from '@/domain/match/commandResult';
 import { proposeRedCard } from '@/domain/match/sanctions';
 import type { Match } from '@/domain/match/match';
+import { getPlayerLabel } from '@/locales/matchLabels';
 
 import { Dialog } from '../ui/Dialog';
-import { getPlayerLabel } from '@/locales/matchLabels';
 
 /** Returns a function that offers the red card if result gave a player a third suspension. */
 export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) => void {
   const { t } = useLocale();
-  const { openOverlay, runCommand } = useActions();
+  const { openOverlay, runCommand, showUndoToast } = useActions();
   return (previousMatch, result) => {
     const draft = proposeRedCard(previousMatch, result);
     if (!draft) return;
@@ -22,7 +22,9 @@ export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) =
         confirmLabel={t('match.giveRedCard')}
         cancelLabel={t('match.keepSuspension')}
         isDestructive
-        onConfirm={() => runCommand(match.id, { type: 'addEvent', draft })}
+        onConfirm={() => {
+          if (runCommand(match.id, { type: 'addEvent', draft })) showUndoToast(match.id);
+        }}
       />,
     );
   };

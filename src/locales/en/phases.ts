@@ -6,5 +6,6 @@ export const phases = {
   timeoutExpired: 'Timeout over',
   overtime: 'Overtime',
   halftime: 'Half-time',
+  break: 'Break',
   finished: 'Full-time',
 } as const;
