@@ -186,6 +186,67 @@ test('a match with no goals leads with playing time and is not a draw', async ({
   await expect(app.getText(/drawn/)).toBeHidden();
 });
 
+test('the Summary leads to a goal without a scorer, and gives way when Full-time is undone', async ({
+  app,
+}) => {
+  await app.launchMatch(createStartedMatch([], { halves: 1 }), { nowMs: toEpochMs(1200) });
+  await app.tap('own-score', 'end-half', 'dialog-confirm');
+  await app.expectTexts({ 'review-events': '1 goal has no scorer' });
+  await app.tap('undo', 'end-half', 'dialog-confirm', 'review-events', 'undo', 'header-back');
+  await expect(app.getElement('board')).toBeVisible();
+});
+
+test('a player who never came is removed from a finished match', async ({ app }) => {
+  await app.launchMatch(createPlayedMatch({ playerCount: 11 }), AFTER_MATCH);
+  await expect(app.getText('Fair share 12:00')).toBeVisible();
+  await app.tap('match-menu', 'mark-absent', 'pick-player-11');
+  await expect(app.getText('Fair share 13:20')).toBeVisible();
+  await app.expectTexts({ 'summary-row-11': [] });
+  await app.expectCells('summary-row-1', { saves: '1', conceded: '1', saveRatio: '50%' });
+});
+
+test('extra time and a shoot-out are named, and the throws count for no player', async ({
+  app,
+}) => {
+  const match = createStartedMatch(
+    [
+      [750, { type: 'endHalf' }],
+      [800, { type: 'start' }],
+      [1550, { type: 'addExtraTime', periodCount: 1, lengthSec: 180 }],
+      [1600, { type: 'start' }],
+      [1630, createLogCommand('goal', 'p7')],
+      [1700, OPP_GOAL_COMMAND],
+      [1780, { type: 'startShootout' }],
+      [1800, { type: 'logThrow', isGoal: true, playerId: 'p7' }],
+      [1810, { type: 'logThrow', isGoal: false, playerId: null }],
+      [1820, { type: 'endMatch' }],
+    ],
+    { halfLengthSec: 750 },
+  );
+  await app.launchMatch(match, AFTER_MATCH);
+  await app.expectTexts({
+    'final-score': '1–1 (1–0)',
+    'extra-time-score': 'After extra time (0–0 at full-time)',
+    'open-shootout': 'Shoot-out 1–0',
+  });
+  await app.expectCells('summary-row-7', { goals: '1', court: '28:00' });
+});
+
+test('a team that keeps no score sees playing time and no zeros', async ({ app }) => {
+  await app.launchMatch(createMatchInState('finished', { isScoreKept: false }));
+  await app.expectTexts({ 'summary-row-1': '1 Ada5:000:00', 'final-score': [] });
+  await app.tap('header-back', 'tab-stats');
+  await app.expectCells('stats-row-1', { court: '5:00', bench: '0:00' });
+  await app.expectTexts({ 'sort-goals': [], 'sort-conceded': [] });
+  await app.tap('stats-row-1');
+  await app.expectTexts({
+    'total-in-goal': '5:00',
+    'total-goals': [],
+    'total-saves': [],
+    'form-chart': [],
+  });
+});
+
 test('deleting a match removes the toast whose buttons act on it', async ({ app }) => {
   await app.launchMatch(createStartedMatch());
   await app.tap('own-score', 'match-menu', 'delete-match', 'dialog-confirm');
@@ -237,7 +298,7 @@ test.describe('Stats', () => {
     await app.tap('sort-shooting');
     await app.expectRows('cell-shooting', ['50%', '100%', ...dashes]);
     const courtTimes = [
-      ...Array<string>(4).fill('1:00 h'),
+      ...Array<string>(4).fill('60:00'),
       '45:00',
       ...Array<string>(4).fill('30:00'),
       '15:00',
@@ -255,6 +316,36 @@ test.describe('Stats', () => {
     await app.getElement('sort-red').scrollIntoViewIfNeeded();
     await expect(app.getElement('more-columns')).toHaveCSS('opacity', '0');
     await expect.poll(async () => (await app.getText('7 Sam').boundingBox())!.x).toBe(nameBox!.x);
+  });
+
+  test('the period survives a restart, and the player card follows it', async ({ app, page }) => {
+    await app.tap('period-fromDate');
+    await page.reload();
+    await app.tap('tab-stats', 'stats-row-7');
+    await app.expectTexts({
+      'period-fromDate': 'From 1 Aug 2024',
+      'player-appearances': '2 matches · 2 starts',
+      'played-minutes': '10 min',
+      'fair-minutes': 'of a fair 27',
+      'total-deficit': '16:40 owed',
+      'total-goals': '2',
+      'player-match-row': [/Today.*5:00/, /10 Jan.*5:00/],
+    });
+    await app.tap('player-match-row');
+    await app.expectTexts({ 'final-score': '2–1', 'playing-time-7': /5:00\s−8:20$/ });
+  });
+
+  test('sorting scrolls to the top, and shirt-number order can be restored', async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await expect(app.getElement('sort-share')).toBeInViewport({ ratio: 1 });
+    await app.getElement('stats-row-10').scrollIntoViewIfNeeded();
+    await app.tap('sort-goals');
+    await expect(app.getText('7 Sam')).toBeInViewport({ ratio: 1 });
+    await app.tap('sort-number');
+    await app.expectRows('cell-goals', [...'0000003030']);
   });
 
   test('the filters select started matches by date', async ({ app }) => {

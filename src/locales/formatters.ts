@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next';
 import { formatDuration, formatHoursAndMinutes } from '@/domain/time';
 
 export const NO_VALUE = '–';
+/** The times of one match or a cup day stay below this, and keep their seconds. */
+const MIN_HOURS_FORMAT_SEC = 3 * 3600;
 
 /** Caches the texts without placeholders, which every row of a list or table asks for again. */
 function memoizeTranslations(translate: TFunction): TFunction {
@@ -38,8 +40,9 @@ export function createFormatters(translate: TFunction, language: string, today: 
       ratio === null ? NO_VALUE : percentFormat.format(Math.round(ratio * 100) / 100),
     formatDecimal: (value: number | null) =>
       value === null ? NO_VALUE : decimalFormat.format(Math.round(value * 10) / 10),
-    formatTotalTime(totalSec: number): string {
-      if (totalSec < 3600) return formatDuration(totalSec);
+    /** maxSec is the longest of the times shown together, and selects the unit for all of them. */
+    formatTotalTime(totalSec: number, maxSec = totalSec): string {
+      if (maxSec < MIN_HOURS_FORMAT_SEC) return formatDuration(totalSec);
       const [hours = '', minutes = ''] = formatHoursAndMinutes(totalSec).split(':');
       return t('formats.hours', { hours, minutes });
     },

@@ -4,11 +4,11 @@ import { PlayerSheet } from '@/components/squad/PlayerSheet';
 import { PlayerReport } from '@/components/stats/PlayerReport';
 import { IconButton } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/EmptyState';
-import { PencilIcon } from '@/components/ui/icons';
+import { PencilIcon, ShareIcon } from '@/components/ui/icons';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { useSeasonStats } from '@/hooks/useSeasonStats';
+import { usePlayerStats } from '@/hooks/useSeasonStats';
 import type { ScreenProps } from '@/context/routes';
 
 export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'>) {
@@ -19,10 +19,10 @@ export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'
   const activePlayer = useData((state) =>
     state.players.find(({ id, deleted }) => id === playerId && !deleted),
   );
-  const stats = useSeasonStats().rows.find((row) => row.playerId === playerId);
+  const cardData = usePlayerStats(playerId);
 
   // A deleted player who played no match has no card.
-  const isRemoved = isHistoryLoaded && !stats;
+  const isRemoved = isHistoryLoaded && !cardData;
   useEffect(() => {
     if (isRemoved) navigation.goBack();
   }, [isRemoved, navigation]);
@@ -31,19 +31,29 @@ export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'
     <Screen
       title={t('playerCard.title')}
       actions={
-        activePlayer && (
-          <IconButton
-            testID="edit-player"
-            icon={PencilIcon}
-            label={t('squad.editPlayer')}
-            onPress={() => openOverlay(<PlayerSheet player={activePlayer} />)}
-          />
-        )
+        <>
+          {!!cardData?.stats.appearances.length && (
+            <IconButton
+              testID="share-player"
+              icon={ShareIcon}
+              label={t('playerCard.share')}
+              onPress={() => navigation.navigate('Share', { playerId })}
+            />
+          )}
+          {activePlayer && (
+            <IconButton
+              testID="edit-player"
+              icon={PencilIcon}
+              label={t('squad.editPlayer')}
+              onPress={() => openOverlay(<PlayerSheet player={activePlayer} />)}
+            />
+          )}
+        </>
       }
     >
-      {isHistoryLoaded && stats ? (
-        <ScrollContent isReadOnly>
-          <PlayerReport stats={stats} />
+      {isHistoryLoaded && cardData ? (
+        <ScrollContent>
+          <PlayerReport {...cardData} />
         </ScrollContent>
       ) : (
         <LoadingState />

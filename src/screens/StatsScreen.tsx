@@ -1,104 +1,88 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColumnKey, COLUMNS } from '@/components/stats/columns';
+import { type ColumnKey, COLUMNS, omitEmptyColumns } from '@/components/stats/columns';
+import { PeriodSelector } from '@/components/stats/PeriodSelector';
 import { StatTable } from '@/components/stats/StatTable';
 import { AppText } from '@/components/ui/AppText';
-import { Choice } from '@/components/ui/Choice';
 import { DateField } from '@/components/ui/DateField';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { ChartColumnIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
-import { useData } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { getSeasonStartDate } from '@/domain/time';
+import { useMatches } from '@/hooks/useMatch';
 import { useSeasonStats } from '@/hooks/useSeasonStats';
-import { fontScaleLimits, spacing } from '@/theme';
+import { useStatsPeriod } from '@/hooks/useStatsPeriod';
+import { useTeam } from '@/hooks/useTeam';
+import { spacing } from '@/theme';
 
 const COLUMN_KEYS = Object.keys(COLUMNS) as ColumnKey[];
 
-const PERIODS = [
-  { period: 'all', labelKey: 'stats.allMatches' },
-  { period: 'today', labelKey: 'common.today' },
-  { period: 'fromDate', labelKey: 'stats.fromDate' },
-] as const;
-
-export function StatsScreen() {
-  const { t, today } = useLocale();
-  const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
-  const [selectedPeriod, setSelectedPeriod] = useState<(typeof PERIODS)[number]['period']>('all');
-  const [fromDate, setFromDate] = useState(() => getSeasonStartDate(today));
-  const dateRanges = { all: {}, today: { from: today, to: today }, fromDate: { from: fromDate } };
-  const { rows, matchCount } = useSeasonStats(dateRanges[selectedPeriod]);
-
-  if (!isHistoryLoaded || (selectedPeriod === 'all' && matchCount === 0)) {
-    return (
-      <Screen isTab title={t('tabs.stats')}>
-        {isHistoryLoaded ? (
-          <EmptyState
-            icon={ChartColumnIcon}
-            title={t('stats.emptyTitle')}
-            message={t('stats.emptyMessage')}
-          />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
-    );
-  }
-
+function PeriodStats({ teamId }: { teamId: string }) {
+  const { t } = useLocale();
+  const { updateTeam } = useActions();
+  const { period, fromDate } = useStatsPeriod();
+  const { rows, matches } = useSeasonStats();
+  const isScoreKept = matches.some((match) => match.isScoreKept);
+  const columnKeys = isScoreKept ? COLUMN_KEYS : omitEmptyColumns(COLUMN_KEYS, rows);
   return (
-    <Screen
-      isTab
-      title={t('tabs.stats')}
-      actions={
-        <AppText testID="stats-match-count" variant="caption">
-          {t('common.matchCount', { count: matchCount })}
+    <View style={[layout.fill, layout.pagePadding, layout.stack]}>
+      <PeriodSelector />
+      {period === 'fromDate' && (
+        <DateField
+          label={t('stats.fromDate')}
+          date={fromDate}
+          onChange={(statsFromDate) => updateTeam(teamId, { statsFromDate })}
+        />
+      )}
+      <View style={styles.captions}>
+        <AppText testID="stats-match-count" variant="smallLabel">
+          {t('common.matchCount', { count: matches.length })}
         </AppText>
-      }
-    >
-      <View style={[layout.fill, layout.pagePadding, layout.sections]}>
-        <View role="radiogroup" style={styles.periods}>
-          {PERIODS.map(({ period, labelKey }) => (
-            <Choice
-              key={period}
-              testID={`period-${period}`}
-              role="radio"
-              label={t(labelKey)}
-              isChecked={period === selectedPeriod}
-              onPress={() => setSelectedPeriod(period)}
-              style={[layout.centered, styles.period]}
-            >
-              <AppText
-                variant="label"
-                color={period === selectedPeriod ? 'accent' : 'textPrimary'}
-                maxFontSizeMultiplier={fontScaleLimits.fixed}
-                style={layout.centeredText}
-              >
-                {t(labelKey)}
-              </AppText>
-            </Choice>
-          ))}
-        </View>
-        {selectedPeriod === 'fromDate' && (
-          <DateField label={t('stats.fromDate')} date={fromDate} onChange={setFromDate} />
-        )}
-        {matchCount === 0 ? (
-          <EmptyState
-            icon={ChartColumnIcon}
-            title={t('stats.emptyPeriodTitle')}
-            message={t('stats.emptyPeriodMessage')}
-          />
-        ) : (
-          <StatTable rows={rows} columnKeys={COLUMN_KEYS} rowTestId="stats-row" isScrollable />
+        {columnKeys.includes('goals') && (
+          <AppText variant="caption">{t('stats.goalsHint')}</AppText>
         )}
       </View>
+      {matches.length === 0 ? (
+        <EmptyState
+          icon={ChartColumnIcon}
+          title={t('stats.emptyPeriodTitle')}
+          message={t('stats.emptyPeriodMessage')}
+        />
+      ) : (
+        <StatTable rows={rows} columnKeys={columnKeys} rowTestId="stats-row" isScrollable />
+      )}
+    </View>
+  );
+}
+
+export function StatsScreen() {
+  const { t } = useLocale();
+  const teamId = useTeam().id;
+  const isHistoryLoaded = useData((state) => state.isHistoryLoaded);
+  const hasStartedMatch = useMatches().some((match) => match.state !== 'setup');
+  const content = hasStartedMatch ? (
+    <PeriodStats key={teamId} teamId={teamId} />
+  ) : (
+    <EmptyState
+      icon={ChartColumnIcon}
+      title={t('stats.emptyTitle')}
+      message={t('stats.emptyMessage')}
+    />
+  );
+  return (
+    <Screen isTab title={t('tabs.stats')}>
+      {isHistoryLoaded ? content : <LoadingState />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  periods: { flexDirection: 'row' },
-  period: { flex: 1, paddingHorizontal: spacing.tiny },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.panel,
+  },
 });

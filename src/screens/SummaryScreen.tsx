@@ -1,8 +1,11 @@
 import { getLocales } from 'expo-localization';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
+import { UndoButton } from '@/components/match/UndoButton';
 import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
+import { AbsentPlayerSheet } from '@/components/stats/AbsentPlayerSheet';
 import { MatchReport } from '@/components/stats/MatchReport';
 import { TimelineList } from '@/components/timeline/TimelineList';
 import { Button } from '@/components/ui/Button';
@@ -11,15 +14,16 @@ import {
   FileSpreadsheetIcon,
   FileTextIcon,
   RotateCcwIcon,
-  ShareIcon,
+  UserXIcon,
 } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useActions, useServices } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { canMarkAbsent } from '@/domain/match/rosterCommands';
 import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useExclusiveAction } from '@/hooks/guards';
 import { useMatch, useReplay } from '@/hooks/useMatch';
 import type { ScreenProps } from '@/context/routes';
 
@@ -32,6 +36,12 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const getCommonItems = useMatchMenuItems();
   const match = useMatch(matchId);
   const replay = useReplay(match);
+
+  // A covered screen keeps its data, so a change made on the Timeline arrives with the focus.
+  const isFinished = match.state === 'finished';
+  useEffect(() => {
+    if (!isFinished) navigation.replace('LiveMatch', { matchId });
+  }, [isFinished, matchId, navigation]);
 
   function shareCsv(dialect: CsvDialect): void {
     const text = serializeMatchCsv(match, Date.now(), dialect);
@@ -66,12 +76,8 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
     );
   }
 
-  function reopenMatch(): void {
-    runCommand(matchId, { type: 'reopen' });
-    navigation.replace('LiveMatch', { matchId });
-  }
-
-  const openMenu = () =>
+  function openMenu(): void {
+    const candidates = replay.players.filter(({ playerId }) => canMarkAbsent(match, playerId));
     openOverlay(
       <MenuSheet
         title={t('match.menu')}
@@ -80,17 +86,31 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
             testID: 'reopen-match',
             icon: RotateCcwIcon,
             title: t('match.reopen'),
-            onPress: reopenMatch,
+            onPress: () => runCommand(matchId, { type: 'reopen' }),
+          },
+          candidates.length > 0 && {
+            testID: 'mark-absent',
+            icon: UserXIcon,
+            title: t('match.markAbsent'),
+            caption: t('summary.absentHint'),
+            onPress: () =>
+              openOverlay(<AbsentPlayerSheet matchId={matchId} players={candidates} />),
           },
           ...getCommonItems(matchId),
         ]}
       />,
     );
+  }
 
   return (
     <Screen
       title={t('summary.title')}
-      actions={<MatchHeaderActions matchId={matchId} onOpenMenu={openMenu} />}
+      actions={
+        <>
+          <UndoButton matchId={matchId} />
+          <MatchHeaderActions matchId={matchId} onOpenMenu={openMenu} />
+        </>
+      }
       footer={
         <View style={layout.columns}>
           <Button
@@ -103,7 +123,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
           <Button
             testID="export-csv"
             variant="primary"
-            icon={ShareIcon}
+            icon={FileSpreadsheetIcon}
             label={t('summary.exportCsv')}
             onPress={exportCsv}
             style={layout.fill}

@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', height: '100%', backgroundColor: colors.goalkeeper },
   marker: {
     position: 'absolute',
-    top: -8,
-    bottom: -8,
+    top: -5,
+    bottom: -5,
     width: 1,
     marginLeft: -1,
     backgroundColor: colors.textPrimary,

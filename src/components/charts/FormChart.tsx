@@ -7,14 +7,20 @@ import { AppText } from '../ui/AppText';
 
 export const FORM_MATCH_COUNT = 5;
 
-const CHART_HEIGHT = 116;
+const MAX_BAR_HEIGHT = 64;
+const MIN_BAR_HEIGHT = 2;
+/** A lower maximum makes the chart shorter, not its bars taller. */
+const MIN_SCALE_VALUE = 4;
 const VALUE_HEIGHT = 22;
 const BAR_WIDTH = 34;
 const COLUMN_PERCENT = 100 / FORM_MATCH_COUNT;
 
 /** Draws up to FORM_MATCH_COUNT columns, in the order given. */
 export function FormChart({ columns }: { columns: { label: string; value: number }[] }) {
-  const maxValue = Math.max(3, ...columns.map(({ value }) => value));
+  const maxValue = Math.max(...columns.map(({ value }) => value));
+  const getBarHeight = (value: number) =>
+    Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * value) / Math.max(MIN_SCALE_VALUE, maxValue));
+  const chartHeight = VALUE_HEIGHT + getBarHeight(maxValue);
   return (
     <View
       testID="form-chart"
@@ -22,15 +28,15 @@ export function FormChart({ columns }: { columns: { label: string; value: number
       role="img"
       aria-label={columns.map(({ label, value }) => `${label}: ${value}`).join(', ')}
     >
-      <Svg width="100%" height={CHART_HEIGHT}>
+      <Svg width="100%" height={chartHeight}>
         {columns.map(({ value }, columnIndex) => {
-          const height = Math.max(2, (value / maxValue) * (CHART_HEIGHT - VALUE_HEIGHT));
+          const height = getBarHeight(value);
           const x = `${(columnIndex + 0.5) * COLUMN_PERCENT}%`;
           return (
             <G key={columnIndex}>
               <Rect
                 x={x}
-                y={CHART_HEIGHT - height}
+                y={chartHeight - height}
                 width={BAR_WIDTH}
                 height={height}
                 transform={`translate(${-BAR_WIDTH / 2} 0)`}
@@ -38,7 +44,7 @@ export function FormChart({ columns }: { columns: { label: string; value: number
               />
               <Text
                 x={x}
-                y={CHART_HEIGHT - height - 6}
+                y={chartHeight - height - 6}
                 textAnchor="middle"
                 fill={colors.textPrimary}
                 fontFamily={fonts.bold}
@@ -52,7 +58,7 @@ export function FormChart({ columns }: { columns: { label: string; value: number
       </Svg>
       <View style={styles.labels}>
         {columns.map(({ label }, columnIndex) => (
-          <AppText key={columnIndex} variant="caption" numberOfLines={1} style={styles.label}>
+          <AppText key={columnIndex} variant="caption" style={styles.label}>
             {label}
           </AppText>
         ))}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useLocale } from '@/context/LocaleProvider';
@@ -6,17 +6,19 @@ import { getHalfStartSec } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 import type { MatchReplay, Score } from '@/domain/match/replay';
 import { createRange } from '@/domain/math';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { colors, fonts } from '@/theme';
+import { formatDuration } from '@/domain/time';
+import { colors, fonts, sizes, spacing } from '@/theme';
 
 const PLOT_HEIGHT = 92;
 const CHART_HEIGHT = PLOT_HEIGHT + 18;
-const MIN_LABEL_DISTANCE = 30;
+const HORIZONTAL_INSET = 2 * (spacing.page + spacing.panel + sizes.border);
 
 export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchReplay }) {
   const { t } = useLocale();
-  const [size, handleLayout] = useLayoutSize();
-  const width = size?.width ?? 0;
+  // The viewBox absorbs any difference from the real width, which saves a layout pass.
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - HORIZONTAL_INSET;
+  const hasHalfMinutes = match.halfLengthsSec.some((lengthSec) => lengthSec % 60 > 0);
+  const minLabelDistance = hasHalfMinutes ? 50 : 30;
   const getX = (matchSec: number) => 1 + (matchSec / Math.max(1, replay.matchSec)) * (width - 2);
   const getY = (goalCount: number) =>
     PLOT_HEIGHT - (goalCount / Math.max(1, replay.ownScore, replay.oppScore)) * (PLOT_HEIGHT - 2);
@@ -38,7 +40,7 @@ export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchR
       getX(matchSec) - getX(ticksSec[tickIndex - 1] ?? 0),
       width - getX(matchSec),
     );
-    if (tickIndex > 0 && !isLast && distance < MIN_LABEL_DISTANCE) return null;
+    if (tickIndex > 0 && !isLast && distance < minLabelDistance) return null;
     const anchor = tickIndex === 0 ? 'start' : 'middle';
     return (
       <Text
@@ -50,7 +52,7 @@ export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchR
         fontFamily={fonts.regular}
         fontSize={11}
       >
-        {`${Math.round(matchSec / 60)}′`}
+        {hasHalfMinutes ? formatDuration(matchSec) : `${Math.round(matchSec / 60)}′`}
       </Text>
     );
   };
@@ -61,25 +63,34 @@ export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchR
       accessible
       role="img"
       aria-label={t('summary.scoreFlow')}
-      onLayout={handleLayout}
       style={styles.chart}
     >
-      {size && (
-        <Svg testID="score-flow-plot" width={width} height={CHART_HEIGHT}>
+      <Svg
+        testID="score-flow-plot"
+        width="100%"
+        height={CHART_HEIGHT}
+        viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {match.currentHalf > match.halves && (
           <Path
-            d={[
-              `M 0 ${PLOT_HEIGHT} H ${width}`,
-              ...breaksSec.map((matchSec) => `M ${getX(matchSec)} 0 V ${PLOT_HEIGHT}`),
-            ].join(' ')}
-            stroke={colors.border}
+            d={`M ${getX(breaksSec[match.halves - 1]!)} 0 V ${PLOT_HEIGHT} H ${width} V 0`}
+            fill={colors.headerSurface}
           />
-          <G fill="none" strokeWidth={2}>
-            <Path d={getStepPath('oppScore')} stroke={colors.opponent} strokeDasharray={[3, 2]} />
-            <Path d={getStepPath('ownScore')} stroke={colors.accent} />
-          </G>
-          {ticksSec.map(renderTick)}
-        </Svg>
-      )}
+        )}
+        <Path
+          d={[
+            `M 0 ${PLOT_HEIGHT} H ${width}`,
+            ...breaksSec.map((matchSec) => `M ${getX(matchSec)} 0 V ${PLOT_HEIGHT}`),
+          ].join(' ')}
+          stroke={colors.border}
+        />
+        <G fill="none" strokeWidth={2}>
+          <Path d={getStepPath('oppScore')} stroke={colors.opponent} strokeDasharray={[3, 2]} />
+          <Path d={getStepPath('ownScore')} stroke={colors.accent} />
+        </G>
+        {ticksSec.map(renderTick)}
+      </Svg>
     </View>
   );
 }

@@ -1,99 +1,103 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { getFormatLabel } from '@/domain/formations/formation';
-import type { Match } from '@/domain/match/match';
-import { formatScore, type MatchReplay } from '@/domain/match/replay';
+import { needsReview } from '@/domain/reports/timelineRows';
 import { formatPlayer } from '@/domain/squad/player';
-import { getMatchResult } from '@/domain/stats/matchSummary';
+import { getSeasonStats } from '@/domain/stats/seasonStats';
 import { formatDuration } from '@/domain/time';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { joinParts } from '@/locales/formatters';
+import { colors, sizes } from '@/theme';
 
 import { PlayingTimeRow } from '../charts/PlayingTimeRow';
-import { ScoreFlowChart } from '../charts/ScoreFlowChart';
-import { getMatchTitle } from '@/locales/matchLabels';
 import { AppText } from '../ui/AppText';
+import { ChevronRightIcon, TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Panel, PanelHeader } from '../ui/Panel';
-import type { ColumnKey } from './columns';
+import { Tappable } from '../ui/Tappable';
+import { type ColumnKey, omitEmptyColumns } from './columns';
+import { MatchResultPanel, type ReportProps } from './MatchResultPanel';
 import { StatTable } from './StatTable';
 
 // prettier-ignore
 const COLUMN_KEYS: ColumnKey[] = [
-  'goals', 'sevens', 'misses', 'saves', 'twoMin', 'yellow', 'red', 'court', 'bench',
+  'goals', 'sevens', 'misses', 'saves', 'conceded', 'saveRatio', 'twoMin', 'yellow', 'red',
+  'court', 'bench',
 ];
 
-interface ReportProps {
-  match: Match;
-  replay: MatchReplay;
-}
-
-function Result({ match, replay }: ReportProps) {
+function ReviewNotice({ match, replay }: ReportProps) {
   const { t } = useLocale();
-  const breakScores = replay.halfScores.slice(0, -1).map(formatScore);
+  const navigation = useAppNavigation();
+  const entries = replay.entries.filter(needsReview);
+  if (entries.length === 0) return null;
+  const flaggedCount = entries.filter((entry) => entry.conflict).length;
+  const noScorerCount = entries.length - flaggedCount;
+  const label = joinParts(
+    flaggedCount > 0 && t('summary.flaggedCount', { count: flaggedCount }),
+    noScorerCount > 0 && t('summary.noScorerCount', { count: noScorerCount }),
+  );
   return (
-    <>
-      <AppText testID="final-score" variant="display" style={styles.score}>
-        <AppText variant="display" color="accent">
-          {replay.ownScore}
-        </AppText>
-        –
-        <AppText variant="display" color="opponent">
-          {replay.oppScore}
-        </AppText>
+    <Tappable
+      testID="review-events"
+      label={label}
+      onPress={() => navigation.navigate('Timeline', { matchId: match.id, isReview: true })}
+      style={[layout.box, layout.row, layout.panelPadding, styles.notice]}
+    >
+      <TriangleAlertIcon size={sizes.icon} color={colors.warning} />
+      <AppText variant="label" style={layout.fill}>
+        {label}
       </AppText>
-      {breakScores.length > 0 && (
-        <AppText testID="half-time-score" variant="caption">
-          {t('summary.halfTimeScore', { score: joinParts(...breakScores) })}
-        </AppText>
-      )}
-      <ScoreFlowChart match={match} replay={replay} />
-    </>
+      <ChevronRightIcon size={sizes.icon} color={colors.textPrimary} />
+    </Tappable>
   );
 }
 
-function PlayerTable({ replay }: Pick<ReportProps, 'replay'>) {
+function PlayerTable({ match }: Pick<ReportProps, 'match'>) {
   const { t } = useLocale();
   // The table starts outside the viewport, so it follows the screen's first frame.
-  const players = useDeferredValue<MatchReplay['players'] | null>(replay.players, null);
+  if (!useDeferredValue(true, false)) return null;
+  // The totals of a finished match do not depend on nowMs.
+  const rows = getSeasonStats([], [match], 0);
+  const columnKeys = match.isScoreKept ? COLUMN_KEYS : omitEmptyColumns(COLUMN_KEYS, rows);
   return (
     <View>
-      <PanelHeader title={t('summary.players')} />
-      {players && <StatTable rows={players} columnKeys={COLUMN_KEYS} rowTestId="summary-row" />}
+      <PanelHeader
+        title={t('summary.players')}
+        caption={columnKeys.includes('goals') ? t('stats.goalsHint') : ''}
+      />
+      <StatTable rows={rows} columnKeys={columnKeys} rowTestId="summary-row" />
     </View>
   );
 }
 
-/** Everything on Summary above the timeline. A match with no goals leads with playing time. */
-export const MatchReport = memo(function MatchReport({ match, replay }: ReportProps) {
-  const { t, formatDate } = useLocale();
-  const hasScore = getMatchResult(match, replay) !== null;
+/** Everything on Summary above the timeline. */
+export function MatchReport({ match, replay }: ReportProps) {
+  const { t } = useLocale();
   const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
   return (
     <View style={layout.sections}>
-      <View style={[layout.box, layout.panelPadding, layout.centered]}>
-        <AppText variant={hasScore ? 'caption' : 'label'} style={layout.centeredText}>
-          {joinParts(getMatchTitle(t, match), formatDate(match.date), getFormatLabel(match.format))}
-        </AppText>
-        {hasScore && <Result match={match} replay={replay} />}
-      </View>
+      <ReviewNotice match={match} replay={replay} />
+      <MatchResultPanel match={match} replay={replay} />
       <Panel
         title={t('summary.playingTime')}
-        caption={`| ${t('match.evenShare', { time: formatDuration(replay.fairShareSec) })}`}
+        caption={`| ${t('summary.fairShare', { time: formatDuration(replay.fairShareSec) })}`}
       >
         {playersByTime.map((player) => (
           <PlayingTimeRow
             key={player.playerId}
-            label={formatPlayer(player)}
-            player={player}
+            testID={`playing-time-${player.shirtNumber}`}
+            title={formatPlayer(player)}
+            time={player}
             scaleSec={replay.matchSec}
           />
         ))}
       </Panel>
-      <PlayerTable replay={replay} />
+      <PlayerTable match={match} />
     </View>
   );
-});
+}
 
-const styles = StyleSheet.create({ score: { letterSpacing: 2 } });
+const styles = StyleSheet.create({
+  notice: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
+});

@@ -1,105 +1,86 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { type Appearance, getGoalsPerMatch, type PlayerStats } from '@/domain/stats/seasonStats';
-import { countGoals, countSevenThrows, countShots, getCourtShare } from '@/domain/stats/statLine';
-import { formatDuration } from '@/domain/time';
+import {
+  countGoalkeeperTurns,
+  countStarts,
+  getGoalsPerMatch,
+  getScoredAppearances,
+  type PlayerStats,
+} from '@/domain/stats/seasonStats';
+import {
+  countGoals,
+  countSevenThrows,
+  countShots,
+  getSevenConversion,
+  getShootingRatio,
+} from '@/domain/stats/statLine';
+import type { PlayerCardData } from '@/hooks/useSeasonStats';
 import { joinParts } from '@/locales/formatters';
 import { gradients } from '@/theme';
 
 import { FORM_MATCH_COUNT, FormChart } from '../charts/FormChart';
-import { PlayingTimeRow } from '../charts/PlayingTimeRow';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Grid } from '../ui/Grid';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
-import { type ColumnKey, formatCell } from './columns';
-import { Metric, RatioMetric } from './Metrics';
+import { type ColumnKey, createCellFormatters, omitEmptyColumns } from './columns';
+import { Metric } from './Metrics';
+import { PeriodSelector } from './PeriodSelector';
+import { PlayerTimePanel } from './PlayerTimePanel';
 
-const TOTAL_KEYS: ColumnKey[] = ['bench', 'misses', 'saves', 'twoMin', 'yellow', 'red'];
-const INITIAL_MATCH_COUNT = 10;
+const GOALKEEPER_KEYS: ColumnKey[] = ['saves', 'conceded', 'saveRatio'];
+// prettier-ignore
+const TOTAL_KEYS: ColumnKey[] = [
+  'court', 'bench', 'share', 'twoMin', 'yellow', 'red', 'misses', 'saves',
+];
 
-function MatchCharts({ stats: { appearances, courtSec } }: { stats: PlayerStats }) {
-  const { t, formatDate } = useLocale();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_MATCH_COUNT);
-  if (appearances.length === 0) {
-    return (
-      <Panel title={t('playerCard.form')}>
-        <AppText color="textSecondary">{t('playerCard.noMatches')}</AppText>
-      </Panel>
-    );
-  }
-  const getLabel = ({ match }: Appearance) => match.opponent || formatDate(match.date);
-  const formAppearances = appearances.slice(0, FORM_MATCH_COUNT).reverse();
-  const visibleAppearances = appearances.slice(0, visibleCount);
-  const scaleSec = Math.max(...visibleAppearances.map(({ line }) => line.courtSec + line.benchSec));
+function PlayerHeading({ stats }: { stats: PlayerStats }) {
+  const { t } = useLocale();
+  const matchCount = stats.appearances.length;
+  const turnCount = countGoalkeeperTurns(stats);
   return (
-    <>
-      <Panel title={t('playerCard.form')} caption={t('playerCard.formCaption')}>
-        <FormChart
-          columns={formAppearances.map((appearance) => ({
-            label: getLabel(appearance),
-            value: countGoals(appearance.line),
-          }))}
-        />
-      </Panel>
-      <Panel
-        title={t('playerCard.courtTimePerMatch')}
-        caption={t('playerCard.average', { time: formatDuration(courtSec / appearances.length) })}
-      >
-        {visibleAppearances.map((appearance) => (
-          <PlayingTimeRow
-            key={appearance.match.id}
-            label={getLabel(appearance)}
-            player={appearance.line}
-            scaleSec={scaleSec}
-          />
-        ))}
-        <AppText variant="caption">{t('playerCard.markerHint')}</AppText>
-        {visibleCount < appearances.length && (
-          <Button
-            testID="show-more-matches"
-            label={t('playerCard.showMore')}
-            onPress={() => setVisibleCount(2 * visibleCount)}
-          />
-        )}
-      </Panel>
-    </>
+    <LinearGradient
+      colors={gradients.hero}
+      start={[0, 0]}
+      end={[1, 0]}
+      style={[layout.box, layout.row, layout.sections, layout.panelPadding]}
+    >
+      <Badge size="large" value={stats.shirtNumber} />
+      <View style={layout.fill}>
+        <AppText role="heading" variant="title">
+          {stats.name}
+        </AppText>
+        <AppText testID="player-appearances" variant="caption">
+          {joinParts(
+            stats.isFormer && t('stats.formerPlayer'),
+            t('common.matchCount', { count: matchCount }),
+            matchCount > 0 && t('playerCard.startCount', { count: countStarts(stats) }),
+            turnCount > 0 && t('playerCard.goalkeeperTurnCount', { count: turnCount }),
+          )}
+        </AppText>
+      </View>
+    </LinearGradient>
   );
 }
 
-export function PlayerReport({ stats }: { stats: PlayerStats }) {
-  const formatters = useLocale();
-  const { t, formatPercent, formatDecimal, formatTotalTime } = formatters;
-  const courtShare = getCourtShare(stats);
+function ShootingReport({ stats }: { stats: PlayerStats }) {
+  const { t, today, formatPercent, formatDecimal, formatShortDate } = useLocale();
+  const formatRatio = (part: number, total: number) =>
+    total > 0 ? t('playerCard.ratio', { part, total }) : '';
+  const formColumns = getScoredAppearances(stats)
+    .slice(0, FORM_MATCH_COUNT)
+    .reverse()
+    .map(({ match, line }) => ({
+      label: match.date === today ? t('common.today') : formatShortDate(match.date),
+      value: countGoals(line),
+    }));
   return (
     <>
-      <LinearGradient
-        colors={gradients.hero}
-        start={[0, 0]}
-        end={[1, 0]}
-        style={[layout.box, layout.row, layout.sections, layout.panelPadding]}
-      >
-        <Badge size="large" value={stats.shirtNumber} />
-        <View style={layout.fill}>
-          <AppText role="heading" variant="title">
-            {stats.name}
-          </AppText>
-          <AppText variant="caption">
-            {joinParts(
-              stats.isFormer && t('stats.formerPlayer'),
-              t('common.matchCount', { count: stats.appearances.length }),
-              courtShare !== null &&
-                t('playerCard.courtShare', { percent: formatPercent(courtShare) }),
-            )}
-          </AppText>
-        </View>
-      </LinearGradient>
-      <View style={layout.columns}>
+      <View style={layout.buttonRow}>
         <Metric isTile testID="total-goals" label={t('columns.goals')} value={countGoals(stats)} />
         <Metric
           isTile
@@ -109,45 +90,76 @@ export function PlayerReport({ stats }: { stats: PlayerStats }) {
         />
         <Metric
           isTile
-          testID="total-court"
-          label={t('playerCard.courtTime')}
-          value={formatTotalTime(stats.courtSec)}
-        />
-      </View>
-      <Panel title={t('playerCard.shots')}>
-        <RatioMetric
           testID="shooting-ratio"
           label={t('playerCard.shootingRatio')}
-          part={countGoals(stats)}
-          total={countShots(stats)}
+          value={formatPercent(getShootingRatio(stats))}
+          caption={formatRatio(countGoals(stats), countShots(stats))}
         />
-        <RatioMetric
+        <Metric
+          isTile
           testID="seven-conversion"
-          label={t('playerCard.sevenConversion')}
-          part={stats.counts.sevenGoal}
-          total={countSevenThrows(stats)}
+          label={t('columns.sevens')}
+          value={formatPercent(getSevenConversion(stats))}
+          caption={formatRatio(stats.counts.sevenGoal, countSevenThrows(stats))}
         />
-      </Panel>
-      <MatchCharts stats={stats} />
-      <Panel title={t('playerCard.totals')}>
-        <Grid columnCount={3}>
-          {stats.goalkeeperSec > 0 && (
+      </View>
+      {formColumns.length > 0 && (
+        <Panel title={t('playerCard.form')} caption={t('playerCard.formCaption')}>
+          <FormChart columns={formColumns} />
+        </Panel>
+      )}
+    </>
+  );
+}
+
+function Totals({ stats, isScoreKept }: Pick<PlayerCardData, 'stats' | 'isScoreKept'>) {
+  const formatters = useLocale();
+  const { t } = formatters;
+  // The totals start outside the viewport, so they follow the screen's first frame.
+  if (!useDeferredValue(true, false)) return null;
+  const { formatTime, formatCell } = createCellFormatters([stats], formatters);
+  const isGoalkeeper = stats.goalkeeperSec > 0 || stats.concededCount !== null;
+  const areZerosShown = isScoreKept && stats.appearances.length > 0;
+  const renderMetrics = (keys: ColumnKey[]) =>
+    (areZerosShown ? keys : omitEmptyColumns(keys, [stats])).map((key) => (
+      <Metric
+        key={key}
+        testID={`total-${key}`}
+        label={t(`columns.${key}`)}
+        value={formatCell(key, stats)}
+      />
+    ));
+  return (
+    <>
+      {isGoalkeeper && (
+        <Panel title={t('match.goalkeeper')}>
+          <View style={layout.buttonRow}>
             <Metric
               testID="total-in-goal"
               label={t('playerCard.timeInGoal')}
-              value={formatTotalTime(stats.goalkeeperSec)}
+              value={formatTime(stats.goalkeeperSec)}
             />
-          )}
-          {TOTAL_KEYS.map((key) => (
-            <Metric
-              key={key}
-              testID={`total-${key}`}
-              label={t(`columns.${key}`)}
-              value={formatCell(key, stats, formatters)}
-            />
-          ))}
+            {renderMetrics(GOALKEEPER_KEYS)}
+          </View>
+        </Panel>
+      )}
+      <Panel title={t('playerCard.totals')}>
+        <Grid columnCount={3}>
+          {renderMetrics(TOTAL_KEYS.filter((key) => !isGoalkeeper || key !== 'saves'))}
         </Grid>
       </Panel>
+    </>
+  );
+}
+
+export function PlayerReport({ teamId, stats, fairShareSec, isScoreKept }: PlayerCardData) {
+  return (
+    <>
+      <PlayerHeading stats={stats} />
+      <PeriodSelector teamId={teamId} />
+      <PlayerTimePanel stats={stats} fairShareSec={fairShareSec} />
+      {(isScoreKept || countShots(stats) > 0) && <ShootingReport stats={stats} />}
+      <Totals stats={stats} isScoreKept={isScoreKept} />
     </>
   );
 }

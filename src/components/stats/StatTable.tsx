@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -8,29 +8,30 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { clamp, sumValues } from '@/domain/math';
-import { formatPlayer } from '@/domain/squad/player';
+import type { PlayerStats } from '@/domain/stats/seasonStats';
 import { sortRows } from '@/domain/stats/sortRows';
 import { colors, fontScaleLimits, gradients, sizes } from '@/theme';
 
 import { ChevronRightIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
-import { List } from '../ui/List';
-import { type ColumnKey, COLUMNS, formatCell, type StatRow } from './columns';
-import { BodyRow, HeaderRow, type Sort, type TableLayout } from './TableRows';
+import { type ColumnKey, COLUMNS } from './columns';
+import { getTableLayout } from './tableLayout';
+import { BodyRow, HeaderRow, type Sort } from './TableRows';
+import { useIncrementalCount } from './useIncrementalCount';
 
-const CELL_PADDING = 12;
-const SORT_ICON_WIDTH = 9;
+const DEFAULT_SORT: Sort = { key: 'number', direction: 'ascending' };
+const BATCH_ROW_COUNT = 4;
+/** Lower bounds for what surrounds the rows in Stats, and for the average width of a column. */
+const SURROUNDING_HEIGHT = 260;
+const COLUMN_WIDTH = 58;
 
-/** An upper estimate for Inter; Hangul syllables are a full em wide. */
-function estimateTextWidth(text: string, fontSize: number): number {
-  const wideCount = text.match(/[\uac00-\ud7afmwMW%]/g)?.length ?? 0;
-  const narrowCount = text.match(/[ :.,/fijlrt]/g)?.length ?? 0;
-  return Math.ceil(fontSize * (0.65 * text.length + 0.35 * wideCount - 0.26 * narrowCount));
+function getSortValue(key: Sort['key'], stats: PlayerStats) {
+  if (key === 'number') return stats.shirtNumber;
+  return key === 'player' ? stats.name : COLUMNS[key].getValue(stats);
 }
 
 interface StatTableProps {
-  rows: readonly StatRow[];
+  rows: readonly PlayerStats[];
   columnKeys: readonly ColumnKey[];
   /** The testID of a row is this prefix and the shirt number. */
   rowTestId: string;
@@ -41,41 +42,25 @@ interface StatTableProps {
 /** A sortable table whose name column stays in place while the other columns scroll. */
 export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTableProps) {
   const formatters = useLocale();
-  const { t } = formatters;
-  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.flowing);
-  const [sort, setSort] = useState<Sort | null>(null);
+  const { width, height, fontScale } = useWindowDimensions();
+  const [sort, setSort] = useState(DEFAULT_SORT);
+  const bodyRef = useRef<ScrollView>(null);
   const scrollX = useSharedValue(0);
   const viewportWidth = useSharedValue(0);
 
-  const tableLayout = useMemo((): TableLayout => {
-    const measureTexts = (texts: string[], fontSize: number) =>
-      Math.max(0, ...texts.map((text) => estimateTextWidth(text, fontSize * fontScale))) +
-      CELL_PADDING;
-    const columns = columnKeys.map((key) => ({
-      key,
-      width: Math.max(
-        sizes.touchTarget,
-        measureTexts([t(`columns.${key}`)], 12) + SORT_ICON_WIDTH,
-        measureTexts(
-          rows.map((row) => formatCell(key, row, formatters)),
-          13,
-        ),
-      ),
-    }));
-    return {
-      columns,
-      nameWidth: clamp(measureTexts(rows.map(formatPlayer), 14), 84 * fontScale, 132),
-    };
-  }, [rows, columnKeys, fontScale, formatters, t]);
-  const tableWidth =
-    tableLayout.nameWidth + sumValues(tableLayout.columns.map(({ width }) => width));
-
-  const sortedRows = useMemo(() => {
-    if (!sort) return rows;
-    const getValue =
-      sort.key === 'player' ? (row: StatRow) => row.name : COLUMNS[sort.key].getValue;
-    return sortRows(rows, getValue, sort.direction, formatters.compareText);
-  }, [rows, sort, formatters]);
+  const tableLayout = getTableLayout(
+    rows,
+    columnKeys,
+    formatters,
+    Math.min(fontScale, fontScaleLimits.flowing),
+  );
+  const tableWidth = tableLayout.width;
+  // The first frame has the cells within the window; the others follow in batches of rows.
+  const completeRowCount = useIncrementalCount(rows.length, BATCH_ROW_COUNT);
+  const initialRowCount = isScrollable
+    ? Math.ceil((height - SURROUNDING_HEIGHT) / sizes.control)
+    : 0;
+  const initialCellCount = Math.floor((width - tableLayout.nameWidth) / COLUMN_WIDTH);
 
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
@@ -83,14 +68,32 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
     opacity: scrollX.get() + viewportWidth.get() < tableWidth - 4 ? 1 : 0,
   }));
 
-  const renderRow = (row: StatRow, key?: string) => (
-    <BodyRow
-      key={key}
-      testID={`${rowTestId}-${row.isFormer ? 'former-' : ''}${row.shirtNumber}`}
-      row={row}
-      tableLayout={tableLayout}
-      pinnedStyle={pinnedStyle}
-    />
+  function changeSort(nextSort: Sort): void {
+    setSort(nextSort);
+    bodyRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const body = (
+    <View style={{ minHeight: rows.length * sizes.control }}>
+      {sortRows(
+        tableLayout.rows,
+        ({ stats }) => getSortValue(sort.key, stats),
+        sort.direction,
+        formatters.compareText,
+      )
+        .slice(0, Math.max(initialRowCount, completeRowCount))
+        .map(({ stats, texts }, rowIndex) => (
+          <BodyRow
+            key={stats.playerId}
+            testID={`${rowTestId}-${stats.isFormer ? 'former-' : ''}${stats.shirtNumber}`}
+            stats={stats}
+            texts={texts}
+            cellCount={rowIndex < completeRowCount ? texts.length : initialCellCount}
+            tableLayout={tableLayout}
+            pinnedStyle={pinnedStyle}
+          />
+        ))}
+    </View>
   );
 
   return (
@@ -110,17 +113,14 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
             tableLayout={tableLayout}
             pinnedStyle={pinnedStyle}
             sort={sort}
-            onSort={setSort}
+            onSort={changeSort}
           />
           {isScrollable ? (
-            <List
-              data={sortedRows}
-              keyExtractor={(row) => row.playerId}
-              renderItem={({ item }) => renderRow(item)}
-              contentContainerStyle={null}
-            />
+            <ScrollView ref={bodyRef} style={layout.fill}>
+              {body}
+            </ScrollView>
           ) : (
-            sortedRows.map((row) => renderRow(row, row.playerId))
+            body
           )}
         </View>
       </Animated.ScrollView>

@@ -1,31 +1,25 @@
-import { memo, useDeferredValue } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { sumValues } from '@/domain/math';
 import { formatPlayer } from '@/domain/squad/player';
+import type { PlayerStats } from '@/domain/stats/seasonStats';
 import type { SortDirection } from '@/domain/stats/sortRows';
 import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { colors, sizes, spacing } from '@/theme';
+import { colors, fontScaleLimits, sizes, spacing, textVariants } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { ArrowDownIcon, ArrowUpIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
-import { type ColumnKey, formatCell, type StatRow } from './columns';
-
-const INITIAL_CELL_COUNT = 5;
+import type { ColumnKey } from './columns';
+import { NUMBER_WIDTH, type TableLayout } from './tableLayout';
 
 export interface Sort {
-  key: ColumnKey | 'player';
+  key: ColumnKey | 'number' | 'player';
   direction: SortDirection;
-}
-
-export interface TableLayout {
-  nameWidth: number;
-  columns: { key: ColumnKey; width: number }[];
 }
 
 interface RowProps {
@@ -34,9 +28,9 @@ interface RowProps {
   pinnedStyle: AnimatedStyle<ViewStyle>;
 }
 
-function getNextDirection(sort: Sort | null, key: Sort['key']): SortDirection {
-  if (sort?.key === key) return sort.direction === 'ascending' ? 'descending' : 'ascending';
-  return key === 'player' ? 'ascending' : 'descending';
+function getNextDirection(sort: Sort, key: Sort['key']): SortDirection {
+  if (sort.key === key) return sort.direction === 'ascending' ? 'descending' : 'ascending';
+  return key === 'number' || key === 'player' ? 'ascending' : 'descending';
 }
 
 export function HeaderRow({
@@ -44,11 +38,11 @@ export function HeaderRow({
   pinnedStyle,
   sort,
   onSort,
-}: RowProps & { sort: Sort | null; onSort(sort: Sort): void }) {
+}: RowProps & { sort: Sort; onSort(sort: Sort): void }) {
   const { t } = useLocale();
 
-  function renderCell(key: Sort['key'], column: string, style: ViewStyle[]) {
-    const direction = sort?.key === key ? sort.direction : null;
+  function renderCell(key: Sort['key'], column: string, style: ViewStyle[], title = column) {
+    const direction = sort.key === key ? sort.direction : null;
     const Icon = direction === 'ascending' ? ArrowUpIcon : ArrowDownIcon;
     return (
       <Tappable
@@ -63,7 +57,7 @@ export function HeaderRow({
           color={direction ? 'accent' : 'textSecondary'}
           numberOfLines={1}
         >
-          {column}
+          {title}
         </AppText>
         {direction && <Icon size={12} strokeWidth={3} color={colors.accent} />}
       </Tappable>
@@ -75,64 +69,79 @@ export function HeaderRow({
       <Animated.View
         style={[styles.nameCell, styles.header, { width: tableLayout.nameWidth }, pinnedStyle]}
       >
+        {renderCell('number', t('stats.shirtNumber'), [styles.numberHeader], '#')}
         {renderCell('player', t('common.player'), [layout.fill])}
       </Animated.View>
-      {tableLayout.columns.map(({ key, width }) =>
-        renderCell(key, t(`columns.${key}`), [styles.valueCell, { width }]),
+      {tableLayout.columns.map(({ key, title, width }) =>
+        renderCell(key, title, [styles.valueCell, { width }]),
       )}
     </View>
   );
 }
 
-export const BodyRow = memo(function BodyRow({
+interface BodyRowProps extends RowProps {
+  testID: string;
+  stats: PlayerStats;
+  /** One text per column, of which the first cellCount are rendered. */
+  texts: string[];
+  cellCount: number;
+}
+
+export function BodyRow({
   tableLayout,
   pinnedStyle,
-  row,
   testID,
-}: RowProps & { row: StatRow; testID: string }) {
-  const formatters = useLocale();
-  const { t } = formatters;
+  stats,
+  texts,
+  cellCount,
+}: BodyRowProps) {
+  const { t } = useLocale();
   const navigation = useAppNavigation();
-  // The cells that start off screen on a phone follow the first frame.
-  const cellCount = useDeferredValue(tableLayout.columns.length, INITIAL_CELL_COUNT);
-  const cells = tableLayout.columns.map((column) => ({
-    ...column,
-    text: formatCell(column.key, row, formatters),
-  }));
+  const { columns, nameWidth } = tableLayout;
   return (
     <Tappable
       testID={testID}
       label={joinParts(
-        formatPlayer(row),
-        row.isFormer && t('stats.formerPlayer'),
-        ...cells.map(({ key, text }) => `${t(`columns.${key}`)} ${text}`),
+        formatPlayer(stats),
+        stats.isFormer && t('stats.formerPlayer'),
+        ...columns.map(({ title }, columnIndex) => `${title} ${texts[columnIndex]}`),
       )}
-      onPress={() => navigation.navigate('PlayerCard', { playerId: row.playerId })}
+      onPress={() => navigation.navigate('PlayerCard', { playerId: stats.playerId })}
       style={[styles.row, styles.body]}
     >
-      <Animated.View
-        style={[styles.nameCell, styles.body, { width: tableLayout.nameWidth }, pinnedStyle]}
-      >
-        <AppText variant="label" numberOfLines={1}>
-          {formatPlayer(row)}
-        </AppText>
-        {row.isFormer && <AppText variant="caption">{t('stats.formerPlayer')}</AppText>}
-      </Animated.View>
-      {cells.slice(0, cellCount).map(({ key, width, text }) => (
+      <Animated.View style={[styles.nameCell, { width: nameWidth }, pinnedStyle]}>
         <AppText
+          variant="smallLabel"
+          color="accent"
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
+          style={styles.number}
+        >
+          {`${stats.shirtNumber} `}
+        </AppText>
+        <View style={styles.name}>
+          <AppText variant="label" numberOfLines={2} style={styles.nameText}>
+            {stats.name}
+          </AppText>
+          {stats.isFormer && <AppText variant="caption">{t('stats.formerPlayer')}</AppText>}
+        </View>
+      </Animated.View>
+      {columns.slice(0, cellCount).map(({ key, width }, columnIndex) => (
+        // Text in place of AppText halves the number of components in a table.
+        <Text
           key={key}
           testID={`cell-${key}`}
+          maxFontSizeMultiplier={fontScaleLimits.flowing}
           style={[styles.valueCell, styles.value, { width }]}
         >
-          {text}
-        </AppText>
+          {texts[columnIndex]}
+        </Text>
       ))}
-      {cellCount < cells.length && (
-        <View style={{ width: sumValues(cells.slice(cellCount).map(({ width }) => width)) }} />
+      {cellCount < columns.length && (
+        <View style={{ width: sumValues(columns.slice(cellCount).map(({ width }) => width)) }} />
       )}
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: sizes.border, borderColor: colors.border },
@@ -141,11 +150,24 @@ const styles = StyleSheet.create({
   headerCell: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 1 },
   nameCell: {
     zIndex: 1,
-    justifyContent: 'center',
-    paddingLeft: spacing.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
     borderRightWidth: sizes.border,
     borderColor: colors.border,
   },
+  numberHeader: { width: sizes.touchTarget, paddingLeft: spacing.small },
+  number: { width: NUMBER_WIDTH, paddingLeft: spacing.small },
+  name: { flex: 1, paddingVertical: spacing.tiny },
+  nameText: { fontSize: 13 },
   valueCell: { flexGrow: 1, justifyContent: 'flex-end', paddingRight: spacing.small },
-  value: { alignSelf: 'center', textAlign: 'right', fontSize: 13 },
+  value: {
+    ...textVariants.body,
+    fontSize: 13,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+    color: colors.textPrimary,
+    alignSelf: 'center',
+    textAlign: 'right',
+  },
 });

@@ -3,7 +3,7 @@ import type { Match } from '../match/match';
 import { formatScore, type MatchReplay, replayMatch, type Score } from '../match/replay';
 import { getShootoutScore } from '../match/shootout';
 
-export type MatchSummary = Pick<MatchReplay, 'ownScore' | 'oppScore' | 'players'>;
+export type MatchSummary = Score & Pick<MatchReplay, 'players'> & { hasSaves: boolean };
 export type MatchResult = 'won' | 'drawn' | 'lost';
 type ResultFields = Pick<Match, 'isScoreKept' | 'shootout'>;
 
@@ -17,7 +17,8 @@ export function summarizeMatch(match: Match, nowMs: number): MatchSummary {
   const elapsedSec = getElapsedSec(countedMatch, nowMs);
   if (cached?.elapsedSec === elapsedSec) return cached.summary;
   const { ownScore, oppScore, players } = replayMatch(countedMatch, nowMs);
-  const summary = { ownScore, oppScore, players };
+  const hasSaves = players.some(({ counts }) => counts.save > 0);
+  const summary = { ownScore, oppScore, players, hasSaves };
   summaryCache.set(match, { elapsedSec, summary });
   return summary;
 }

@@ -4,8 +4,11 @@ import { getPropertyParameters, runScenario, scenarioArbitrary } from '@test/mat
 import {
   createLogCommand,
   createMatchFixture,
+  createMoveCommand,
   createPlayerFixtures,
   createStartedMatch,
+  OPP_GOAL_COMMAND,
+  type TimedCommand,
   toEpochMs,
 } from '@test/matchFixtures';
 
@@ -13,8 +16,15 @@ import { COUNTED_EVENT_TYPES } from '../match/events';
 import { sumValues } from '../math';
 import type { Player } from '../squad/player';
 import { summarizeMatch } from './matchSummary';
-import { getGoalsPerMatch, getSeasonStats, selectCountedMatches } from './seasonStats';
+import {
+  countGoalkeeperTurns,
+  countStarts,
+  getGoalsPerMatch,
+  getPlayerStats,
+  getSeasonStats,
+} from './seasonStats';
 import type { StatLine } from './statLine';
+import { selectCountedMatches } from './statsPeriod';
 
 const NOW_MS = toEpochMs(3000);
 const MATCHES = [
@@ -100,9 +110,51 @@ describe('getSeasonStats', () => {
         const totals = listValues(stats);
         expect(totals).toEqual(totals.map((_, index) => sumValues(rows.map((row) => row[index]!))));
         expect(stats.appearances).toHaveLength(rows.length);
+        expect(getPlayerStats(stats.playerId, stats, matches, NOW_MS)).toEqual(stats);
       }
     });
     fc.assert(property, getPropertyParameters(40));
+  });
+});
+
+describe('over matches with and without saves and a score', () => {
+  const createMatch = (commands: TimedCommand[], isScoreKept = true) =>
+    createStartedMatch([...commands, [600, { type: 'endMatch' }]], { isScoreKept });
+  const matchWithSaves = createMatch([
+    [10, createLogCommand('save', 'p1')],
+    [20, createLogCommand('save', 'p1')],
+    [30, createLogCommand('save', 'p1')],
+    [40, OPP_GOAL_COMMAND],
+    [50, createLogCommand('goal', 'p7')],
+    [300, createMoveCommand('p8', 'goalkeeper')],
+    [310, OPP_GOAL_COMMAND],
+  ]);
+  const matchWithoutSaves = createMatch([
+    [10, OPP_GOAL_COMMAND],
+    [20, OPP_GOAL_COMMAND],
+  ]);
+  const matchWithoutScore = createMatch([[10, createLogCommand('save', 'p1')]], false);
+  const rows = getSeasonStats([], [matchWithSaves, matchWithoutSaves, matchWithoutScore], NOW_MS);
+
+  it('counts save % only where score is kept and any save was logged', () => {
+    expect(rows[0]).toMatchObject({ counts: { save: 4 }, concededCount: 3, saveRatio: 0.75 });
+    expect(rows[7]).toMatchObject({ concededCount: 1, saveRatio: 0 });
+    expect(rows[6]).toMatchObject({ concededCount: null, saveRatio: null });
+    expect(getSeasonStats([], [matchWithoutSaves], NOW_MS)[0]).toMatchObject({
+      concededCount: 2,
+      saveRatio: null,
+    });
+  });
+
+  it('leaves a match without a score out of goals per match', () => {
+    expect(getGoalsPerMatch(rows[6]!)).toBe(0.5);
+    expect(getGoalsPerMatch(getSeasonStats([], [matchWithoutScore], NOW_MS)[6]!)).toBeNull();
+  });
+
+  it('counts starts and turns in goal', () => {
+    const players = [rows[0]!, rows[6]!, rows[7]!];
+    expect(players.map(countStarts)).toEqual([3, 3, 0]);
+    expect(players.map(countGoalkeeperTurns)).toEqual([3, 0, 1]);
   });
 });
 

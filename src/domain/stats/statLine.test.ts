@@ -2,6 +2,7 @@ import { createEventCounts } from '../match/events';
 import {
   countGoals,
   getCourtShare,
+  getMarkedDeficitSec,
   getSevenConversion,
   getShootingRatio,
   sumStatLines,
@@ -27,3 +28,12 @@ test.each([
     expect(getCourtShare({ ...sumStatLines([]), courtSec, benchSec })).toBe(expected);
   },
 );
+
+test.each([
+  [779.4, 0],
+  [779.6, 180],
+  [900, 300],
+  [300, 0],
+])('a fair share of %d s and 600 s on court mark a deficit of %i s', (fairShareSec, expected) => {
+  expect(getMarkedDeficitSec({ courtSec: 600, fairShareSec })).toBe(expected);
+});

@@ -1,4 +1,5 @@
 import { COUNTED_EVENT_TYPES, createEventCounts, type EventCounts } from '../match/events';
+import { DEFICIT_MARK_SEC, type FairTime, getDeficitSec } from '../rotation/fairShare';
 
 /** A player's figures for one match or the sum over several. */
 export interface StatLine {
@@ -36,6 +37,12 @@ export function getSevenConversion(line: StatLine): number | null {
 /** Returns court time as a share of the time for which the player was available. */
 export function getCourtShare({ courtSec, benchSec }: StatLine): number | null {
   return getRatio(courtSec, courtSec + benchSec);
+}
+
+/** Returns the deficit in whole seconds, or 0 if that is below DEFICIT_MARK_SEC. */
+export function getMarkedDeficitSec(time: Pick<FairTime, 'courtSec' | 'fairShareSec'>): number {
+  const deficitSec = Math.round(getDeficitSec(time));
+  return deficitSec >= DEFICIT_MARK_SEC ? deficitSec : 0;
 }
 
 export function sumStatLines(lines: readonly StatLine[]): StatLine {

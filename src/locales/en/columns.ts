@@ -8,6 +8,8 @@ export const columns = {
   misses: 'Misses',
   shooting: 'Shooting',
   saves: 'Saves',
+  conceded: 'Conceded',
+  saveRatio: 'Save %',
   twoMin: '2 min',
   yellow: 'Yellow',
   red: 'Red',

@@ -8,6 +8,8 @@ export const stats = {
   emptyPeriodTitle: 'No matches in this period',
   emptyPeriodMessage: 'Choose another period to see the stats.',
   formerPlayer: 'Former player',
+  goalsHint: 'Goals include 7m goals',
+  shirtNumber: 'Shirt number',
   sortBy: 'Sort by {{column}}',
   ascending: 'Lowest first',
   descending: 'Highest first',
