@@ -21,6 +21,7 @@ export function createMemoryStorage(entries: StorageEntries = {}): KeyValueStora
 
 export function createBackupFixture(fields: Partial<Backup> = {}): Backup {
   return {
+    kind: 'backup',
     createdAt: new Date(BASE_MS).toISOString(),
     teams: [createTeam(TEAM_ID)],
     players: createPlayerFixtures(),

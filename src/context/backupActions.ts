@@ -2,12 +2,13 @@ import {
   type Backup,
   type BackupResult,
   getBackupFileName,
-  isBackupTooLarge,
   parseBackup,
   serializeBackup,
 } from '@/domain/backup/backup';
+import { isBackupTooLarge } from '@/domain/backup/limits';
 import type { Services } from '@/services/services';
 import { restoreDataset, swapDatasets } from '@/services/storage/restore';
+import { applyTimeout } from '@/services/storage/timeout';
 
 import type { DataStore } from './dataStore';
 
@@ -21,23 +22,22 @@ export function createBackupActions(data: DataStore, services: Services) {
     if (data.hasPendingWrites()) throw new Error('the active dataset has pending writes');
     isSwitching = true;
     try {
+      // A failed activation is rolled back, so the open dataset stays.
       await activate();
-    } finally {
       await data.openActiveDataset();
+    } finally {
       isSwitching = false;
     }
   }
 
   return {
     async exportBackup(): Promise<void> {
-      await data.waitForHistory();
-      // Retries the failed reads, whose records the backup would otherwise lack.
-      await data.loadData();
-      if (!data.getState().isHistoryLoaded) throw new Error('isHistoryLoaded is false');
+      await data.loadAllData();
       const { teams, players, formations, settings, matches, unreadableRecords } = data.getState();
       const nowMs = Date.now();
       const createdAt = new Date(nowMs).toISOString();
       const text = serializeBackup({
+        kind: 'backup',
         createdAt,
         teams,
         players,
@@ -61,7 +61,7 @@ export function createBackupActions(data: DataStore, services: Services) {
       if (isBackupTooLarge(file.sizeBytes)) return { ok: false, reason: 'tooLarge' };
       // The confirmation states how many matches the restore replaces.
       await data.waitForHistory();
-      return parseBackup(await file.readText());
+      return parseBackup(await applyTimeout(file.readText()));
     },
 
     restoreBackup: (backup: Backup) =>

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { idSchema } from './ids';
+import { timestampSchema } from './match/limits';
+
 // prettier-ignore
 export const LANGUAGES = [
   'cs', 'da', 'de', 'en', 'es', 'fr', 'it', 'hu', 'nl', 'nb', 'pl', 'pt', 'fi', 'sv', 'el', 'ko',
@@ -7,10 +10,15 @@ export const LANGUAGES = [
 
 export type Language = (typeof LANGUAGES)[number];
 
+export const isoTimestampSchema = z.iso
+  .datetime()
+  .refine((text) => timestampSchema.safeParse(Date.parse(text)).success);
+
 export const settingsSchema = z.object({
   language: z.enum(['device', ...LANGUAGES]),
-  currentTeamId: z.string().nullable(),
-  lastBackupAt: z.iso.datetime().nullable(),
+  currentTeamId: idSchema.nullable(),
+  lastBackupAt: isoTimestampSchema.nullable(),
+  backupReminderDismissedAt: isoTimestampSchema.nullable(),
   // Keys of unreadable records whose notice on the Matches tab was dismissed.
   dismissedRecordKeys: z.array(z.string()),
 });
@@ -21,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'device',
   currentTeamId: null,
   lastBackupAt: null,
+  backupReminderDismissedAt: null,
   dismissedRecordKeys: [],
 };
 

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import { useActions, useData, useI18n } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { type Backup, MAX_BACKUP_MB } from '@/domain/backup/backup';
+import type { Backup } from '@/domain/backup/backup';
+import { MAX_BACKUP_MB } from '@/domain/backup/limits';
 import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';

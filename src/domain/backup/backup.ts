@@ -1,54 +1,92 @@
 import { z } from 'zod';
 
-import { formationSchema } from '../formations/formation';
-import { matchSchema } from '../match/match';
-import { settingsSchema } from '../settings';
+import { formationSchema, MAX_FORMATION_NAME_LENGTH } from '../formations/formation';
+import { hasUniqueIds } from '../ids';
+import { type Match, matchSchema } from '../match/match';
+import { isoTimestampSchema, settingsSchema } from '../settings';
 import { playerSchema } from '../squad/player';
 import { teamSchema } from '../teams/team';
 import { formatLocalDate } from '../time';
-import { parseVersionedJson, SCHEMA_VERSION } from './schemaVersion';
+import { hasTooManyItems, hasTooManyValues, isBackupTooLarge } from './limits';
+import { migrateData, type MigrationData } from './migrations';
+import { recoverTeams } from './recoverTeams';
+import { type ParseResult, parseVersionedJson, SCHEMA_VERSION } from './schemaVersion';
 
-export const MAX_BACKUP_MB = 50;
 const FILE_TYPE = 'sevenline-backup';
 
 const unreadableRecordSchema = z.object({
-  key: z.string(),
+  key: z.string().max(200),
   reason: z.enum(['readFailed', 'damaged', 'newerVersion']),
   // rawText is null when reason is "readFailed".
   rawText: z.string().nullable(),
 });
 
-function hasUniqueIds(records: { id: string }[]): boolean {
-  return new Set(records.map((record) => record.id)).size === records.length;
+/** Throws at the first invalid item, where z.array would collect the issues of them all. */
+function createListSchema<Item extends { id: string }>(itemSchema: z.ZodType<Item>) {
+  return z
+    .array(z.unknown())
+    .transform((items) => items.map((item) => itemSchema.parse(item)))
+    .refine(hasUniqueIds, 'an id is duplicated');
+}
+
+/** A new event's id is "e" and nextSequence, and would replace an event that has it already. */
+function hasUnusedNextIds({ events, breakEvents, nextSequence }: Match): boolean {
+  return !events
+    .concat(breakEvents ?? [])
+    .some(({ id }) => id[0] === 'e' && Number(id.slice(1)) >= nextSequence);
 }
 
 const backupSchema = z.object({
-  createdAt: z.iso.datetime(),
-  teams: z.array(teamSchema).min(1).refine(hasUniqueIds),
-  players: z.array(playerSchema).refine(hasUniqueIds),
-  formations: z.array(formationSchema).refine(hasUniqueIds),
+  // A "match" file holds one match with its team and players.
+  kind: z.enum(['backup', 'match']),
+  createdAt: isoTimestampSchema,
+  teams: createListSchema(teamSchema).refine((teams) => teams.length > 0),
+  players: createListSchema(playerSchema.extend({ createdAt: isoTimestampSchema })),
+  formations: createListSchema(
+    formationSchema.refine(({ name }) => name.length <= MAX_FORMATION_NAME_LENGTH),
+  ),
   settings: settingsSchema,
-  matches: z.array(matchSchema).refine(hasUniqueIds),
+  matches: createListSchema(
+    matchSchema.refine(hasUnusedNextIds, 'an event id is not below nextSequence'),
+  ),
   unreadableRecords: z.array(unreadableRecordSchema),
 });
 
 export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
 export type Backup = z.infer<typeof backupSchema>;
-export type BackupError = 'tooLarge' | 'unknownFormat' | 'damaged' | 'newerVersion';
-export type BackupResult = { ok: true; value: Backup } | { ok: false; reason: BackupError };
+export type BackupResult =
+  ParseResult<Backup> | { ok: false; reason: 'tooLarge' | 'unknownFormat' };
+export type BackupError = Extract<BackupResult, { ok: false }>['reason'];
 
+/** Throws rather than return a file that a restore would refuse: a RangeError if it is too large. */
 export function serializeBackup(backup: Backup): string {
-  return JSON.stringify({ fileType: FILE_TYPE, schemaVersion: SCHEMA_VERSION, ...backup });
+  const text = JSON.stringify({ fileType: FILE_TYPE, schemaVersion: SCHEMA_VERSION, ...backup });
+  const sizeBytes = new TextEncoder().encode(text).length;
+  if (isBackupTooLarge(sizeBytes) || hasTooManyValues(text) || hasTooManyItems(backup)) {
+    throw new RangeError(`backup of ${sizeBytes} bytes exceeds a size or item limit`);
+  }
+  // Every match was validated when it was read or changed.
+  backupSchema.parse({ ...backup, matches: [] });
+  return text;
 }
 
-export function isBackupTooLarge(sizeBytes: number): boolean {
-  return sizeBytes > MAX_BACKUP_MB * 1024 * 1024;
+/** Hashes a file's createdAt and players, so that each read of it gives the same id. */
+function deriveTeamId({ createdAt, players }: MigrationData): string {
+  let hash = 0;
+  for (const character of JSON.stringify([createdAt, players]).slice(0, 10_000)) {
+    hash = (hash * 31 + character.charCodeAt(0)) % 2 ** 47;
+  }
+  return `file-${hash.toString(36)}`;
 }
 
 export function parseBackup(text: string): BackupResult {
   // The marker is searched for in the text, so a truncated backup is "damaged", not "unknownFormat".
   if (!text.includes(`"${FILE_TYPE}"`)) return { ok: false, reason: 'unknownFormat' };
-  return parseVersionedJson(text.trim(), backupSchema);
+  if (hasTooManyValues(text)) return { ok: false, reason: 'tooManyItems' };
+  return parseVersionedJson(text.trim(), (json, version) => {
+    const backup = backupSchema.parse(migrateData(json, version, deriveTeamId(json)));
+    return { ...backup, teams: recoverTeams(backup.teams, [...backup.players, ...backup.matches]) };
+  });
 }
 
 export function getBackupFileName(nowMs: number): string {

@@ -1,21 +1,30 @@
 import { z } from 'zod';
 
+import { hasTooManyItems } from './limits';
+
 /** The version of every stored record and of the backup file. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export type ParseResult<T> =
-  { ok: true; value: T } | { ok: false; reason: 'damaged' | 'newerVersion' };
+  /** sourceVersion is the text's schemaVersion; value always has the current one. */
+  | { ok: true; value: T; sourceVersion: number }
+  | { ok: false; reason: 'damaged' | 'newerVersion' | 'tooManyItems' };
 
 const versionSchema = z.object({ schemaVersion: z.int().min(1) });
 
-/** Parses JSON text that carries a schemaVersion, and validates it against schema. */
-export function parseVersionedJson<T>(text: string, schema: z.ZodType<T>): ParseResult<T> {
+/** Checks the version and limits of JSON text. parseJson then migrates and validates it, or throws. */
+export function parseVersionedJson<T>(
+  text: string,
+  parseJson: (json: object, version: number) => T,
+): ParseResult<T> {
   try {
-    const json: unknown = JSON.parse(text);
-    const { schemaVersion } = versionSchema.parse(json);
-    if (schemaVersion > SCHEMA_VERSION) return { ok: false, reason: 'newerVersion' };
-    return { ok: true, value: schema.parse(json) };
-  } catch {
+    const json: object = JSON.parse(text);
+    const sourceVersion = versionSchema.parse(json).schemaVersion;
+    if (sourceVersion > SCHEMA_VERSION) return { ok: false, reason: 'newerVersion' };
+    if (hasTooManyItems(json)) return { ok: false, reason: 'tooManyItems' };
+    return { ok: true, value: parseJson(json, sourceVersion), sourceVersion };
+  } catch (error) {
+    console.error(error);
     return { ok: false, reason: 'damaged' };
   }
 }

@@ -24,6 +24,8 @@ export const backup = {
   swapHint: 'What you have now is kept, so you can switch back.',
   restoreUndone: 'Restore undone',
   tooLarge: 'This file is over {{limit}} MB, too large to be a backup. Nothing was changed.',
+  tooManyItems:
+    'This file holds more matches, players or events than Sevenline can open. Nothing was changed.',
   unknownFormat: 'This file is not a Sevenline backup. Nothing was changed.',
   damaged: 'This backup is damaged. Nothing was changed.',
   newerVersion: 'This backup is from a newer version of Sevenline. Update the app first.',

@@ -1,4 +1,4 @@
-const HEAD_PATTERN = /^sevenline:head:(\d+):(\d+):(\d+)$/;
+const HEAD_PATTERN = /^sevenline:head:(\d+):(\d+):(\d+|null)$/;
 const RECORD_PATTERN = /^sevenline:(\d+):(.+)$/;
 
 /**
@@ -17,9 +17,14 @@ export function getHeadKey({ revision, datasetId, previousDatasetId }: Head): st
 }
 
 export function parseHeadKey(key: string): Head | null {
-  const [, revision, datasetId, previousDatasetId] = HEAD_PATTERN.exec(key)?.map(Number) ?? [];
-  if (revision === undefined) return null;
-  return { revision, datasetId: datasetId!, previousDatasetId: previousDatasetId! };
+  const groups = HEAD_PATTERN.exec(key);
+  return (
+    groups && {
+      revision: Number(groups[1]),
+      datasetId: Number(groups[2]),
+      previousDatasetId: groups[3] === 'null' ? null : Number(groups[3]),
+    }
+  );
 }
 
 export function findHead(keys: readonly string[]): Head {
@@ -39,4 +44,9 @@ export function getRecordKey(datasetId: number, recordName: string): string {
 export function parseRecordKey(key: string): { datasetId: number; recordName: string } | null {
   const groups = RECORD_PATTERN.exec(key);
   return groups && { datasetId: Number(groups[1]), recordName: groups[2]! };
+}
+
+/** The key of a copy of damaged text. It belongs to no dataset, so no restore removes it. */
+export function getArchiveKey(archiveId: string, recordName: string): string {
+  return `sevenline:damaged:${archiveId}:${recordName.replace(':', '-')}`;
 }

@@ -9,26 +9,30 @@ interface KeyState {
   isStored: boolean;
   hasFailed: boolean;
   inFlightCount: number;
+  storedCallbacks: (() => void)[];
   retryTimer?: ReturnType<typeof setInterval>;
 }
 
 export interface WriteQueue {
-  /** Starts the write at once and repeats it until it succeeds. A null value removes key. */
-  writeValue(key: string, value: string | null): void;
+  /**
+   * Starts the write at once and repeats it until it succeeds. A null value removes key.
+   * onStored runs once value, or a later value of key, is stored.
+   */
+  writeValue(key: string, value: string | null, onStored?: () => void): void;
   hasPendingWrites(): boolean;
 }
 
 /** onFailureChange reports whether any key's write was rejected or exceeded RETRY_INTERVAL_MS. */
 export function createWriteQueue(
   storage: KeyValueStorage,
-  onFailureChange: (hasFailure: boolean) => void,
+  onFailureChange?: (hasFailure: boolean) => void,
 ): WriteQueue {
   const states = new Map<string, KeyState>();
 
   function setFailed(state: KeyState, hasFailed: boolean): void {
     if (state.hasFailed === hasFailed) return;
     state.hasFailed = hasFailed;
-    onFailureChange([...states.values()].some((candidate) => candidate.hasFailed));
+    onFailureChange?.([...states.values()].some((candidate) => candidate.hasFailed));
   }
 
   async function attemptWrite(key: string, state: KeyState): Promise<void> {
@@ -46,8 +50,10 @@ export function createWriteQueue(
         state.retryTimer = undefined;
         state.isStored = true;
         setFailed(state, false);
+        for (const onStored of state.storedCallbacks.splice(0)) onStored();
       }
-    } catch {
+    } catch (error) {
+      if (!state.hasFailed) console.error(error);
       if (!state.isStored) setFailed(state, true);
     }
     // An older write that settles after the newest may have replaced it, even if it was rejected.
@@ -57,14 +63,16 @@ export function createWriteQueue(
   }
 
   return {
-    writeValue(key, value) {
-      const state = states.get(key) ?? {
+    writeValue(key, value, onStored) {
+      const state: KeyState = states.get(key) ?? {
         value,
         version: 0,
         isStored: false,
         hasFailed: false,
         inFlightCount: 0,
+        storedCallbacks: [],
       };
+      if (onStored) state.storedCallbacks.push(onStored);
       state.value = value;
       state.version += 1;
       states.set(key, state);
