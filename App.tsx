@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary, OpenFailure } from '@/components/app/RecoveryScreens';
+import { ErrorBoundary, LaunchIndicator, OpenFailure } from '@/components/app/RecoveryScreens';
 import { useData } from '@/context/appContext';
 import { AppProvider } from '@/context/AppProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -32,7 +32,7 @@ export default function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <AppProvider services={services}>
+        <AppProvider services={services} fallback={<LaunchIndicator />}>
           {(areFontsLoaded || fontError) && <AppContent />}
         </AppProvider>
       </SafeAreaProvider>

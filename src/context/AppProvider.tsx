@@ -8,8 +8,14 @@ import type { Services } from '@/services/services';
 import { AppContext, createAppContextValue } from './appContext';
 import { LocaleProvider } from './LocaleProvider';
 
+interface AppProviderProps {
+  services: Services;
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
 /** Loads the stored data, and renders children once that has succeeded or failed. */
-export function AppProvider({ services, children }: { services: Services; children: ReactNode }) {
+export function AppProvider({ services, fallback, children }: AppProviderProps) {
   const [app] = useState(() => createAppContextValue(services));
   const { data, i18n, ticker, toasts } = app;
   const deviceLocales = useLocales();
@@ -42,10 +48,12 @@ export function AppProvider({ services, children }: { services: Services; childr
 
   useEffect(() => {
     if (hasWriteFailure)
-      toasts.showToast({ message: i18n.t('storage.writeFailed'), isError: true });
+      toasts.showAnnouncement({ message: i18n.t('storage.writeFailed'), isError: true });
   }, [hasWriteFailure, i18n, toasts]);
 
   return (
-    <AppContext value={app}>{!isLoading && <LocaleProvider>{children}</LocaleProvider>}</AppContext>
+    <AppContext value={app}>
+      {isLoading ? fallback : <LocaleProvider>{children}</LocaleProvider>}
+    </AppContext>
   );
 }

@@ -64,6 +64,7 @@ export function createBackupActions(data: DataStore, services: Services) {
       return parseBackup(await applyTimeout(file.readText()));
     },
 
+    archiveDamagedRecords: data.archiveDamagedRecords,
     restoreBackup: (backup: Backup) =>
       switchDataset(() => restoreDataset(services.storage, backup)),
     toggleRestore: () => switchDataset(() => swapDatasets(services.storage)),

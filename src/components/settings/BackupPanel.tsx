@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useData, useI18n } from '@/context/appContext';
@@ -7,11 +8,18 @@ import { MAX_BACKUP_MB } from '@/domain/backup/limits';
 import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { RestoreError } from '@/services/storage/activation';
 
 import { Dialog, ProgressDialog } from '../ui/Dialog';
 import { DownloadIcon, HistoryIcon, UploadIcon } from '../ui/icons';
 import { ListRow } from '../ui/ListRow';
 import { PanelHeader } from '../ui/Panel';
+
+function getRestoreFailureKey(error: unknown) {
+  if (!(error instanceof RestoreError)) return 'backup.restoreFailed';
+  if (error.mayHaveChanged) return 'backup.restoreUncertain';
+  return error.hasTimedOut ? 'backup.restoreTimedOut' : 'backup.restoreFailed';
+}
 
 export function BackupPanel() {
   const { t, formatDate } = useLocale();
@@ -20,6 +28,7 @@ export function BackupPanel() {
   const lastBackupAt = useData((state) => state.settings.lastBackupAt);
   const restoreAction = useData((state) => state.restoreAction);
   const runExclusively = useExclusiveAction();
+  const [isExporting, setIsExporting] = useState(false);
   const formatInstant = (isoDateTime: string) =>
     formatDate(formatLocalDate(Date.parse(isoDateTime)));
 
@@ -34,24 +43,55 @@ export function BackupPanel() {
     ].join(', ');
   }
 
-  async function switchData(
-    switchDataset: () => Promise<void>,
-    messageKey: 'backup.restored' | 'backup.restoreUndone',
-  ) {
-    app.openOverlay(<ProgressDialog message={t('backup.restoring')} />);
-    await runExclusively(async () => {
-      await switchDataset();
-      // The data that is now active may have another language than t.
-      app.showToast({ message: i18n.t(messageKey) });
-    }, t('backup.restoreFailed'));
-    app.closeOverlay();
+  function offerRetry(error: unknown, title: string, message: string, retry: () => void): void {
+    console.error(error);
+    app.openOverlay(
+      <Dialog
+        title={title}
+        message={message}
+        confirmLabel={t('common.tryAgain')}
+        onConfirm={retry}
+      />,
+    );
   }
 
-  async function exportBackup(): Promise<void> {
-    await app.exportBackup();
-    if (app.getData().unreadableRecords.some(({ rawText }) => rawText === null)) {
-      app.showToast({ message: t('backup.incomplete'), isError: true });
-    }
+  function switchData(
+    switchDataset: () => Promise<void>,
+    messageKey: 'backup.restored' | 'backup.restoreUndone',
+  ): void {
+    app.openOverlay(<ProgressDialog message={t('backup.restoring')} />);
+    switchDataset().then(
+      () => {
+        app.closeOverlay();
+        // The data that is now active may have another language than t.
+        app.showToast({ message: i18n.t(messageKey) });
+      },
+      (error: unknown) =>
+        offerRetry(error, t('backup.restoreFailedTitle'), t(getRestoreFailureKey(error)), () =>
+          switchData(switchDataset, messageKey),
+        ),
+    );
+  }
+
+  function exportBackup(): void {
+    void runExclusively(async () => {
+      setIsExporting(true);
+      await app.exportBackup().then(
+        () => {
+          if (app.getData().unreadableRecords.some(({ rawText }) => rawText === null)) {
+            app.showToast({ message: t('backup.incomplete'), isError: true });
+          }
+        },
+        (error: unknown) =>
+          offerRetry(
+            error,
+            t('backup.exportFailedTitle'),
+            t(error instanceof RangeError ? 'backup.exportTooLarge' : 'backup.exportFailed'),
+            exportBackup,
+          ),
+      );
+      setIsExporting(false);
+    }, t('backup.exportFailed'));
   }
 
   async function offerRestore(): Promise<void> {
@@ -107,11 +147,13 @@ export function BackupPanel() {
         icon={UploadIcon}
         title={t('backup.export')}
         caption={
-          lastBackupAt
-            ? t('backup.lastBackup', { date: formatInstant(lastBackupAt) })
-            : t('backup.neverBackedUp')
+          isExporting
+            ? t('backup.exporting')
+            : lastBackupAt
+              ? t('backup.lastBackup', { date: formatInstant(lastBackupAt) })
+              : t('backup.neverBackedUp')
         }
-        onPress={() => runExclusively(exportBackup, t('backup.exportFailed'))}
+        onPress={exportBackup}
       />
       <ListRow
         testID="restore-backup"

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { useExclusiveAction } from '@/hooks/guards';
 import { getRecordKind } from '@/services/storage/records';
-import { colors, sizes } from '@/theme';
 
+import { RetryButton } from '../app/RetryButton';
+import { StorageWarning } from '../app/StorageWarning';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 
 const KIND_LABEL_KEYS = {
@@ -18,10 +19,14 @@ const KIND_LABEL_KEYS = {
   match: 'match.unnamed',
 } as const;
 
-/** Reports the stored records that could not be read. A dismissible notice stays dismissed. */
+/**
+ * Reports the stored records that could not be read. With isDismissible, Close hides this notice
+ * only; without, it archives the damaged records, which clears them from every notice.
+ */
 export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean }) {
   const { t } = useLocale();
-  const { loadData, waitForHistory, updateSettings, rebuildSquad, showToast } = useActions();
+  const actions = useActions();
+  const runExclusively = useExclusiveAction();
   const records = useData((state) => state.unreadableRecords);
   const dismissedKeys = useData((state) => state.settings.dismissedRecordKeys);
   if (records.every(({ key }) => isDismissible && dismissedKeys.includes(key))) return null;
@@ -29,59 +34,53 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
     ({ key, reason }) =>
       `${t(KIND_LABEL_KEYS[getRecordKind(key) ?? 'match'])}: ${t(`storage.${reason}`)}`,
   );
+  const reasons = records.map((record) => record.reason);
+  const squadRecords = records.filter(({ key }) => getRecordKind(key) === 'players');
+  // Any other squad record may be intact, and newer than the rosters.
+  const isSquadLost =
+    squadRecords.length > 0 && squadRecords.every(({ reason }) => reason === 'damaged');
 
   async function recoverSquad(): Promise<void> {
-    await waitForHistory();
-    showToast({
-      message: t('squad.added', {
-        player: t('common.playerCount', { count: rebuildSquad().length }),
-      }),
+    await actions.waitForHistory();
+    const count = actions.rebuildSquad().length;
+    actions.archiveDamagedRecords(squadRecords);
+    actions.showToast({
+      message: t('squad.added', { player: t('common.playerCount', { count }) }),
     });
   }
 
+  function closeNotice(): void {
+    if (isDismissible)
+      actions.updateSettings({ dismissedRecordKeys: records.map(({ key }) => key) });
+    else actions.archiveDamagedRecords(records);
+  }
+
   return (
-    <View
+    <StorageWarning
       testID="unreadable-notice"
-      style={[layout.box, layout.panelPadding, layout.stack, styles.notice]}
+      title={t('storage.unreadableCount', { count: records.length })}
     >
-      <View style={layout.row}>
-        <TriangleAlertIcon size={sizes.icon} color={colors.warning} />
-        <AppText role="heading" variant="panelTitle" style={layout.fill}>
-          {t('storage.unreadableCount', { count: records.length })}
-        </AppText>
-      </View>
       <AppText>{[...new Set(details)].join('\n')}</AppText>
       <AppText variant="caption">{t('storage.unreadableMessage')}</AppText>
       <View style={layout.buttonRow}>
-        {records.some(({ reason }) => reason === 'readFailed') && (
-          <Button
-            testID="retry-load"
-            label={t('common.tryAgain')}
-            onPress={loadData}
-            style={layout.wrappingButton}
-          />
-        )}
-        {records.some(({ key }) => getRecordKind(key) === 'players') && (
+        {reasons.includes('readFailed') && <RetryButton style={layout.wrappingButton} />}
+        {isSquadLost && (
           <Button
             testID="rebuild-squad"
             label={t('storage.rebuildSquad')}
-            onPress={recoverSquad}
+            onPress={() => runExclusively(recoverSquad, t('storage.historyFailedTitle'))}
             style={layout.wrappingButton}
           />
         )}
-        {isDismissible && (
+        {(isDismissible || reasons.includes('damaged')) && (
           <Button
-            testID="dismiss-notice"
-            label={t('common.close')}
-            onPress={() => updateSettings({ dismissedRecordKeys: records.map(({ key }) => key) })}
+            testID={isDismissible ? 'dismiss-notice' : 'clear-notice'}
+            label={t(isDismissible ? 'common.close' : 'storage.clearNotice')}
+            onPress={closeNotice}
             style={layout.wrappingButton}
           />
         )}
       </View>
-    </View>
+    </StorageWarning>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
-});

@@ -13,6 +13,9 @@ import { recoverTeams } from './recoverTeams';
 import { type ParseResult, parseVersionedJson, SCHEMA_VERSION } from './schemaVersion';
 
 const FILE_TYPE = 'sevenline-backup';
+const MAX_SEQUENCE = 1e8;
+/** A running clock shows this only if the device's date jumps by 126 years. */
+const MAX_CLOCK_SEC = 4e9;
 
 const unreadableRecordSchema = z.object({
   key: z.string().max(200),
@@ -29,11 +32,22 @@ function createListSchema<Item extends { id: string }>(itemSchema: z.ZodType<Ite
     .refine(hasUniqueIds, 'an id is duplicated');
 }
 
-/** A new event's id is "e" and nextSequence, and would replace an event that has it already. */
-function hasUnusedNextIds({ events, breakEvents, nextSequence }: Match): boolean {
-  return !events
-    .concat(breakEvents ?? [])
-    .some(({ id }) => id[0] === 'e' && Number(id.slice(1)) >= nextSequence);
+/**
+ * True if later commands cannot take match past the limits of matchSchema, nor generate an event
+ * id ("e" and nextSequence) that is in use.
+ */
+function hasSafeCounters(match: Match): boolean {
+  const { nextSequence } = match;
+  return (
+    nextSequence <= MAX_SEQUENCE &&
+    Math.max(match.clockSec, ...match.halfDurationsSec) <= MAX_CLOCK_SEC &&
+    !match.events
+      .concat(match.breakEvents ?? [])
+      .some(
+        ({ id, clockSec }) =>
+          clockSec > MAX_CLOCK_SEC || (id[0] === 'e' && Number(id.slice(1)) >= nextSequence),
+      )
+  );
 }
 
 const backupSchema = z.object({
@@ -47,7 +61,7 @@ const backupSchema = z.object({
   ),
   settings: settingsSchema,
   matches: createListSchema(
-    matchSchema.refine(hasUnusedNextIds, 'an event id is not below nextSequence'),
+    matchSchema.refine(hasSafeCounters, 'a time, event id or nextSequence is too high'),
   ),
   unreadableRecords: z.array(unreadableRecordSchema),
 });
@@ -67,6 +81,7 @@ export function serializeBackup(backup: Backup): string {
   }
   // Every match was validated when it was read or changed.
   backupSchema.parse({ ...backup, matches: [] });
+  if (!backup.matches.every(hasSafeCounters)) throw new Error('a match fails hasSafeCounters');
   return text;
 }
 

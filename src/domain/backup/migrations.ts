@@ -11,9 +11,9 @@ import { migrateEvents } from './migrateEvents';
 export type MigrationData = Partial<Backup>;
 
 function migrateMatchToVersion2(match: Match, teamId: string): Match {
-  const { events, nextSequence } = migrateEvents(match);
   return {
     ...match,
+    ...migrateEvents(match),
     teamId,
     isDateAutomatic: match.state === 'setup' && match.date === formatLocalDate(match.createdAt),
     startTime: null,
@@ -24,11 +24,9 @@ function migrateMatchToVersion2(match: Match, teamId: string): Match {
     dayDepartures: null,
     wasPausedAtTimeout: false,
     halfEndedAt: null,
-    confirmedClockSec: events.at(-1)?.half === match.currentHalf ? events.at(-1)!.clockSec : 0,
+    confirmedClockSec: 0,
     clockCuts: [],
-    events,
     breakEvents: null,
-    nextSequence,
     shootout: null,
   };
 }

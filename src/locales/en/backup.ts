@@ -4,6 +4,9 @@ export const backup = {
   lastBackup: 'Last backup: {{date}}',
   neverBackedUp: 'Not backed up yet',
   exportFailed: 'The backup could not be made. Try again.',
+  exportFailedTitle: 'No backup was made',
+  exportTooLarge: 'There is too much data for one backup. Delete some old matches and try again.',
+  exporting: 'Making the backup…',
   restore: 'Restore from a backup',
   restoreHint: 'You see what it holds before anything changes',
   restoreTitle: 'Restore this backup?',
@@ -17,6 +20,10 @@ export const backup = {
   restored: 'Backup restored',
   restoreFailed:
     'The data could not be saved, so nothing was changed. Free some space and try again.',
+  restoreFailedTitle: 'The restore did not finish',
+  restoreTimedOut: 'The device’s storage did not answer, so nothing was changed.',
+  restoreUncertain:
+    'The device’s storage stopped at the last step. Nothing is lost. If your data looks different after a restart, you can switch back in Settings.',
   undoRestore: 'Undo the restore',
   undoRestoreHint: 'Brings back the data from before the restore',
   redoRestore: 'Redo the restore',

@@ -8,9 +8,13 @@ export const storage = {
   damaged: 'damaged',
   newerVersion: 'needs a newer version of the app',
   rebuildSquad: 'Rebuild from matches',
+  clearNotice: 'Do not show again',
+  historyFailedTitle: 'Earlier matches could not be loaded',
   openFailedTitle: 'Your data could not be opened',
   openFailedMessage: 'Nothing has been deleted. Try again, or restart the device.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your matches are safe, and a running clock keeps running.',
   backToMatches: 'Back to matches',
+  shareDetails: 'Share error details',
+  shareDetailsFailed: 'The details could not be shared. Try again.',
 } as const;
