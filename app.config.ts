@@ -62,7 +62,11 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    // Built with Xcode 27, an app without the scene life cycle stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-system-ui',
+    // While contrast is enforced, React Native styles the bar from the system's light or dark mode.
+    ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
     ['expo-status-bar', { style: 'light' }],
     ['expo-localization', { supportedLocales: SUPPORTED_LOCALES, supportsRTL: false }],
     ['./plugins/withAsyncStorageSize', { sizeMb: 256 }],

@@ -6,6 +6,8 @@ import { createStore } from './store';
 export interface Overlay {
   id: number;
   element: ReactElement;
+  /** The overlay that shows again when this one closes. */
+  parent?: Overlay;
 }
 
 /** Holds the one open sheet or dialog; opening another replaces it. */
@@ -15,11 +17,11 @@ export function createOverlayStore() {
 
   return {
     ...store,
-    openOverlay(element: ReactElement): void {
+    openOverlay(element: ReactElement, parent?: Overlay): void {
       Keyboard.dismiss();
       openCount += 1;
-      store.setState({ id: openCount, element });
+      store.setState({ id: openCount, element, parent });
     },
-    closeOverlay: () => store.setState(null),
+    closeOverlay: () => store.setState(store.getState()?.parent ?? null),
   };
 }

@@ -64,13 +64,23 @@ async function pickFile(): Promise<PickedFile | null> {
   return { sizeBytes: file.size, readText: () => file.text() };
 }
 
-function DatePicker({ date, label, language, onSelect, onDismiss }: DatePickerProps) {
+function DatePicker({
+  date,
+  label,
+  language,
+  confirmLabel,
+  cancelLabel,
+  onSelect,
+  onDismiss,
+}: DatePickerProps) {
   return (
     <DateTimePicker
       value={dayjs(date).toDate()}
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       locale={language}
+      positiveButton={{ label: confirmLabel }}
+      negativeButton={{ label: cancelLabel }}
       themeVariant="dark"
       accentColor={colors.accent}
       accessibilityLabel={label}

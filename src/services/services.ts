@@ -34,6 +34,9 @@ export interface DatePickerProps {
   date: string;
   label: string;
   language: string;
+  /** The buttons of Android's dialog, whose other text is in the system's language. */
+  confirmLabel: string;
+  cancelLabel: string;
   onSelect(date: string): void;
   onDismiss(): void;
 }

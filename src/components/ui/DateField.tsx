@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { useActions, useServices } from '@/context/appContext';
+import { useServices } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { joinParts } from '@/locales/formatters';
 
 import { Field, type FieldProps, FieldValue } from './Field';
 import { CalendarDaysIcon } from './icons';
+import { useOpenPicker } from './OverlayHost';
 import { PickerSheet } from './PickerSheet';
 import { Tappable } from './Tappable';
 
@@ -17,9 +18,9 @@ interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ label, date, style, onChange }: DateFieldProps) {
-  const { openOverlay } = useActions();
   const services = useServices();
-  const { formatDate, language } = useLocale();
+  const openPickerSheet = useOpenPicker();
+  const { t, formatDate, language } = useLocale();
   // The element is kept in state, because Android's dialog resets when its props change.
   const [dialog, setDialog] = useState<ReactElement | null>(null);
 
@@ -28,6 +29,8 @@ export function DateField({ label, date, style, onChange }: DateFieldProps) {
       date={selectedDate}
       label={label}
       language={language}
+      confirmLabel={t('common.done')}
+      cancelLabel={t('common.cancel')}
       onSelect={onSelect}
       onDismiss={() => setDialog(null)}
     />
@@ -42,7 +45,7 @@ export function DateField({ label, date, style, onChange }: DateFieldProps) {
         }),
       );
     } else {
-      openOverlay(
+      openPickerSheet(
         <PickerSheet
           title={label}
           initialValue={date}

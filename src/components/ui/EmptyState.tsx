@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useSyncExternalStore } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
@@ -32,12 +33,29 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
   );
 }
 
+/** Unlike useIsFocused, this also works outside the navigator. */
+function useIsScreenCovered(): boolean {
+  const navigation = useContext(NavigationContext);
+  return useSyncExternalStore(
+    (listener) => {
+      const unsubscribeFocus = navigation?.addListener('focus', listener);
+      const unsubscribeBlur = navigation?.addListener('blur', listener);
+      return () => {
+        unsubscribeFocus?.();
+        unsubscribeBlur?.();
+      };
+    },
+    () => navigation?.isFocused() === false,
+  );
+}
+
 export function LoadingState({ message }: { message?: string }) {
   const { t } = useLocale();
+  const isCovered = useIsScreenCovered();
   const text = message ?? t('common.loading');
   return (
     <View testID="loading" style={[layout.centered, styles.container]}>
-      <ActivityIndicator aria-label={text} color={colors.accent} />
+      <ActivityIndicator animating={!isCovered} aria-label={text} color={colors.accent} />
       <AppText color="textSecondary">{text}</AppText>
     </View>
   );

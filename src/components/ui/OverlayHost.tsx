@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
 import { useActions, useStores } from '@/context/appContext';
@@ -25,6 +25,13 @@ export function useCloseAndRun(): (action?: () => void) => void {
       closeOverlay();
       action?.();
     });
+}
+
+/** Returns a function that opens a field's picker. A sheet that contains the field keeps its input. */
+export function useOpenPicker(): (element: ReactElement) => void {
+  const { openOverlay } = useActions();
+  const overlay = useContext(OverlayContext);
+  return (element) => openOverlay(element, overlay);
 }
 
 interface BackdropProps {
@@ -58,6 +65,16 @@ export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
   );
 }
 
+function renderOverlays(overlay: Overlay | null, isCovered = false): ReactNode[] {
+  if (!overlay) return [];
+  return [
+    ...renderOverlays(overlay.parent, true),
+    <OverlayContext key={overlay.id} value={overlay}>
+      <View style={isCovered ? layout.hidden : layout.fill}>{overlay.element}</View>
+    </OverlayContext>,
+  ];
+}
+
 /**
  * Draws the open sheet or dialog above children, in the same native window. A Modal would need its
  * own gesture root on Android, and iOS cannot present one while another is closing.
@@ -79,11 +96,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         accessibilityViewIsModal={overlay !== null}
         style={[StyleSheet.absoluteFill, layout.pointerEventsBoxNone]}
       >
-        {overlay && (
-          <OverlayContext key={overlay.id} value={overlay}>
-            {overlay.element}
-          </OverlayContext>
-        )}
+        {renderOverlays(overlay)}
       </KeyboardAvoidingView>
     </>
   );

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactHeight } from '@/hooks/useLayoutSize';
 import { colors, sizes, spacing } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
 import { ToastOutlet } from './ToastOutlet';
@@ -16,9 +18,13 @@ interface ScreenProps extends HeaderProps {
   isFullBleed?: boolean;
 }
 
-/** The frame of every screen: header, safe areas, keyboard avoidance and the toast. */
+/**
+ * The frame of every screen: header, safe areas, keyboard avoidance and the toast. The header and
+ * footer are hidden while the keyboard leaves no room for a field between them.
+ */
 export function Screen({ children, footer, isFullBleed, ...headerProps }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const [isCompact, handleLayout] = useIsCompactHeight();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   const widthStyle = !isFullBleed && layout.page;
@@ -30,22 +36,26 @@ export function Screen({ children, footer, isFullBleed, ...headerProps }: Screen
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-        <View style={widthStyle}>
-          <Header {...headerProps} />
+      <View onLayout={handleLayout} style={layout.fill}>
+        <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+          <View style={[widthStyle, isCompact && layout.hidden]}>
+            <Header {...headerProps} />
+          </View>
         </View>
+        <View style={[layout.fill, sideInsets, !footer && { paddingBottom: bottomInset }]}>
+          <View style={[layout.fill, widthStyle]}>
+            {children}
+            {!isFullBleed && <ToastOutlet style={styles.toast} />}
+          </View>
+        </View>
+        {footer && (
+          <View style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
+            <View style={[layout.page, styles.footerContent, isCompact && layout.hidden]}>
+              {footer}
+            </View>
+          </View>
+        )}
       </View>
-      <View style={[layout.fill, sideInsets, !footer && { paddingBottom: bottomInset }]}>
-        <View style={[layout.fill, widthStyle]}>
-          {children}
-          {!isFullBleed && <ToastOutlet style={styles.toast} />}
-        </View>
-      </View>
-      {footer && (
-        <View style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
-          <View style={[layout.page, styles.footerContent]}>{footer}</View>
-        </View>
-      )}
     </KeyboardAvoidingView>
   );
 }
@@ -59,13 +69,12 @@ export function ScrollContent({
   isReadOnly?: boolean;
 }) {
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={isReadOnly ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.pagePadding, layout.sections]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

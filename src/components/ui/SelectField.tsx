@@ -1,15 +1,18 @@
-import { Picker, type PickerProps } from '@react-native-picker/picker';
-import type { ReactNode } from 'react';
+import { Picker } from '@react-native-picker/picker';
+import { type ReactNode, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useActions } from '@/context/appContext';
 import { joinParts } from '@/locales/formatters';
 import { colors } from '@/theme';
 
 import { Field, type FieldProps, FieldValue } from './Field';
 import { ChevronDownIcon } from './icons';
+import { useOpenPicker } from './OverlayHost';
 import { PickerSheet } from './PickerSheet';
 import { Tappable } from './Tappable';
+
+// A phone's screen reader may skip a transparent picker, so a labelled button opens it.
+const HAS_BUTTON = Platform.select({ native: true, default: false });
 
 interface SelectProps<Value extends string | number> {
   label: string;
@@ -19,7 +22,7 @@ interface SelectProps<Value extends string | number> {
   onChange(value: Value): void;
 }
 
-/** Opens the platform's picker from a face that the app draws. */
+/** Opens the platform's picker from a view of the value that the app draws. */
 export function Select<Value extends string | number>({
   label,
   value,
@@ -28,52 +31,55 @@ export function Select<Value extends string | number>({
   onChange,
   renderValue,
 }: SelectProps<Value> & { renderValue(selectedLabel: string): ReactNode }) {
-  const { openOverlay } = useActions();
+  const openPickerSheet = useOpenPicker();
+  const picker = useRef<Picker<string>>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
-  const renderPicker = (
-    selected: Value,
-    onSelect: (value: Value) => void,
-    props?: PickerProps<string>,
-  ) => (
-    <Picker
-      testID={testID}
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={String(selected)}
-      onValueChange={(_text, optionIndex) => onSelect(options[optionIndex]!.value)}
-      itemStyle={styles.wheelItem}
-      {...props}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} value={String(option.value)} label={option.label} />
-      ))}
-    </Picker>
-  );
+  const getPickerProps = (selected: Value, onSelect: (value: Value) => void) => ({
+    testID,
+    accessibilityLabel: label,
+    prompt: label,
+    selectedValue: String(selected),
+    onValueChange: (_text: string, optionIndex: number) => onSelect(options[optionIndex]!.value),
+    children: options.map((option) => (
+      <Picker.Item key={option.value} value={String(option.value)} label={option.label} />
+    )),
+  });
 
-  // The iOS picker is a tall wheel, so it opens in a sheet.
-  const openWheel = () =>
-    openOverlay(
+  function openPicker(): void {
+    if (Platform.OS === 'android') return picker.current?.focus();
+    // The iOS picker is a tall wheel, so it opens in a sheet.
+    openPickerSheet(
       <PickerSheet
         title={label}
         initialValue={value}
-        renderPicker={renderPicker}
+        renderPicker={(selected, onSelect) => (
+          <Picker {...getPickerProps(selected, onSelect)} itemStyle={styles.wheelItem} />
+        )}
         onConfirm={onChange}
       />,
     );
+  }
 
   return (
     <View>
       <View aria-hidden>{renderValue(selectedLabel)}</View>
-      {Platform.OS === 'ios' ? (
+      {Platform.OS !== 'ios' && (
+        <View aria-hidden={HAS_BUTTON} style={styles.cover}>
+          <Picker
+            ref={picker}
+            {...getPickerProps(value, onChange)}
+            style={[styles.cover, styles.invisible]}
+          />
+        </View>
+      )}
+      {HAS_BUTTON && (
         <Tappable
           testID={`${testID}-face`}
           label={joinParts(label, selectedLabel)}
-          onPress={openWheel}
+          onPress={openPicker}
           style={[styles.cover, styles.translucent]}
         />
-      ) : (
-        renderPicker(value, onChange, { style: [styles.cover, styles.invisible] })
       )}
     </View>
   );

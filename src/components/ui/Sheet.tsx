@@ -1,14 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { useIsCompactHeight } from '@/hooks/useLayoutSize';
 import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Confirmation } from './Confirmation';
+import { FormScrollView } from './FormScrollView';
 import { XIcon } from './icons';
 import { layout } from './layout';
 import { Backdrop } from './OverlayHost';
@@ -37,6 +39,7 @@ export function Sheet({
   const { t } = useLocale();
   const { closeOverlay } = useActions();
   const insets = useSafeAreaInsets();
+  const [isCompact, handleLayout] = useIsCompactHeight();
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const heading = isCloseRequested ? t('controls.discardTitle') : title;
   useEffect(() => AccessibilityInfo.announceForAccessibility(heading), [heading]);
@@ -53,6 +56,7 @@ export function Sheet({
       onPress={hasUnsavedInput ? Keyboard.dismiss : closeOverlay}
     >
       <View
+        onLayout={handleLayout}
         style={[
           styles.area,
           { marginTop: insets.top + spacing.small },
@@ -64,7 +68,7 @@ export function Sheet({
           aria-label={heading}
           style={[layout.box, styles.sheet, !isDialog && { paddingBottom: insets.bottom }]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isCompact && layout.hidden]}>
             {leading}
             <View style={[layout.fill, !!leading && styles.afterLeading]}>
               <AppText role="heading" variant="heading" numberOfLines={2}>
@@ -81,14 +85,13 @@ export function Sheet({
             />
           </View>
           {/* The form stays mounted behind the question, so that its input is kept. */}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             alwaysBounceVertical={false}
-            style={isCloseRequested && styles.hidden}
+            style={isCloseRequested && layout.hidden}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {isCloseRequested && (
             <View style={styles.content}>
               <Confirmation
@@ -121,7 +124,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.headerSurface,
   },
-  hidden: { display: 'none' },
   afterLeading: { marginLeft: spacing.panel },
   content: { gap: spacing.panel, padding: spacing.page },
 });

@@ -1,15 +1,21 @@
-import { type Ref, useState } from 'react';
+import { type Ref, useContext, useImperativeHandle, useRef, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { colors, fontScaleLimits, textVariants } from '@/theme';
 
 import { Field, type FieldProps, fieldStyles } from './Field';
+import { FocusedInputContext } from './FormScrollView';
+
+// React Native's selectTextOnFocus is skipped on iOS when a tap focuses the input, and runs at the
+// next layout on Android, which can follow the first typed character. setSelection replaces it.
+const USES_SET_SELECTION = Platform.select({ native: true, default: false });
 
 interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessibility label. */
@@ -18,10 +24,30 @@ interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, isInvalid, style, ...props }: InputProps) {
+/** A number is selected on focus by default, so that typing replaces it. */
+export function Input({ label, isInvalid, selectTextOnFocus, style, ref, ...props }: InputProps) {
+  const { t } = useLocale();
+  const reportFocusedInput = useContext(FocusedInputContext);
+  const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => input.current!, []);
+  const textLength = (props.value ?? props.defaultValue ?? '').length;
+  const selectsText = textLength > 0 && (selectTextOnFocus ?? props.inputMode === 'numeric');
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    reportFocusedInput(input.current);
+    if (selectsText && USES_SET_SELECTION) input.current?.setSelection(0, textLength);
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    reportFocusedInput(null);
+  }
+
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       autoComplete="off"
       autoCorrect={false}
@@ -30,9 +56,14 @@ export function Input({ label, isInvalid, style, ...props }: InputProps) {
       maxFontSizeMultiplier={fontScaleLimits.flowing}
       placeholderTextColor={colors.inputBorder}
       cursorColor={colors.accent}
+      // The iOS number pad has no return key, and React Native's substitute is in English.
+      inputAccessoryViewButtonLabel={t(
+        props.returnKeyType === 'next' ? 'controls.next' : 'common.done',
+      )}
+      selectTextOnFocus={selectsText && !USES_SET_SELECTION}
       {...props}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      onFocus={handleFocus}
+      onBlur={handleBlur}
       style={[
         fieldStyles.input,
         styles.text,

@@ -5,6 +5,7 @@ import { colors, sizes, spacing } from '@/theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   doubleFill: { flex: 2 },
+  hidden: { display: 'none' },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { maxWidth: '100%', textAlign: 'center' },
