@@ -81,7 +81,7 @@ export function Sheet({
               testID="close-sheet"
               icon={XIcon}
               label={t('common.close')}
-              onPress={closeOverlay}
+              onPress={requestClose}
             />
           </View>
           {/* The form stays mounted behind the question, so that its input is kept. */}
