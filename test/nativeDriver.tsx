@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Profiler } from 'react';
-import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -63,6 +63,41 @@ export async function pressElements(...testIds: string[]): Promise<void> {
     fireEvent.press(screen.getByTestId(testId));
     await advanceTime(0);
   }
+}
+
+export function expectText(testId: string, expectedText: string | RegExp): void {
+  expect(screen.getByTestId(testId)).toHaveTextContent(expectedText);
+}
+
+export async function enterText(testId: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByTestId(testId), text);
+  await advanceTime(0);
+}
+
+export async function selectOption(testId: string, label: string): Promise<void> {
+  await pressElements(`${testId}-face`);
+  const picker = screen.getByTestId(testId, { includeHiddenElements: true });
+  const itemIndex = picker.props.items.findIndex((item: { label: string }) => item.label === label);
+  if (Platform.OS === 'ios') {
+    fireEvent(picker, 'change', { nativeEvent: { newIndex: itemIndex } });
+    await pressElements('confirm-picker');
+  } else {
+    fireEvent(picker, 'select', { nativeEvent: { position: itemIndex } });
+    await advanceTime(0);
+  }
+}
+
+export async function pressAndroidBack(): Promise<void> {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Runs action, during which the app must log at least one error. */
+export async function expectLoggedError(action: () => Promise<void>): Promise<void> {
+  const errorSpy = jest.mocked(console.error).mockImplementation(() => {});
+  await action();
+  expect(errorSpy).toHaveBeenCalled();
+  errorSpy.mockRestore();
+  jest.spyOn(console, 'error');
 }
 
 export async function launchApp(): Promise<void> {

@@ -1,17 +1,15 @@
 import './nativeMocks';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import {
-  AccessibilityInfo,
-  DeviceEventEmitter,
-  NativeModules,
-  Platform,
-  Vibration,
-} from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, NativeModules, Platform, Share, Vibration } from 'react-native';
 
 import * as timelineRows from '@/domain/reports/timelineRows';
 
@@ -26,38 +24,26 @@ import {
   dragCard,
   emitAppState,
   emitBoardLayout,
+  enterText,
+  expectLoggedError,
+  expectText,
   getCardPosition,
   launchApp,
   launchLiveMatch,
   openLiveMatch,
+  pressAndroidBack,
   pressElements,
+  selectOption,
   skipTime,
   storeMatch,
 } from './nativeDriver';
 
 const { announceForAccessibility } = AccessibilityInfo;
 
-function expectText(testId: string, expectedText: string | RegExp): void {
-  expect(screen.getByTestId(testId)).toHaveTextContent(expectedText);
-}
-
-async function enterText(testId: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByTestId(testId), text);
-  await advanceTime(0);
-}
-
-async function selectOption(testId: string, label: string): Promise<void> {
-  if (Platform.OS === 'ios') await pressElements(`${testId}-face`);
-  const picker = screen.getByTestId(testId);
-  const itemIndex = picker.props.items.findIndex((item: { label: string }) => item.label === label);
-  if (Platform.OS === 'ios') {
-    fireEvent(picker, 'change', { nativeEvent: { newIndex: itemIndex } });
-    await pressElements('confirm-picker');
-  } else {
-    fireEvent(picker, 'select', { nativeEvent: { position: itemIndex } });
-    await advanceTime(0);
-  }
-}
+/** The native call that opens the share sheet for a file. */
+const openShareSheet = (Platform.OS === 'ios' ? Share.share : shareAsync) as jest.Mock;
+/** Android resolves without a value, whatever the user did. */
+const CANCELLED_SHARE = Platform.select({ ios: { action: Share.dismissedAction } });
 
 async function selectDate(date: Date): Promise<void> {
   if (Platform.OS === 'ios') {
@@ -115,10 +101,10 @@ test('runs a match from an empty install to the CSV export, and keeps it', async
   await advanceClock(570);
   await pressElements('end-half', 'dialog-confirm', 'export-csv');
 
-  expect(shareAsync).toHaveBeenCalledTimes(1);
-  const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
+  expect(openShareSheet).toHaveBeenCalledTimes(1);
+  const [content] = openShareSheet.mock.lastCall;
+  const uri = Platform.OS === 'ios' ? content.url : content;
   expect(decodeURI(uri)).toMatch(/\/2025-03-22-Bækkelaget\.csv$/);
-  expect(options).toMatchObject({ mimeType: 'text/csv' });
   expect(
     Buffer.from(await new File(uri).bytes())
       .toString()
@@ -148,36 +134,130 @@ test('runs a match from an empty install to the CSV export, and keeps it', async
 test('a cancelled share shows no error, a failed one does, and neither blocks a retry', async () => {
   await storeMatch(createMatchInState('finished'));
   await launchApp();
-  // On both platforms, shareAsync resolves when the share sheet is cancelled.
   let cancelShare = () => {};
-  jest.mocked(shareAsync).mockReturnValueOnce(new Promise((resolve) => (cancelShare = resolve)));
+  openShareSheet.mockReturnValueOnce(
+    new Promise((resolve) => (cancelShare = () => resolve(CANCELLED_SHARE))),
+  );
   await pressElements('match-row', 'export-csv', 'export-csv');
-  expect(shareAsync).toHaveBeenCalledTimes(1);
+  expect(openShareSheet).toHaveBeenCalledTimes(1);
   await act(async () => cancelShare());
   expect(screen.queryByTestId('toast')).toBeNull();
 
-  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('share failed'));
-  await pressElements('export-csv');
+  openShareSheet.mockRejectedValueOnce(new Error('share failed'));
+  await expectLoggedError(() => pressElements('export-csv'));
   expectText('toast', 'The report could not be exported. Try again.');
 
   await pressElements('export-csv');
-  expect(shareAsync).toHaveBeenCalledTimes(3);
+  expect(openShareSheet).toHaveBeenCalledTimes(3);
+});
+
+test('a cancelled file picker writes nothing, shows nothing and can be opened again', async () => {
+  await storeMatch(createMatchInState('finished'));
+  await launchApp();
+  await pressElements('tab-settings');
+  jest.mocked(AsyncStorage.setItem).mockClear();
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  await pressElements('restore-backup', 'restore-backup');
+
+  expect(getDocumentAsync).toHaveBeenCalledTimes(2);
+  expect(screen.queryByTestId(/^(toast|backdrop)$/)).toBeNull();
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+test('on a full disk the match continues as Not saved, and is saved when there is space', async () => {
+  await launchLiveMatch(createStartedMatch());
+  jest.mocked(console.error).mockImplementation(() => {});
+  await jest.mocked(AsyncStorage.setItem).withImplementation(
+    () => Promise.reject(new Error('database or disk is full')),
+    async () => {
+      await pressElements('lineup-card-7', 'event-goal');
+      await advanceTime(5);
+    },
+  );
+  jest.mocked(console.error).mockClear();
+  expectText('own-score', '1');
+  expect(screen.getByTestId('not-saved')).toBeOnTheScreen();
+
+  await advanceTime(5);
+  expect(screen.queryByTestId('not-saved')).toBeNull();
+  screen.unmount();
+  await launchApp();
+  await openLiveMatch();
+  expectText('own-score', '1');
+});
+
+test('keeps the screen awake only while the live match is open', async () => {
+  let lockCount = 0;
+  jest.mocked(useKeepAwake).mockImplementation(function useCountedLock() {
+    useEffect(() => {
+      lockCount += 1;
+      return () => void (lockCount -= 1);
+    }, []);
+  });
+  await storeMatch(createStartedMatch());
+  await launchApp();
+  expect(lockCount).toBe(0);
+
+  await openLiveMatch();
+  expect(lockCount).toBe(1);
+  await pressElements('open-timeline');
+  expect(lockCount).toBe(1);
+
+  await pressElements('header-back', 'header-back');
+  expect(lockCount).toBe(0);
 });
 
 if (Platform.OS === 'android') {
+  test('the back button asks before it discards a half-filled player', async () => {
+    await launchApp();
+    await pressElements('tab-squad', 'add-player');
+    await enterText('player-name-input', 'Zoë');
+    await pressAndroidBack();
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+
+    await pressAndroidBack();
+    expect(screen.getByTestId('player-name-input')).toHaveDisplayValue('Zoë');
+
+    await pressAndroidBack();
+    await pressElements('dialog-confirm', 'add-player');
+    expect(screen.getByTestId('player-name-input')).toHaveDisplayValue('');
+  });
+
+  test('the back button keeps a half-filled new match as a draft', async () => {
+    await storeMatch(createMatchInState('finished'));
+    await launchApp();
+    await pressElements('new-match');
+    await enterText('opponent-input', 'Bækkelaget');
+    await pressAndroidBack();
+    await pressElements('new-match');
+
+    expect(screen.getByTestId('opponent-input')).toHaveDisplayValue('Bækkelaget');
+  });
+
   test('the back button closes an open sheet before it leaves the screen', async () => {
-    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
     await launchLiveMatch(createStartedMatch());
     await pressElements('match-menu');
     expect(screen.getByTestId('close-sheet')).toBeOnTheScreen();
 
-    await pressBack();
+    await pressAndroidBack();
     expect(screen.queryByTestId('close-sheet')).toBeNull();
     expect(screen.getByTestId('board')).toBeOnTheScreen();
 
-    await pressBack();
+    await pressAndroidBack();
     expect(screen.queryByTestId('board')).toBeNull();
     expect(screen.getByTestId('new-match')).toBeOnTheScreen();
+  });
+
+  test('an alert vibrates for over a second, so that it does not count as touch feedback', async () => {
+    await launchLiveMatch(createStartedMatch());
+    await advanceClock(1199);
+    await advanceTime(1);
+    const patternMs = jest.mocked(Vibration.vibrate).mock.lastCall![0] as number[];
+    const vibrationsMs = patternMs.filter((_durationMs, index) => index % 2 === 1);
+
+    expect(vibrationsMs.reduce((totalMs, durationMs) => totalMs + durationMs)).toBeGreaterThan(
+      1000,
+    );
   });
 }
 
@@ -207,6 +287,20 @@ test('shows the current time on return from the background, before any timer fir
   expectText('court-time-7', '12:34');
 });
 
+test('keeps the last event and the running clock when the app is killed in the background', async () => {
+  await launchLiveMatch(createStartedMatch());
+  await pressElements('lineup-card-7', 'event-goal');
+  emitAppState('background');
+  screen.unmount();
+  jest.clearAllTimers();
+  skipTime(300);
+  await launchApp();
+  await openLiveMatch();
+
+  expectText('own-score', '1');
+  expectText('match-clock', /^0?5:00$/);
+});
+
 test('announces a refusal and a logged event, each with its haptic signal', async () => {
   await launchLiveMatch(createMatchFixture());
   await pressElements('log-opponent-goal');
@@ -234,13 +328,11 @@ test('announces a refused drop and returns the card', async () => {
 test('a screen that throws shows the error boundary, and the match is intact after it', async () => {
   await launchLiveMatch(createStartedMatch());
   await pressElements('lineup-card-7', 'event-goal');
-  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
   const rowsSpy = jest.spyOn(timelineRows, 'getTimelineRows').mockImplementation(() => {
     throw new Error('render failed');
   });
-  await pressElements('open-timeline');
+  await expectLoggedError(() => pressElements('open-timeline'));
   rowsSpy.mockRestore();
-  errorSpy.mockClear();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   await advanceClock(754);

@@ -1,5 +1,5 @@
-import { createContext, type RefObject, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, type TextInput, type View } from 'react-native';
+import { createContext, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, type TextInput, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -7,9 +7,9 @@ import { spacing } from '@/theme';
 export const FocusedInputContext = createContext<(input: TextInput | null) => void>(() => {});
 
 /** Keeps the focused Input in view when the keyboard or a rotation reduces the height. */
-export function FormScrollView(props: ScrollViewProps) {
+export function FormScrollView({ children, contentContainerStyle, ...props }: ScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null) as RefObject<View>;
+  const content = useRef<View>(null);
   const focusedInput = useRef<TextInput>(null);
   const viewport = useRef({ top: 0, height: Infinity });
 
@@ -27,7 +27,6 @@ export function FormScrollView(props: ScrollViewProps) {
     <FocusedInputContext value={revealInput}>
       <ScrollView
         ref={scrollView}
-        innerViewRef={content}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
@@ -38,7 +37,11 @@ export function FormScrollView(props: ScrollViewProps) {
           revealInput(focusedInput.current);
         }}
         {...props}
-      />
+      >
+        <View ref={content} style={contentContainerStyle}>
+          {children}
+        </View>
+      </ScrollView>
     </FocusedInputContext>
   );
 }

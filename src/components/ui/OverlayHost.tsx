@@ -65,7 +65,7 @@ export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
   );
 }
 
-function renderOverlays(overlay: Overlay | null, isCovered = false): ReactNode[] {
+function renderOverlays(overlay?: Overlay | null, isCovered = false): ReactNode[] {
   if (!overlay) return [];
   return [
     ...renderOverlays(overlay.parent, true),
