@@ -1,7 +1,8 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ImportRow } from '@/components/squad/ImportRow';
+import { ColumnsPanel } from '@/components/paste/ColumnsPanel';
+import { ImportRow } from '@/components/paste/ImportRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Field, FormError } from '@/components/ui/Field';
@@ -10,57 +11,74 @@ import { List } from '@/components/ui/List';
 import { PanelHeader } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Input } from '@/components/ui/TextField';
-import { useActions, useData } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { getActivePlayers } from '@/domain/squad/player';
-import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
-import {
-  type ReviewedRow,
-  reviewSquadList,
-  type RowEdit,
-} from '@/domain/squadList/reviewSquadList';
 import type { ScreenProps } from '@/context/routes';
+import { isUndecided } from '@/domain/squadList/columns';
+import type { SquadListDraft } from '@/domain/squadList/draft';
+import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
+import { reviewSquadList } from '@/domain/squadList/reviewSquadList';
+import { useSquad } from '@/hooks/useTeam';
+import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
+
+const EMPTY_DRAFT: SquadListDraft = { text: '', selections: {}, edits: {} };
 
 export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   const { t } = useLocale();
-  const { addPlayers, showToast, getDraft } = useActions();
-  const players = useData((state) => state.players);
-  const [text, setText] = useState(getDraft('squadList')?.text ?? '');
-  const [edits, setEdits] = useState<Record<string, RowEdit>>({});
+  const { applySquadChanges, showToast, getDraft, setDraft } = useActions();
+  const players = useSquad();
+  const [draft, setLocalDraft] = useState(() => getDraft('squadList') ?? EMPTY_DRAFT);
+  const { text, selections, edits } = draft;
   const parsedText = useDeferredValue(text);
-  const parsed = useMemo(() => parseSquadList(parsedText), [parsedText]);
-  const rows = useMemo(
-    () => (parsed.ok ? reviewSquadList(parsed.rows, edits, getActivePlayers(players)) : []),
-    [parsed, edits, players],
+  // Parsing is the slow step, and must not repeat for each key typed in a row.
+  const parsed = useMemo(() => parseSquadList(parsedText, selections), [parsedText, selections]);
+  const { rows, additions, updates, errorCount } = reviewSquadList(parsed.rows, edits, players);
+  const count = additions.length;
+  const changeCount = updates.length;
+  const summary = joinParts(
+    t('paste.newCount', { count }),
+    changeCount > 0 && t('paste.changedCount', { count: changeCount }),
   );
-  const newPlayers = rows.flatMap(({ name, status }) =>
-    status.kind === 'new' ? { name, shirtNumber: status.shirtNumber } : [],
-  );
-  const errorCount = rows.filter(({ status }) => status.kind === 'error').length;
+  const errorMessage = parsed.tables.some(isUndecided)
+    ? t('paste.columnsUndecided')
+    : errorCount > 0
+      ? t('paste.errorCount', { count: errorCount })
+      : undefined;
+  const confirmLabel =
+    count > 0
+      ? t(changeCount > 0 ? 'paste.confirmBoth' : 'paste.confirm', { count, changeCount })
+      : changeCount > 0
+        ? t('paste.confirmChanges', { count: changeCount })
+        : t('paste.confirmNone');
 
-  const renderRow = useCallback(
-    ({ item: row }: { item: ReviewedRow }) => (
-      <ImportRow
-        row={row}
-        edit={edits[row.key]}
-        onEdit={(changes) => setEdits({ ...edits, [row.key]: { ...edits[row.key], ...changes } })}
-      />
-    ),
-    [edits],
-  );
+  function saveDraft(nextDraft: SquadListDraft): void {
+    setDraft('squadList', nextDraft);
+    setLocalDraft(nextDraft);
+  }
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    saveDraft(nextText ? { ...draft, text: nextText } : EMPTY_DRAFT);
+  }
+
+  function saveCorrection<Kind extends 'selections' | 'edits'>(
+    kind: Kind,
+    key: string,
+    changes: SquadListDraft[Kind][string],
+  ): void {
+    saveDraft({ ...draft, [kind]: { ...draft[kind], [key]: { ...draft[kind][key], ...changes } } });
   }
 
   function importPlayers(): void {
     if (!navigation.isFocused()) return;
-    addPlayers(newPlayers);
+    const { undo } = applySquadChanges({ additions, updates });
+    setDraft('squadList', null);
     navigation.goBack();
-    showToast({
-      message: t('squad.added', { player: t('common.playerCount', { count: newPlayers.length }) }),
-    });
+    const message =
+      changeCount > 0
+        ? t('paste.imported', { summary })
+        : t('squad.added', { player: t('common.playerCount', { count }) });
+    showToast({ message, onUndo: undo });
   }
 
   const listHeader = (
@@ -73,17 +91,23 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
           multiline
           autoFocus={text === ''}
           value={text}
-          isInvalid={!parsed.ok}
+          isInvalid={!!parsed.error}
           onChangeText={changeText}
-          style={styles.textArea}
+          style={[styles.textArea, parsed.tables.length > 0 && styles.shortTextArea]}
         />
       </Field>
-      {!parsed.ok && <FormError message={t(`paste.${parsed.reason}`, { limit: MAX_LINE_COUNT })} />}
-      {rows.length > 0 ? (
-        <PanelHeader
-          title={t('paste.preview')}
-          caption={t('common.playerCount', { count: newPlayers.length })}
+      {parsed.error && (
+        <FormError message={t(`paste.${parsed.error}`, { limit: MAX_LINE_COUNT })} />
+      )}
+      {parsed.tables.map((table) => (
+        <ColumnsPanel
+          key={table.key}
+          table={table}
+          onSelect={(changes) => saveCorrection('selections', table.key, changes)}
         />
+      ))}
+      {rows.length > 0 ? (
+        <PanelHeader title={t('paste.preview')} caption={summary} />
       ) : (
         <AppText color="textSecondary">{t('paste.hint')}</AppText>
       )}
@@ -95,16 +119,12 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
       title={t('paste.title')}
       footer={
         <>
-          {errorCount > 0 && <FormError message={t('paste.errorCount', { count: errorCount })} />}
+          <FormError message={errorMessage} />
           <Button
             testID="confirm-import"
             variant="primary"
-            label={
-              newPlayers.length > 0
-                ? t('paste.confirm', { count: newPlayers.length })
-                : t('paste.confirmNone')
-            }
-            disabled={newPlayers.length === 0 || errorCount > 0}
+            label={confirmLabel}
+            disabled={count + changeCount === 0 || !!errorMessage}
             onPress={importPlayers}
           />
         </>
@@ -113,7 +133,9 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
       <List
         data={rows}
         keyExtractor={(row) => row.key}
-        renderItem={renderRow}
+        renderItem={({ item: row }) => (
+          <ImportRow row={row} onEdit={(changes) => saveCorrection('edits', row.key, changes)} />
+        )}
         ListHeaderComponent={listHeader}
       />
     </Screen>
@@ -122,4 +144,5 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
 
 const styles = StyleSheet.create({
   textArea: { height: 124, paddingVertical: spacing.panel, textAlignVertical: 'top' },
+  shortTextArea: { height: 72 },
 });

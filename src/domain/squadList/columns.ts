@@ -1,114 +1,114 @@
-import { hasUpperCase, parseEntry, type Entry } from './parseEntry';
+import type { ColumnSelection } from './draft';
+import { parseEntry, type Entry } from './parseEntry';
 import { getColumnRole, isPosition, type ColumnRole } from './vocabulary';
 
 /** The number of non-empty cells per column from which its content is inferred. */
 const SAMPLE_SIZE = 30;
 
-type Cells = readonly string[];
-
-/** Column indices, in the order in which their cells are read. */
-interface ColumnLayout {
-  nameIndices: number[];
-  numberIndices: number[];
+export interface Table {
+  key: string;
+  columns: { header: string; values: string[] }[];
+  selection: ColumnSelection;
+  /** The columns that could hold players' names, selected or not. */
+  candidateIndices: number[];
 }
 
-export function isMajority<T>(items: readonly T[], predicate: (item: T) => boolean): boolean {
-  return items.filter(predicate).length * 2 > items.length;
+export function isMajority<T>(items: readonly T[], predicate: (item: T) => unknown): boolean {
+  return items.filter((item) => predicate(item)).length * 2 > items.length;
 }
 
+/** Whether numbers count 1, 2, 3; the count may restart for each group. */
 export function isRowIndexSequence(numbers: readonly (string | undefined)[]): boolean {
-  return numbers.length > 1 && numbers.every((number, index) => Number(number) === index + 1);
+  const isSuccessor = (number: string | undefined, index: number) =>
+    Number(number) === 1 || Number(number) === Number(numbers[index - 1]) + 1;
+  return Number(numbers[1]) === 2 && numbers.every(isSuccessor);
 }
 
-export function isNumberCell(cell: string): boolean {
-  const { name, numbers } = parseEntry(cell);
-  return name === '' && numbers.length > 0;
-}
+/** Selects the columns that are certain, and leaves the other fields undefined. */
+export function detectTable(header: string[], rows: string[][]): Table {
+  const columnCount = Math.max(header.length, ...rows.map(({ length }) => length));
+  const columns = Array.from({ length: columnCount }, (_, index) => ({
+    header: header[index] ?? '',
+    values: rows
+      .flatMap((cells) => cells[index]?.replace(/^[-–:?]+$/, '') || [])
+      .slice(0, SAMPLE_SIZE),
+  }));
+  const indices = columns.flatMap(({ values }, index) => (values.length > 0 ? index : []));
+  const getValues = (index: number) => columns[index]?.values ?? [];
+  const hasNames = (index: number, pattern: RegExp) =>
+    isMajority(getValues(index), (cell) => pattern.test(parseEntry(cell).name));
+  const getOnly = (items: number[]) => (items.length > 1 ? undefined : (items[0] ?? -1));
+  const findRole = (role: ColumnRole | null, isLenient = false) =>
+    indices.filter((index) => getColumnRole(header[index] ?? '', isLenient) === role);
+  const isText = (index: number) =>
+    hasNames(index, /..|[가-힣]/) && !isMajority(getValues(index), isPosition);
+  const isVaried = (index: number) =>
+    !getValues(index).some((value, _, all) => all.filter((other) => other === value).length > 2);
+  const isNumeric = (index: number) =>
+    isMajority(getValues(index), (cell) => /^(#|n\S{0,2})? ?\d\d?([.,)]0*)?$/i.test(cell));
+  const textIndices = findRole(null, true).filter(isText);
+  const variedIndices = textIndices.filter(isVaried);
 
-/** With isStrict, every cell must be a known header; data cells can read "Player" or "No". */
-export function isHeader(cells: Cells, adjacentCells: Cells, isStrict: boolean): boolean {
-  if (cells.some((cell) => /@|^#? ?\d/.test(cell) || (cells.length === 1 && /\d/.test(cell)))) {
-    return false;
-  }
-  if (isStrict && cells.some((cell) => cell !== '' && !getColumnRole(cell))) return false;
-  return cells.some(
-    (cell, index) =>
-      cell !== adjacentCells[index] && (getColumnRole(cell) ?? 'ignored') !== 'ignored',
-  );
-}
+  // A header with an unknown word counts only if no other column before it could hold the names.
+  const findNames = (isLenient: boolean) =>
+    (['fullName', 'firstName', 'name', 'player'] as const)
+      .map((role) => findRole(role, isLenient).filter(isText))
+      .find(([index]) => index !== undefined && !(isLenient && variedIndices[0]! < index));
+  const exactIndices = findNames(false);
+  const titledIndices = exactIndices ?? findNames(true);
+  const candidateIndices = titledIndices ?? variedIndices;
+  const [firstIndex = -1] = candidateIndices;
+  const hasFullNames = hasNames(firstIndex, / /);
+  // A "Name" column is the last name beside "Vorname".
+  const [lastNameIndices] = [
+    findRole('lastName'),
+    exactIndices ? [] : findRole('lastName', true),
+    findRole('firstName').includes(firstIndex) ? findRole('name') : [],
+  ].filter(({ length }) => length > 0 && !findRole('fullName').includes(firstIndex));
+  const isLastNameCertain = titledIndices || hasFullNames || textIndices.length < 2;
 
-function isNameColumn(names: Cells): boolean {
-  return isMajority(names, (name) => name.length > 1) && !isMajority(names, isPosition);
-}
-
-/** Selects the first text column, and the next one too if the two can be first and last names. */
-function inferNameIndices(columns: readonly Cells[], candidateIndices: number[]): number[] {
-  const getNames = (index: number) => (columns[index] ?? []).map((cell) => parseEntry(cell).name);
-  const isCapitalized = (index: number) => isMajority(getNames(index), hasUpperCase);
-  const [first, second] = candidateIndices.filter((index) => isNameColumn(getNames(index)));
-  if (first === undefined) return [];
-  if (second !== first + 1) return [first];
-  const hasFullNames = isMajority(getNames(first), (name) => name.includes(' '));
-  const isNoteColumn = isCapitalized(first) && !isCapitalized(second);
-  return hasFullNames || isNoteColumn ? [first] : [first, second];
-}
-
-/** Locates the columns by header, or by the content of rows where header is empty or unknown. */
-export function detectLayout(header: Cells, rows: readonly Cells[]): ColumnLayout {
-  const columns: string[][] = header.map(() => []);
-  for (const cells of rows) {
-    cells.forEach((cell, index) => {
-      const column = (columns[index] ??= []);
-      if (cell && column.length < SAMPLE_SIZE) column.push(cell);
-    });
-  }
-  const roles = columns.map((_, index) => getColumnRole(header[index] ?? ''));
-  const findIndices = (...selectedRoles: (ColumnRole | null)[]) =>
-    selectedRoles.flatMap((role) => roles.flatMap((other, index) => (other === role ? index : [])));
-  const selectNonEmpty = (...options: number[][]) => options.find(({ length }) => length > 0) ?? [];
-
-  // A "Name" column is the last name beside "Vorname" and the first name beside "Surname".
-  const [firstIndex, secondIndex] = findIndices('firstName', 'name');
-  const isLastNameImplied = roles.includes('firstName') && secondIndex !== undefined;
-  const nameIndices = selectNonEmpty(
-    findIndices('fullName').slice(0, 1),
-    [
-      ...findIndices('leadingLastName'),
-      ...(firstIndex === undefined ? [] : [firstIndex]),
-      ...selectNonEmpty(findIndices('lastName'), isLastNameImplied ? [secondIndex] : []),
-    ],
-    inferNameIndices(columns, findIndices(null)),
-  );
-
-  const hasNumbers = (index: number) => columns[index]?.some(isNumberCell);
-  const numberIndices = findIndices('number');
   // A "No." column that counts 1, 2, 3 may be a row index beside an unknown shirt number header.
-  const hasShirtNumbers = numberIndices.some((index) => !isRowIndexSequence(columns[index] ?? []));
-  if (!hasShirtNumbers) numberIndices.push(...findIndices(null).filter(hasNumbers));
-  return {
-    nameIndices,
-    numberIndices: selectNonEmpty(findIndices('shirtNumber').filter(hasNumbers), numberIndices),
+  const hasDigits = (index: number) => /\d/.test(getValues(index).join());
+  const isHouseNumber = (index: number) =>
+    /^(str|gat[ae]|ulic|rue|calle)/i.test(header[index - 1] ?? '');
+  const numberIndices = findRole('number').filter(
+    (index) => hasDigits(index) && !isHouseNumber(index),
+  );
+  const untitledIndices = findRole(null).filter(isNumeric);
+  const [shirtIndices = []] = [
+    findRole('shirtNumber').filter(hasDigits),
+    numberIndices.filter((index) => !isRowIndexSequence(getValues(index))),
+    numberIndices.length > 0 || header.length === 0 ? [...numberIndices, ...untitledIndices] : [],
+  ].filter(({ length }) => length > 0);
+
+  const isNameCertain = candidateIndices.length === 1 || !(titledIndices || hasFullNames);
+  const selection = {
+    name: isNameCertain ? candidateIndices[0] : undefined,
+    lastName: lastNameIndices || isLastNameCertain ? getOnly(lastNameIndices ?? []) : undefined,
+    number: getOnly(shirtIndices),
   };
+  return { key: `${columnCount}:${header}:${textIndices}`, columns, selection, candidateIndices };
 }
 
-function parseNumberCell(cell: string): string[] {
-  const { numbers } = parseEntry(cell);
-  // A year or date in a number column is kept, so that the review reports it as out of range.
-  return numbers.length === 0 && /\d/.test(cell) ? [cell] : numbers;
-}
+export const isUndecided = ({ selection: { name, lastName, number } }: Table) =>
+  [name, lastName, number].includes(undefined);
 
-/** Parses cells by layout, or as free text when they do not fit it. */
-export function parseCells(cells: Cells, { nameIndices, numberIndices }: ColumnLayout): Entry {
-  const nameCells = nameIndices.map((index) => cells[index] ?? '');
-  if (nameCells.length === 0 || nameCells.some(isNumberCell)) {
-    return parseEntry(cells.join('\t'));
-  }
-  const nameParts = nameCells.map(parseEntry).filter(({ name }) => name !== '');
-  const numbers = numberIndices.flatMap((index) => parseNumberCell(cells[index] ?? ''));
-  const name = nameParts.map((part) => part.name).join(' ');
+export function parseCells(cells: string[], table: Table, selection = table.selection): Entry {
+  const { name = -1, lastName = -1, number = -1 } = selection;
+  // A Hungarian name starts with the family name; a Dutch one has a column for "van" or "de".
+  const infix = table.columns.findIndex(({ header }) => /^tussenv/i.test(header));
+  const isReversed = /vezet|csal/i.test(table.columns[lastName]?.header ?? '');
+  const indices = lastName < 0 ? [name] : isReversed ? [lastName, name] : [name, infix, lastName];
+  const texts = [...new Set(indices)].map((index) => cells[index] ?? '');
+  const parts = texts.map((text) => parseEntry(text.replace(/^([^,(]+), ([^,]+)$/, '$2, $1')));
+  const numberCell = cells[number] ?? '';
+  const { numbers } = numberCell ? parseEntry(numberCell) : parts[0]!;
+  const fullName = parts.flatMap((part) => part.name || []).join(' ');
   return {
-    numbers: numbers.length > 0 ? numbers : nameParts.flatMap((part) => part.numbers),
-    // Korean names have no space after the family name.
-    name: name.replace(/^([가-힣]) (?=[가-힣]+$)/, '$1'),
+    // A year or date in the number column is kept, so that the review reports it as out of range.
+    numbers: numbers.length === 0 && /\d/.test(numberCell) ? [numberCell] : numbers,
+    // A Korean name starts with the family name and has no space.
+    name: fullName.replace(/^([가-힣]+) ([가-힣])$/, '$2$1'),
+    isTableRow: true,
   };
 }

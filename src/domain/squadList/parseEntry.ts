@@ -4,9 +4,9 @@ import {
   AGE_PATTERN,
   CONJUNCTION_PATTERN,
   DETAIL_LABEL_PATTERNS,
+  hasKeyword,
   isPosition,
   POSITION_MARK_PATTERN,
-  startsWithTitleKeyword,
 } from './vocabulary';
 
 export interface Entry {
@@ -15,10 +15,9 @@ export interface Entry {
   name: string;
   /** Set when the entry is one of several on its line. */
   sourceText?: string;
+  isTableRow?: boolean;
 }
 
-export const TIME_PATTERN =
-  /\b(?:klo?\.? ?\d[\d.:]*|\d\d?(?:(?:[:h]\d\d){1,2}|(?:\.\d\d)? uhr|[ap]m|h)\b)/gi;
 const IGNORED_PATTERNS = [
   ...DETAIL_LABEL_PATTERNS,
   /\+\d[\d ()-]{6,}/g, // International phone number
@@ -27,7 +26,7 @@ const IGNORED_PATTERNS = [
   /\b\d{1,4}([./-])\d{1,2}\1\d{1,4}\b|\b\d{1,2}\. \d{1,2}\. \d{4}\b/g, // Date
   /\b(?=(?:\d[ )/-]{0,2}){8})(?:0\d{1,4}|\d{3,4})\)?(?:[ /-]\d{2,8}){1,4}\b/g, // Grouped phone number
   /\b\d\d(?: \d\d){3}(?! ?\d)/g, // Phone number in pairs
-  TIME_PATTERN,
+  /\b(?:klo?\.? ?\d[\d.:]*|\d\d?(?:(?:[:h]\d\d){1,2}|(?:\.\d\d)? uhr|[ap]m|h)\b)/gi, // Time
   /\b(?:[ujgpf]|sub)-?\d{1,4}\b/gi, // Age group
   /\b(?:19|20)\d\d(?:[/-]\d{2,4})?\b| ['’]\d\d\b/g, // Year or season
   /\b\d{2,4}-\d[\d-]{4,}|\d{5,}/g, // National phone number or member id
@@ -40,13 +39,8 @@ const FIELD_SEPARATOR_PATTERN = /\||\s[-–—]\s/;
 const SEGMENT_SEPARATOR_PATTERN = /[\d\t,;:=()[\]]+/;
 const NAME_PATTERN = /\p{L}(?:.*[\p{L}\p{M}])?\.?/u;
 
-function hasDigit(text: string): boolean {
-  return /\d/.test(text);
-}
-
-export function hasUpperCase(text: string): boolean {
-  return text !== text.toLowerCase();
-}
+const hasDigit = (text: string) => /\d/.test(text);
+export const hasUpperCase = (text: string) => text !== text.toLowerCase();
 
 /** Returns the items that match predicate, or all items if none does. */
 function selectPreferred<T>(items: T[], predicate: (item: T) => boolean): T[] {
@@ -114,7 +108,7 @@ function removeLabel(text: string): string {
   if (colonIndex < 0) return text;
   const remainder = text.slice(colonIndex + 1).trim();
   const { name, numbers } = parseEntry(remainder);
-  return name && (numbers.length > 0 || startsWithTitleKeyword(text)) ? remainder : text;
+  return name && (numbers.length > 0 || hasKeyword('title', text)) ? remainder : text;
 }
 
 /**
@@ -122,7 +116,6 @@ function removeLabel(text: string): string {
  * "Lee, Sam" is two players only when isListExpected is true.
  */
 export function parseInlineList(line: Line, isListExpected: boolean): Entry[] | null {
-  if (line.isJoined) return null;
   const items = line.cells.filter(Boolean);
   const lastItems = items[items.length - 1]?.split(CONJUNCTION_PATTERN) ?? [];
   // The conjunction in "7 Ana Costa e Silva" belongs to the name.
@@ -139,10 +132,6 @@ export function parseInlineList(line: Line, isListExpected: boolean): Entry[] | 
   ).length;
   if (numberedCount > 1) return entries;
   if (entries.some(({ name }) => name.length < 2 || isPosition(name))) return null;
-  if (/[:!]$/.test(line.cells.join(''))) return null;
-  const isList =
-    entries.length > 2
-      ? isListExpected || line.delimiter === ','
-      : isListExpected && numberedCount === 0;
-  return isList ? entries : null;
+  const isList = isListExpected && (entries.length > 2 || numberedCount === 0);
+  return isList && !/[:!]$/.test(line.cells.join('')) ? entries : null;
 }

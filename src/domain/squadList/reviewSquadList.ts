@@ -2,103 +2,137 @@ import {
   getNameKey,
   MAX_NAME_LENGTH,
   MAX_SHIRT_NUMBER,
-  MIN_SHIRT_NUMBER,
   normalizeName,
   parseShirtNumber,
 } from '../squad/player';
+import type { Player } from '../squad/player';
+import type { RowEdit } from './draft';
 import type { SquadListRow } from './parseSquadList';
+import { removeInvisible } from './splitLines';
 
-export interface RowEdit {
-  numberText?: string;
-  name?: string;
-  isIncluded?: boolean;
-}
-
-export type RowStatus =
-  | { kind: 'new'; shirtNumber: number; isNumberProposed: boolean }
-  // Already in the squad, or a repeat of another row: adds nobody.
-  | { kind: 'existing' }
-  | { kind: 'excluded'; reason: 'title' | 'header' | 'user' }
-  | { kind: 'error'; reason: 'numberOutOfRange' | 'nameEmpty' | 'nameTooLong' | 'ambiguous' }
-  | { kind: 'error'; reason: 'numberTaken'; holderName: string };
-
-/** numberText and name are the values after edits and proposals; name is normalized. */
 export interface ReviewedRow extends SquadListRow {
-  status: RowStatus;
+  edit: RowEdit;
+  nameKey: string;
+  numberText: string;
+  action: 'add' | 'update' | 'existing' | 'repeated' | 'excluded';
+  /** The current or former player whom the name identifies. */
+  player?: Player;
+  isAbbreviated?: boolean;
+  isDuplicate?: boolean;
+  error?: 'ambiguous' | 'numberOutOfRange' | 'numberTaken' | 'nameEmpty' | 'nameTooLong';
+  holderName?: string;
+  /** A free number: already in numberText, or offered as the correction of error. */
+  proposedNumber?: number;
 }
 
-/** Returns the exclusion or error that does not depend on other rows, if there is one. */
-function validateRow(row: SquadListRow, edit: RowEdit = {}): RowStatus | null {
-  const isIncluded = edit.isIncluded ?? row.skipReason === null;
-  if (!isIncluded) return { kind: 'excluded', reason: row.skipReason ?? 'user' };
-  if (row.isAmbiguous && edit.numberText === undefined)
-    return { kind: 'error', reason: 'ambiguous' };
-  if (row.numberText !== '' && parseShirtNumber(row.numberText) === null) {
-    return { kind: 'error', reason: 'numberOutOfRange' };
-  }
-  if (row.name === '') return { kind: 'error', reason: 'nameEmpty' };
-  if (row.name.length > MAX_NAME_LENGTH) return { kind: 'error', reason: 'nameTooLong' };
-  return null;
+export const isImported = ({ action }: ReviewedRow) => action === 'add' || action === 'update';
+/** 2 for a shirt number, 1 for a possible row index, 0 for no number. */
+const getRank = (row: ReviewedRow) => (row.numberText ? (row.isCounted ? 1 : 2) : 0);
+
+/** Whether the keys are equal or one abbreviates the other, as "emma" and "emma h." do "emma holm". */
+function isAbbreviation(left: string, right: string): boolean {
+  if (left.length > right.length) return isAbbreviation(right, left);
+  if (left[0] !== right[0]) return false;
+  return `${right} `.startsWith(/ .\.?$/.test(left) ? left.replace(/\.$/, '') : `${left} `);
 }
 
-/** Applies edits (by row key) to rows and determines what importing each row would do. */
-export function reviewSquadList(
-  rows: readonly SquadListRow[],
-  edits: Readonly<Record<string, RowEdit>>,
-  activePlayers: readonly { shirtNumber: number; name: string }[],
-): ReviewedRow[] {
-  const namesByNumber = new Map<number, string>();
-  const numbersByNameKey = new Map<string, number>();
-  const reservedNumbers = new Set<number>();
+function markDuplicates(rows: ReviewedRow[]): void {
+  // Of the rows for one child, the one with a shirt number and the longest name is kept.
 
-  function registerPlayer(shirtNumber: number, name: string): void {
-    namesByNumber.set(shirtNumber, name);
-    numbersByNameKey.set(getNameKey(name), shirtNumber);
-    reservedNumbers.add(shirtNumber);
-  }
-
-  function assignNumber(shirtNumber: number, name: string): RowStatus {
-    const holderName = namesByNumber.get(shirtNumber);
-    if (holderName === undefined) {
-      registerPlayer(shirtNumber, name);
-      return { kind: 'new', shirtNumber, isNumberProposed: false };
+  rows.sort((a, b) => getRank(b) - getRank(a) || b.name.length - a.name.length);
+  rows.forEach((row, index) => {
+    for (const other of rows.slice(0, index)) {
+      if (!isAbbreviation(other.nameKey, row.nameKey)) continue;
+      if (!other.numberText && other.nameKey !== row.nameKey) continue;
+      if (other.numberText === row.numberText || getRank(other) > getRank(row))
+        row.action = 'repeated';
+      row.isDuplicate = true;
     }
-    if (getNameKey(holderName) === getNameKey(name)) return { kind: 'existing' };
-    return { kind: 'error', reason: 'numberTaken', holderName };
-  }
-
-  function reviewUnnumberedRow(row: SquadListRow): ReviewedRow {
-    const existingNumber = numbersByNameKey.get(getNameKey(row.name));
-    if (existingNumber !== undefined) {
-      return { ...row, numberText: String(existingNumber), status: { kind: 'existing' } };
-    }
-    let shirtNumber: number = MIN_SHIRT_NUMBER;
-    while (reservedNumbers.has(shirtNumber)) shirtNumber += 1;
-    if (shirtNumber > MAX_SHIRT_NUMBER) {
-      return { ...row, status: { kind: 'error', reason: 'numberOutOfRange' } };
-    }
-    registerPlayer(shirtNumber, row.name);
-    const status: RowStatus = { kind: 'new', shirtNumber, isNumberProposed: true };
-    return { ...row, numberText: String(shirtNumber), status };
-  }
-
-  for (const { shirtNumber, name } of activePlayers) registerPlayer(shirtNumber, name);
-
-  // Numbered rows are reviewed first, so that no proposal takes the number of a later row.
-  const partialReviews = rows.map((sourceRow) => {
-    const edit = edits[sourceRow.key];
-    const row = {
-      ...sourceRow,
-      numberText: (edit?.numberText ?? sourceRow.numberText).trim(),
-      name: normalizeName(edit?.name ?? sourceRow.name),
-    };
-    const status = validateRow(row, edit);
-    const shirtNumber = parseShirtNumber(row.numberText);
-    if (shirtNumber === null || status?.kind === 'excluded') return { row, status };
-    reservedNumbers.add(shirtNumber);
-    return { row, status: status ?? assignNumber(shirtNumber, row.name) };
   });
-  return partialReviews.map(({ row, status }) =>
-    status ? { ...row, status } : reviewUnnumberedRow(row),
-  );
+}
+
+function matchPlayers(rows: ReviewedRow[], players: readonly Player[]): void {
+  let candidates = players.map((player) => ({ player, nameKey: getNameKey(player.name) }));
+  // From the most certain match to the least; each player is matched once.
+  for (const pass of ['number', 'name', 'abbreviation', 'former']) {
+    for (const row of rows.filter(({ player }) => !player)) {
+      const matches = candidates.filter(({ player, nameKey }) => {
+        if (player.deleted !== (pass === 'former')) return false;
+        if (pass === 'name' || pass === 'former') return nameKey === row.nameKey;
+        const hasSameNumber = getRank(row) === 2 && Number(row.numberText) === player.shirtNumber;
+        return (pass !== 'number' || hasSameNumber) && isAbbreviation(nameKey, row.nameKey);
+      });
+      const player = matches[0]?.player;
+
+      if (!player || (pass === 'abbreviation' && matches.length > 1 && getRank(row) === 2))
+        continue;
+      candidates = candidates.filter((candidate) => candidate.player !== player);
+      if (getRank(row) < 2) row.numberText = player.deleted ? '' : `${player.shirtNumber}`;
+      if (row.name.length <= player.name.length) row.name = player.name;
+      const isUnchanged = Number(row.numberText) === player.shirtNumber && row.name === player.name;
+      Object.assign(row, { player, isAbbreviated: matches[0]!.nameKey !== row.nameKey });
+      row.action = isUnchanged && !player.deleted ? 'existing' : 'update';
+    }
+  }
+}
+
+function assignNumbers(rows: ReviewedRow[], players: readonly Player[]): void {
+  const holderNames = new Map<number, string>();
+  for (const player of players) {
+    const isReleased = player.deleted || rows.some((row) => row.player === player);
+    if (!isReleased) holderNames.set(player.shirtNumber, player.name);
+  }
+  // Listed numbers are assigned first, so that no proposal takes the number of a later row.
+  for (const row of rows.filter(({ numberText }) => numberText)) {
+    const number = parseShirtNumber(row.numberText);
+    row.holderName = holderNames.get(number ?? 0);
+    if (number === null) row.error = 'numberOutOfRange';
+    else if (row.holderName === undefined) holderNames.set(number, row.name);
+    else if (row.isCounted) row.numberText = '';
+    else row.error = 'numberTaken';
+    if (!row.error && row.numberText && !row.edit.numberText && new Set(row.numbers).size > 1) {
+      Object.assign(row, { error: 'ambiguous', proposedNumber: number });
+    }
+  }
+  const conflicts = rows.filter(({ error }) => error?.startsWith('number'));
+  for (const row of [...rows.filter(({ numberText }) => !numberText), ...conflicts]) {
+    let number =
+      row.player && !holderNames.has(row.player.shirtNumber) ? row.player.shirtNumber : 1;
+    while (holderNames.has(number)) number += 1;
+    holderNames.set(number, row.name);
+    if (number > MAX_SHIRT_NUMBER) row.error ??= 'numberOutOfRange';
+    else row.proposedNumber = number;
+    if (!row.error) row.numberText = `${number}`;
+  }
+}
+
+/** Applies edits (by row key) and determines each row's action. players includes former ones. */
+export function reviewSquadList(
+  sourceRows: readonly SquadListRow[],
+  edits: Readonly<Record<string, RowEdit>>,
+  players: readonly Player[],
+) {
+  const rows = sourceRows.map((row): ReviewedRow => {
+    const edit = edits[row.key] ?? {};
+    const name = normalizeName(removeInvisible(edit.name ?? row.name));
+    const numberText = (edit.numberText ?? row.numbers[0] ?? '').trim();
+    const action = (edit.isIncluded ?? (!row.skipReason || edit.numberText)) ? 'add' : 'excluded';
+    const isCounted = row.isCounted && !edit.numberText;
+    return { ...row, edit, name, nameKey: getNameKey(name), numberText, action, isCounted };
+  });
+  const isMatchable = (row: ReviewedRow) => isImported(row) && row.name && !row.edit.isNamesake;
+  markDuplicates(rows.filter(isMatchable));
+  matchPlayers(rows.filter(isMatchable), players);
+  assignNumbers(rows.filter(isImported), players);
+  const additions = [];
+  const updates = [];
+  for (const row of rows.filter(isImported)) {
+    if (row.name === '') row.error = 'nameEmpty';
+    if (row.name.length > MAX_NAME_LENGTH) row.error = 'nameTooLong';
+    if (row.error) continue;
+    const identity = { name: row.name, shirtNumber: parseShirtNumber(row.numberText)! };
+    if (row.player) updates.push({ ...identity, id: row.player.id, deleted: false });
+    else additions.push(identity);
+  }
+  return { rows, additions, updates, errorCount: rows.filter(({ error }) => error).length };
 }

@@ -2,31 +2,27 @@
 // Matching ignores letter case, diacritics, spaces and punctuation.
 
 function splitWords(text: string): string[] {
-  const foldedText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-  return foldedText.match(/\p{L}+|#/gu) ?? [];
+  const decomposedText = text.toLowerCase().normalize('NFD');
+  return decomposedText.replace(/[\u0300-\u036f]/g, '').match(/\p{L}+|#/gu) ?? [];
 }
 
 function createKeywordSet(keywords: string): ReadonlySet<string> {
   return new Set(keywords.split(/\s+/).map((keyword) => splitWords(keyword).join('')));
 }
 
-function createAlternation(keywords: string): string {
-  return `(?:${keywords.split(/\s+/).join('|')})`;
-}
+const createAlternation = (keywords: string) => `(?:${keywords.split(/\s+/).join('|')})`;
 
 // In order of precedence: "Phone number" is ignored and "Player number" is a number.
 const COLUMN_KEYWORDS = {
   ignored: createKeywordSet(`born birth birthday birthdate dob date year age phone mobile tel email
-    mail position pos parent guardian size row index id licence license member goals født
+    mail position pos parent guardian size row index id licence license goals født
     fødselsdato fødselsår alder telefon mobil e-post posisjon foresatt född födelsedatum ålder edad
     nacimiento posición correo naissance poste téléphone geburtsdatum jahrgang alter idade
     nascimento posição telefone leeftijd geboortedatum positie telefoon 나이 생년월일 포지션 연락처
     순번 연번 ikä syntymäaika pelipaikka puhelin wiek urodzenia pozycja lp věk narození pozice
     pořadí kor életkor születési poszt sorszám età nascita ruolo telefono ηλικία γέννησης θέση
-    τηλέφωνο α/α`),
+    τηλέφωνο α/α club klubb klub verein team lag group gruppe school city address adresse status role
+    rolle answer svar mål tore buts goles points mother father mor far mutter vater madre padre`),
   shirtNumber: createKeywordSet(`shirt jersey squad-number drakt draktnummer draktnr dorsal camiseta
     maillot trikot trikotnummer trikotnr rückennummer camisola camisa tröja tröjnummer tröjnr trøje
     trøjenummer trøjenr rygnummer rugnummer rugnr shirtnummer 등번호 배번 pelinumero paita koszulka
@@ -38,21 +34,23 @@ const COLUMN_KEYWORDS = {
   firstName: createKeywordSet(`first given forename fornavn förnamn prénom vorname primeiro próprio
     voornaam roepnaam etunimi imię křestní keresztnév utónév`),
   lastName: createKeywordSet(`last family surname etternavn efternavn efternamn apellido apellidos
-    famille nachname familienname apelido sobrenome último tussenvoegsel achternaam sukunimi
+    famille 성 vezetéknév családnév nachname familienname apelido sobrenome último achternaam sukunimi
     nazwisko příjmení cognome επώνυμο επίθετο`),
-  // Korean and Hungarian names start with the family name.
-  leadingLastName: createKeywordSet('성 vezetéknév családnév'),
-  name: createKeywordSet(`name names player navn spiller namn spelare nombre jugador jugadora nom
-    joueur joueuse spieler spielerin nome jogador jogadora atleta naam speler speelster 이름 선수
-    선수명 nimi pelaaja zawodnik zawodniczka jméno hráč hráčka név játékos giocatore giocatrice
-    όνομα παίκτης παίκτρια`),
+  name: createKeywordSet(`name names navn namn nombre nom nome naam 이름 선수명 nimi jméno név neve
+    όνομα spillernavn spielername`),
+  player: createKeywordSet(`player spiller spelare jugador jugadora joueur joueuse spieler spielerin
+    jogador jogadora atleta speler speelster 선수 pelaaja zawodnik zawodniczka hráč hráčka játékos
+    giocatore giocatrice παίκτης παίκτρια athlete child barn kind participant deltaker utøver who wer`),
 };
 
 export type ColumnRole = keyof typeof COLUMN_KEYWORDS;
 
 const COLUMN_ROLES = Object.keys(COLUMN_KEYWORDS) as ColumnRole[];
+const findRole = (word: string) => COLUMN_ROLES.find((role) => COLUMN_KEYWORDS[role].has(word));
 const CONJUNCTIONS = 'and og och y et und e en ja i a és και';
-const HEADER_STOP_WORDS = createKeywordSet(`${CONJUNCTIONS} of s de del du da do di la na`);
+const HEADER_STOP_WORDS = createKeywordSet(
+  `${CONJUNCTIONS} of s de del du da do di la na member medlem`,
+);
 
 export const CONJUNCTION_PATTERN = new RegExp(` ${createAlternation(`& ${CONJUNCTIONS}`)} `);
 
@@ -96,7 +94,8 @@ const TITLE_KEYWORDS = createKeywordSet(`squad team roster lineup players list m
   valmentaja drużyna skład kadra zawodnicy tým soupiska sestava hráči csapat keret névsor játékosok
   squadra convocati giocatori allenatore lista ομάδα ρόστερ σύνθεση παίκτες προπονητής total totalt
   totaal totale summe gesamt 합계 yhteensä razem celkem összesen σύνολο thanks regards hilsen mvh
-  hälsningar saludos grüße groeten terveisin pozdrawiam grazie`);
+  hälsningar saludos grüße groeten terveisin pozdrawiam grazie hi hello hei hej hallo hola
+    bonjour salut ciao ahoj cześć page side seite members medlemmer please remember bring husk bitte`);
 
 // Not sufficient alone, because several are also personal names (Kader, Domingo, Sunday).
 const TITLE_HINT_KEYWORDS = createKeywordSet(`kader jugend vs cup handball håndball handboll
@@ -104,15 +103,32 @@ const TITLE_HINT_KEYWORDS = createKeywordSet(`kader jugend vs cup handball hånd
   sonntag zaterdag zondag 토요일 일요일 lauantai sunnuntai sobota niedziela neděle szombat vasárnap
   sabato domenica σάββατο`);
 
-/** Returns null unless headerText is a known column header. */
-export function getColumnRole(headerText: string): ColumnRole | null {
-  const findRole = (word: string) => COLUMN_ROLES.find((role) => COLUMN_KEYWORDS[role].has(word));
+export const STAFF_PATTERN =
+  /(coach|manager|tr(e|æ|ä|ai)n[ae]re?|leder|betreuer|entrenador|entraîneur|valmentaja|allenatore)(?![\w@])/i;
+const KEYWORDS = { title: TITLE_KEYWORDS, titleHint: TITLE_HINT_KEYWORDS };
+// Stems of a guardian's column, and of a membership number.
+const IGNORED_HEADER_PATTERN =
+  /[ck]onta[ck]t|foresat|for.ld|eltern|respons|ouder|^me(mber|dlem)n[our]/;
+
+/** Returns null unless headerText is known. isLenient allows unknown words beside a name header. */
+export function getColumnRole(headerText: string, isLenient = false): ColumnRole | null {
   const words = splitWords(headerText);
-  const phraseRole = findRole(words.join(''));
-  if (phraseRole) return phraseRole;
+  if (IGNORED_HEADER_PATTERN.test(words.join(''))) return 'ignored';
   const roles = words.filter((word) => !HEADER_STOP_WORDS.has(word)).map(findRole);
-  if (roles.includes(undefined) && !roles.includes('ignored')) return null;
-  return COLUMN_ROLES.find((role) => roles.includes(role)) ?? null;
+  const role = COLUMN_ROLES.find((other) => roles.includes(other)) ?? null;
+  const isKnown =
+    role === 'ignored' || roles.every(Boolean) || (isLenient && /name/i.test(`${role}`));
+  // "Nombre y apellidos" and "Imię i nazwisko" are one column.
+  const isCombined = roles.includes('firstName') || CONJUNCTION_PATTERN.test(words.join(' '));
+  if (role !== 'ignored' && isCombined && roles.includes('lastName')) return 'fullName';
+  return findRole(words.join('')) ?? (isKnown ? role : null);
+}
+
+/** Whether text is a header such as "No Name Club", which a PDF copies with single spaces. */
+export function isCollapsedHeader(text: string): boolean {
+  const roles = splitWords(text).map(findRole);
+  const hasOtherColumn = roles.includes('ignored') || !(roles.at(-1) || hasKeyword('title', text));
+  return hasOtherColumn && !/[\d:]/.test(text) && /name|player/i.test(roles.slice(0, 2).join());
 }
 
 export function isPosition(text: string): boolean {
@@ -121,12 +137,6 @@ export function isPosition(text: string): boolean {
   return words.length > 0 && words.every((word) => POSITION_KEYWORDS.has(word));
 }
 
-export function startsWithTitleKeyword(text: string): boolean {
-  return TITLE_KEYWORDS.has(splitWords(text)[0] ?? '');
-}
-
-export function containsTitleKeyword(text: string): boolean {
-  const words = splitWords(text);
-  const isKeyword = (word: string) => TITLE_KEYWORDS.has(word) || TITLE_HINT_KEYWORDS.has(word);
-  return words.length > 1 && words.some(isKeyword);
+export function hasKeyword(kind: keyof typeof KEYWORDS, text: string): boolean {
+  return splitWords(text).some((word) => KEYWORDS[kind].has(word));
 }
