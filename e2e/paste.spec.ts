@@ -15,7 +15,7 @@ test.describe('Paste a list', () => {
     const entries = await app.readStorage();
     await app.fillFields({ 'import-text-input': 'Saturday:\n7 Sam\n2 Zoë\nIda\n120 Lea' });
     await app.expectTexts({
-      'import-row-1': /looks like a title/,
+      'import-row-1': /does not look like a player/,
       'import-row-3': /Number 2 is already taken by Ben/,
       'import-row-4': /Free number proposed/,
       'import-row-5': /Enter a number from 1 to 99/,
@@ -43,6 +43,32 @@ test.describe('Paste a list', () => {
     await app.fillFields(fields);
     await expect(app.getText('Already in the squad')).toHaveCount(2);
     await expect(app.getElement('confirm-import')).toBeDisabled();
+  });
+
+  test('an unclear table asks, keeps corrections after Back, and can be undone', async ({
+    app,
+    page,
+  }) => {
+    await app.fillFields({
+      'import-text-input': '7\tSam\tLee\t11\n2\tZoë\tBerg\t10\n9\tAda\tVik\t11',
+    });
+    await app.expectTexts({ 'form-error': 'Choose the columns first.' });
+    await app.fillFields({ 'last-name-column-picker': 2, 'number-column-picker': 0 });
+    await app.expectTexts({
+      'import-suggestion-2': 'Use 1',
+      'import-row-3': /In the squad as 1 Ada/,
+    });
+    await app.tap('import-suggestion-2', 'header-back', 'import-squad');
+    await app.expectTexts({ 'confirm-import': 'Add 2 players, change 1' });
+    await app.tap('confirm-import');
+    await expect(page.getByTestId(/^player-row-/)).toHaveText([
+      '1Zoë Berg',
+      '2Ben',
+      '7Sam Lee',
+      '9Ada Vik',
+    ]);
+    await app.tap('toast-undo');
+    await expect(page.getByTestId(/^player-row-/)).toHaveText(['1Ada', '2Ben']);
   });
 
   test('more than 500 lines are refused', async ({ app }) => {

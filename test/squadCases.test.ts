@@ -115,6 +115,32 @@ it.each([
   ['Spelare Matcher Mål', '{name} 12 {count}', 'Totalt 36 78'],
   ['Name Attended', '{name} {count}', ''],
   ['', '{name}\nMember\nJoined 2024', ''],
+  ['Pelaaja\tSyntymävuosi\tHuoltaja\tOttelut', '{name}\t2015\t{parent} Holm\t{count}', ''],
+  [
+    'ID,Account holder,Participant,Fee,Paid',
+    '88{index}1,{parent} Holm,{name},45,Yes',
+    'Total,,,135,',
+  ],
+  [
+    'Jenter 2015 - sesong 26/27\nDrakt Navn Født',
+    '{number} {name} 04.03.2015',
+    'Skrevet ut 08.01.2027',
+  ],
+  ['Kjøreliste', '{name} (kjøres av {parent})', ''],
+  [
+    'Nº licencia;Apellidos y nombre;Categoría;Dorsal',
+    '{count};{last}, {first};Alevín;{number}',
+    '',
+  ],
+  ['*Lørdagens lag* 🤾', '✅ {name} #{number}', '❌ Forfall: ingen\nOppmøte 09:15 i Ekeberghallen'],
+  ['Name\t3 Jan\t10 Jan\t17 Jan', '{name}\t1\t0\t1', ''],
+  ['Relatiecode;Volledige naam;Team;Huisnummer', 'BB{count}X;{name};E1;{count}', ''],
+  [
+    'No.\tPlayers and officials\tG\tYC\t2m',
+    '{number}\t{name}\t{count}\t\t1',
+    'A\tPer Holm\t\t\t\nB\tKim Lie\t\t\t',
+  ],
+  ['Elev\tKlasse\tSkole', '{name}\t5{index}B\tLia skole', ''],
 ])('gives the right squad or a question for %j above %j', (head, template, tail) => {
   const { hasQuestion, squad } = importText([head, formatRows(template), tail].join('\n'));
   const expected = formatRows(template.includes('{number}') ? '{number},{name}' : '{index},{name}');

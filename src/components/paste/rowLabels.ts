@@ -15,7 +15,8 @@ const EXCLUSION_KEYS = {
 
 export function describeRow(t: TFunction, row: ReviewedRow): string {
   const { action, error, player, numberText: number, isDuplicate } = row;
-  if (error) return t(`errors.${error}`, { number, name: row.holderName, limit: MAX_NAME_LENGTH });
+  if (error)
+    return t(`errors.${error}`, { number, name: row.holderName ?? '', limit: MAX_NAME_LENGTH });
   if (action === 'excluded') return t(EXCLUSION_KEYS[row.skipReason ?? 'user']);
   if (player) {
     const values = { player: formatPlayer(player), oldNumber: player.shirtNumber, number };

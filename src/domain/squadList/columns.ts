@@ -4,6 +4,7 @@ import { getColumnRole, isPosition, type ColumnRole } from './vocabulary';
 
 /** The number of non-empty cells per column from which its content is inferred. */
 const SAMPLE_SIZE = 30;
+const STREET_PATTERN = /^(str|gat[ae]|ulic|rue|calle)/i;
 
 export interface Table {
   key: string;
@@ -13,9 +14,8 @@ export interface Table {
   candidateIndices: number[];
 }
 
-export function isMajority<T>(items: readonly T[], predicate: (item: T) => unknown): boolean {
-  return items.filter((item) => predicate(item)).length * 2 > items.length;
-}
+export const isMajority = <T>(items: readonly T[], predicate: (item: T) => unknown) =>
+  items.filter((item) => predicate(item)).length * 2 > items.length;
 
 /** Whether numbers count 1, 2, 3; the count may restart for each group. */
 export function isRowIndexSequence(numbers: readonly (string | undefined)[]): boolean {
@@ -29,9 +29,7 @@ export function detectTable(header: string[], rows: string[][]): Table {
   const columnCount = Math.max(header.length, ...rows.map(({ length }) => length));
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     header: header[index] ?? '',
-    values: rows
-      .flatMap((cells) => cells[index]?.replace(/^[-–:?]+$/, '') || [])
-      .slice(0, SAMPLE_SIZE),
+    values: rows.flatMap((cells) => cells[index] || []).slice(0, SAMPLE_SIZE),
   }));
   const indices = columns.flatMap(({ values }, index) => (values.length > 0 ? index : []));
   const getValues = (index: number) => columns[index]?.values ?? [];
@@ -68,15 +66,12 @@ export function detectTable(header: string[], rows: string[][]): Table {
   const isLastNameCertain = titledIndices || hasFullNames || textIndices.length < 2;
 
   // A "No." column that counts 1, 2, 3 may be a row index beside an unknown shirt number header.
-  const hasDigits = (index: number) => /\d/.test(getValues(index).join());
-  const isHouseNumber = (index: number) =>
-    /^(str|gat[ae]|ulic|rue|calle)/i.test(header[index - 1] ?? '');
-  const numberIndices = findRole('number').filter(
-    (index) => hasDigits(index) && !isHouseNumber(index),
-  );
+  const isShirtColumn = (index: number) =>
+    /\d/.test(getValues(index).join()) && !STREET_PATTERN.test(header[index - 1] ?? '');
+  const numberIndices = findRole('number').filter(isShirtColumn);
   const untitledIndices = findRole(null).filter(isNumeric);
   const [shirtIndices = []] = [
-    findRole('shirtNumber').filter(hasDigits),
+    findRole('shirtNumber').filter(isNumeric),
     numberIndices.filter((index) => !isRowIndexSequence(getValues(index))),
     numberIndices.length > 0 || header.length === 0 ? [...numberIndices, ...untitledIndices] : [],
   ].filter(({ length }) => length > 0);

@@ -1,7 +1,5 @@
-export type ColumnField = 'name' | 'lastName' | 'number';
-
 /** Column indices by field; -1 selects no column, and an absent field is undecided. */
-export type ColumnSelection = Partial<Record<ColumnField, number>>;
+export type ColumnSelection = Partial<Record<'name' | 'lastName' | 'number', number>>;
 
 export interface RowEdit {
   numberText?: string;

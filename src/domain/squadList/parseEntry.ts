@@ -49,10 +49,7 @@ function selectPreferred<T>(items: T[], predicate: (item: T) => boolean): T[] {
 }
 
 function splitSegments(field: string): string[] {
-  return field
-    .split(SEGMENT_SEPARATOR_PATTERN)
-    .map((segment) => NAME_PATTERN.exec(segment)?.[0] ?? '')
-    .filter(Boolean);
+  return field.split(SEGMENT_SEPARATOR_PATTERN).flatMap((part) => NAME_PATTERN.exec(part) ?? []);
 }
 
 /** Removes the fields that follow both the number and the name, as in "7 Sam - Asthma". */
@@ -91,13 +88,9 @@ function maskDetails(sourceText: string): string {
 export function parseEntry(sourceText: string): Entry {
   if (/^[1-9]\d{0,2}$/.test(sourceText)) return { numbers: [sourceText], name: '' };
   const text = maskDetails(sourceText);
-  if (text === '' || text === '|') return { numbers: [], name: '' };
-  const numbers: string[] = text.match(NUMBER_PATTERN) ?? [];
-  const prefixedNumbers = numbers.filter((number) => number.startsWith('#'));
+  const numbers = selectPreferred(text.match(NUMBER_PATTERN) ?? [], (number) => number[0] === '#');
   return {
-    numbers: (prefixedNumbers.length > 0 ? prefixedNumbers : numbers).map((number) =>
-      number.replace(/^#?0*(?=\d)|[.,]0+$/g, ''),
-    ),
+    numbers: numbers.map((number) => number.replace(/^#?0*(?=\d)|[.,]0+$/g, '')),
     name: extractName(text.replace(/\([^()]*\)|\[[^[\]]*\]/g, ',')) || extractName(text),
   };
 }
@@ -122,14 +115,8 @@ export function parseInlineList(line: Line, isListExpected: boolean): Entry[] | 
   const isUnnumbered = items.length > 1 && !lastItems.some(hasDigit);
   if (isUnnumbered || lastItems.every(hasDigit)) items.splice(-1, 1, ...lastItems);
   if (items.length < 2) return null;
-  // Fast path for table rows: some cell has no name, and at most one has a name and a number.
-  const namedItems = items.filter((item) => /\p{L}/u.test(item) && !/^[^\s@]+@\S+$/.test(item));
-  if (namedItems.length < items.length && namedItems.filter(hasDigit).length < 2) return null;
-
   const entries = items.map(removeLabel).map((item) => ({ ...parseEntry(item), sourceText: item }));
-  const numberedCount = entries.filter(
-    ({ name, numbers }) => name.length > 1 && numbers.length > 0,
-  ).length;
+  const numberedCount = entries.filter(({ name, numbers }) => name.length > 1 && numbers[0]).length;
   if (numberedCount > 1) return entries;
   if (entries.some(({ name }) => name.length < 2 || isPosition(name))) return null;
   const isList = isListExpected && (entries.length > 2 || numberedCount === 0);

@@ -179,7 +179,7 @@ describe('parseSquadList', () => {
       fc.property(fc.array(fc.string({ unit })), (lines) => {
         const rows = parseRows(lines.join('\n'));
         const missingLines = lines.filter(
-          (line, index) => line.trim() && !rows.some((row) => row.lineNumber === index + 1),
+          (line, index) => /[^\s"]/.test(line) && !rows.some((row) => row.lineNumber === index + 1),
         );
         // Only the continuation of a quoted cell has no row of its own.
         const quotedText = rows

@@ -29,8 +29,7 @@ function createRow(line: Line, entry = parseEntry(line.cells.join('\t'))): Squad
 /** Below the first table row every cell must be a known header; data can read "Player" or "No". */
 function isHeader(line: Line, nextLines: Line[], isFirst: boolean): boolean {
   if (countCells(line) < 2 || line.cells.some((cell) => /@|^#? ?\d/.test(cell))) return false;
-  const roles = line.cells.filter(Boolean).map((cell) => getColumnRole(cell, true));
-  if (roles.every(Boolean)) return true;
+  if (line.cells.every((cell) => !cell || getColumnRole(cell, true))) return true;
   const isColumnHeader = (cell: string, index: number) => {
     const values = nextLines.flatMap(({ cells }) => cells[index] || []);
     if (/name|player|shirt/i.test(`${getColumnRole(cell, true)}`)) return !values.includes(cell);
@@ -42,9 +41,8 @@ function isHeader(line: Line, nextLines: Line[], isFirst: boolean): boolean {
 /** Parses the lines from one header up to the next; header is undefined before the first. */
 function parseSection(lines: Line[], selections: SquadListDraft['selections'], header?: Line) {
   const cells = lines.flatMap((line) => line.cells.filter(Boolean));
-  const isProse = new Set(cells).size === cells.length;
-  const isListExpected =
-    lines.length === 1 || (isProse && lines.some((line) => /, .*, |: .*, /.test(line.sourceText)));
+  const isProse = lines.some((line) => /[,:]\s.*,\s/.test(line.sourceText));
+  const isListExpected = lines.length === 1 || (isProse && new Set(cells).size === cells.length);
   const inlineLists = lines.map((line) => (header ? null : parseInlineList(line, isListExpected)));
   const tableLines = lines.filter((line, index) => !inlineLists[index] && line.cells.length > 1);
   const fullLines = tableLines.filter((line) => header || countCells(line) > 1);
@@ -53,14 +51,15 @@ function parseSection(lines: Line[], selections: SquadListDraft['selections'], h
   if (fullLines.some((line) => line.delimiter === ' ')) table.selection = {};
   Object.assign(table.selection, selections[table.key]);
   const { name = -1, lastName, number = -1 } = table.selection;
-  const isTyped = fullLines[0]?.delimiter === ',' && fullLines.length * 2 < lines.length;
+  const isTyped = fullLines[0]?.delimiter === ',' && lines.length - records.length > 1;
   const isTable = header ? fullLines.length > 0 : fullLines.length > 1 && !isTyped;
 
   const rows = lines.flatMap((line, index): SquadListRow[] => {
     if (inlineLists[index]) return inlineLists[index].map((entry) => createRow(line, entry));
     if (!isTable || !fullLines.includes(line)) {
       const row = createRow(line);
-      return [isTable && !startsWithNumber(row) ? { ...row, skipReason: 'title' } : row];
+      const isPlayer = startsWithNumber(row) || (!header && row.numbers.length === 1);
+      return [isTable && !isPlayer ? { ...row, skipReason: 'title' } : row];
     }
     const otherRows = table.candidateIndices
       .filter((other) => other !== name && other !== lastName && line.cells[other])
@@ -81,23 +80,21 @@ function classifyRows(rows: SquadListRow[], precedesHeader: boolean): void {
   // An age group, a year or a count marks a title, unless most lines have one.
   const hasTag = (row: SquadListRow) => !row.isTableRow && TAG_PATTERN.test(row.sourceText);
   const isTagUnusual = !isMajority(rows, hasTag) && !isMajority(rows, hasNumber);
+  const hasFullNames = rows.length > 3 && rows.slice(1).every(({ name }) => name.includes(' '));
 
   function isTitle(row: SquadListRow): boolean {
     const { name, sourceText, isTableRow } = row;
     const words = name.split(' ');
-    if (
-      hasKeyword('title', words[0]!) ||
-      (!hasNumber(row) &&
-        (!name || isPosition(name) || /name|player/i.test(`${getColumnRole(name)}`)))
-    )
-      return true;
+    const isLabel = !name || isPosition(name) || /name|player/i.test(`${getColumnRole(name)}`);
+    if (hasKeyword('title', words[0]!) || (isLabel && !hasNumber(row))) return true;
     if (startsWithNumber(row)) return words.length > 1 && isLowerCase(name) && !isTableRow;
     if (words.length > 6 || (words.length > 2 && isLowerCase(words.at(-1)))) return true;
+    if (row === rows[0] && hasFullNames && words.length === 1 && !hasNumber(row)) return true;
     if (isTableRow) return false;
     if (isTagUnusual && hasTag(row)) return true;
-    const isHinted = sourceText.includes(' ') && hasKeyword('titleHint', name);
-    if (hasNumber(row))
-      return isNumberLeading && (isHinted || sourceText.split(' ').some(isLowerCase));
+    const tokens = sourceText.split(/\s/);
+    const isHinted = tokens.length > 1 && hasKeyword('titleHint', name);
+    if (hasNumber(row)) return isNumberLeading && (isHinted || tokens.some(isLowerCase));
     const isRepeated = rows.filter((other) => other.sourceText === sourceText).length > 2;
     return isHinted || isRepeated || /[:!?][*_]*$/.test(sourceText);
   }

@@ -29,7 +29,7 @@ export const isImported = ({ action }: ReviewedRow) => action === 'add' || actio
 /** 2 for a shirt number, 1 for a possible row index, 0 for no number. */
 const getRank = (row: ReviewedRow) => (row.numberText ? (row.isCounted ? 1 : 2) : 0);
 
-/** Whether the keys are equal or one abbreviates the other, as "emma" and "emma h." do "emma holm". */
+/** Whether one key equals or abbreviates the other, as "emma" and "emma h." do "emma holm". */
 function isAbbreviation(left: string, right: string): boolean {
   if (left.length > right.length) return isAbbreviation(right, left);
   if (left[0] !== right[0]) return false;
@@ -38,14 +38,13 @@ function isAbbreviation(left: string, right: string): boolean {
 
 function markDuplicates(rows: ReviewedRow[]): void {
   // Of the rows for one child, the one with a shirt number and the longest name is kept.
-
   rows.sort((a, b) => getRank(b) - getRank(a) || b.name.length - a.name.length);
   rows.forEach((row, index) => {
     for (const other of rows.slice(0, index)) {
       if (!isAbbreviation(other.nameKey, row.nameKey)) continue;
       if (!other.numberText && other.nameKey !== row.nameKey) continue;
-      if (other.numberText === row.numberText || getRank(other) > getRank(row))
-        row.action = 'repeated';
+      const isRepeated = other.numberText === row.numberText || getRank(other) > getRank(row);
+      if (isRepeated) row.action = 'repeated';
       row.isDuplicate = true;
     }
   });
@@ -63,9 +62,8 @@ function matchPlayers(rows: ReviewedRow[], players: readonly Player[]): void {
         return (pass !== 'number' || hasSameNumber) && isAbbreviation(nameKey, row.nameKey);
       });
       const player = matches[0]?.player;
-
-      if (!player || (pass === 'abbreviation' && matches.length > 1 && getRank(row) === 2))
-        continue;
+      row.isDuplicate ||= matches.length > 1;
+      if (!player || (pass === 'abbreviation' && matches[1] && getRank(row) === 2)) continue;
       candidates = candidates.filter((candidate) => candidate.player !== player);
       if (getRank(row) < 2) row.numberText = player.deleted ? '' : `${player.shirtNumber}`;
       if (row.name.length <= player.name.length) row.name = player.name;
@@ -96,8 +94,8 @@ function assignNumbers(rows: ReviewedRow[], players: readonly Player[]): void {
   }
   const conflicts = rows.filter(({ error }) => error?.startsWith('number'));
   for (const row of [...rows.filter(({ numberText }) => !numberText), ...conflicts]) {
-    let number =
-      row.player && !holderNames.has(row.player.shirtNumber) ? row.player.shirtNumber : 1;
+    const previousNumber = row.player?.shirtNumber ?? 1;
+    let number = holderNames.has(previousNumber) ? 1 : previousNumber;
     while (holderNames.has(number)) number += 1;
     holderNames.set(number, row.name);
     if (number > MAX_SHIRT_NUMBER) row.error ??= 'numberOutOfRange';

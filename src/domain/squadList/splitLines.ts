@@ -23,17 +23,16 @@ export interface Line {
 
 export const removeInvisible = (text: string) => text.replace(INVISIBLE_PATTERN, '');
 
-function normalizeLine(text: string): string {
-  return text
-
+const normalizeLine = (text: string) =>
+  text
     .replace(/´/g, '’')
     .normalize('NFKC')
     .replace(/🔟/gu, '10')
     .replace(EMOJI_PATTERN, ' ')
     .replace(CHAT_PREFIX_PATTERN, '')
     .replace(/ [/•·] /g, '|');
-}
 
+const normalizeCell = (cell: string) => cell.trim().replace(/^[-–:?]+$| (?= )/g, '');
 const findAlignedCells = (text: string) => [...text.matchAll(/\S+(?: \S+)*/g)];
 
 /** offsets are the starts of space-aligned columns, which locate a record's empty cells. */
@@ -58,10 +57,8 @@ function splitRecord(text: string, delimiter: string, offsets: number[]): string
 /** Returns the non-empty lines of text with their cells, or null if there are over maxCount. */
 export function splitLines(text: string, maxCount: number): Line[] | null {
   // A single quoted cell is a whole list copied from one cell.
-  const records = `${removeInvisible(text).replace(/^"([^"]+\n[^"]+)"\s*$/, '$1')}\n`.replace(
-    /\r\n|[\r\v\f\u0085\u2028\u2029]/g,
-    '\n',
-  );
+  const body = removeInvisible(text).replace(/^"([^"\r\n]+[\r\n][^"]+)"[\t ]*$/gm, '$1');
+  const records = `${body}\n`.replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n');
   let lineNumber = 1;
   const lines = records.match(RECORD_PATTERN)!.flatMap((record) => {
     const parts = record.split('\n').slice(0, -1);
@@ -80,11 +77,9 @@ export function splitLines(text: string, maxCount: number): Line[] | null {
   const offsets = widestCells.map(({ index }) => index);
   let defaultDelimiter = '\t';
   return texts.map((text, index) => {
-    const delimiter = delimiters.find((candidate) => text.includes(candidate));
-    if (!delimiter && index < 9 && isCollapsedHeader(text)) defaultDelimiter = ' ';
-    const cells = splitRecord(text, delimiter ?? defaultDelimiter, offsets).map((cell) =>
-      cell.trim().replace(/ +/g, ' '),
-    );
-    return { ...lines[index]!, delimiter: delimiter ?? defaultDelimiter, cells };
+    if (index < 9 && isCollapsedHeader(text)) defaultDelimiter = ' ';
+    const delimiter = delimiters.find((candidate) => text.includes(candidate)) ?? defaultDelimiter;
+    const cells = splitRecord(text, delimiter, offsets).map(normalizeCell);
+    return { ...lines[index]!, delimiter, cells };
   });
 }

@@ -6,9 +6,8 @@ function splitWords(text: string): string[] {
   return decomposedText.replace(/[\u0300-\u036f]/g, '').match(/\p{L}+|#/gu) ?? [];
 }
 
-function createKeywordSet(keywords: string): ReadonlySet<string> {
-  return new Set(keywords.split(/\s+/).map((keyword) => splitWords(keyword).join('')));
-}
+const createKeywordSet = (keywords: string) =>
+  new Set(keywords.split(/\s+/).map((keyword) => splitWords(keyword).join('')));
 
 const createAlternation = (keywords: string) => `(?:${keywords.split(/\s+/).join('|')})`;
 
@@ -126,9 +125,9 @@ export function getColumnRole(headerText: string, isLenient = false): ColumnRole
 
 /** Whether text is a header such as "No Name Club", which a PDF copies with single spaces. */
 export function isCollapsedHeader(text: string): boolean {
-  const roles = splitWords(text).map(findRole);
+  const roles = /[\d\t:;,|]| {2}/.test(text.trim()) ? [] : splitWords(text).map(findRole);
   const hasOtherColumn = roles.includes('ignored') || !(roles.at(-1) || hasKeyword('title', text));
-  return hasOtherColumn && !/[\d:]/.test(text) && /name|player/i.test(roles.slice(0, 2).join());
+  return hasOtherColumn && /name|player/i.test(roles.slice(0, 2).join());
 }
 
 export function isPosition(text: string): boolean {
@@ -137,6 +136,5 @@ export function isPosition(text: string): boolean {
   return words.length > 0 && words.every((word) => POSITION_KEYWORDS.has(word));
 }
 
-export function hasKeyword(kind: keyof typeof KEYWORDS, text: string): boolean {
-  return splitWords(text).some((word) => KEYWORDS[kind].has(word));
-}
+export const hasKeyword = (kind: keyof typeof KEYWORDS, text: string) =>
+  splitWords(text).some((word) => KEYWORDS[kind].has(word));

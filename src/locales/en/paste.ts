@@ -46,7 +46,7 @@ export const paste = {
   updated: 'In the squad as {{player}}: changes to this.',
   former: 'Former player: returns to the squad.',
   repeated: 'Left out: already in this list',
-  sameName: 'This name is in the list more than once.',
+  sameName: 'Another player has this name.',
   namesake: 'Added as another player with this name.',
   addAsNew: 'Add as new',
   samePlayer: 'Same player',
