@@ -323,7 +323,7 @@ test.describe('Stats', () => {
     await page.reload();
     await app.tap('tab-stats', 'stats-row-7');
     await app.expectTexts({
-      'period-fromDate': 'From 1 Aug 2024',
+      'period-fromDate': 'From 1 Aug',
       'player-appearances': '2 matches · 2 starts',
       'played-minutes': '10 min',
       'fair-minutes': 'of a fair 27',

@@ -23,12 +23,12 @@ export function createFormatters(translate: TFunction, language: string, today: 
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  function formatDay(date: string, patternKey: 'formats.date' | 'formats.shortDate'): string {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return dayjs(date)
+  const formatDay = (date: string, pattern: 'date' | 'shortDate' | 'dateWithYear') =>
+    dayjs(date)
       .locale(language)
-      .format(t(isThisYear ? patternKey : 'formats.dateWithYear'));
-  }
+      .format(t(`formats.${pattern}`));
+  const year = today.slice(0, 4);
+  const yearAgoDate = `${Number(year) - 1}${today.slice(4)}`;
   return {
     t,
     language,
@@ -46,10 +46,13 @@ export function createFormatters(translate: TFunction, language: string, today: 
       const [hours = '', minutes = ''] = formatHoursAndMinutes(totalSec).split(':');
       return t('formats.hours', { hours, minutes });
     },
-    formatDate: (date: string) =>
-      date === today ? t('common.today') : formatDay(date, 'formats.date'),
-    /** Gives "1 Aug", for today too. */
-    formatShortDate: (date: string) => formatDay(date, 'formats.shortDate'),
+    formatDate(date: string): string {
+      if (date === today) return t('common.today');
+      return formatDay(date, date.startsWith(year) ? 'date' : 'dateWithYear');
+    },
+    /** Gives "1 Aug" within the last twelve months, today included, and adds the year otherwise. */
+    formatShortDate: (date: string) =>
+      formatDay(date, date > yearAgoDate && date <= today ? 'shortDate' : 'dateWithYear'),
   };
 }
 

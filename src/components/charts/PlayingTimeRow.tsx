@@ -53,7 +53,7 @@ export function PlayingTimeRow({
   const content = (
     <>
       <View style={styles.title}>
-        <AppText variant={onPress ? 'body' : 'caption'} color="textPrimary" numberOfLines={1}>
+        <AppText variant={onPress ? 'body' : 'caption'} color="textPrimary" numberOfLines={2}>
           {title}
         </AppText>
         {details && <AppText variant="caption">{details}</AppText>}

@@ -95,4 +95,6 @@ export function ScoreFlowChart({ match, replay }: { match: Match; replay: MatchR
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT, alignSelf: 'stretch', marginTop: spacing.small },
+});

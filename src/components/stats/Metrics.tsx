@@ -37,6 +37,6 @@ export function Metric({ label, value, caption, testID, isTile }: MetricProps) {
 }
 
 const styles = StyleSheet.create({
-  metric: { flexGrow: 1, justifyContent: 'space-between' },
-  tile: { flexGrow: 1, minWidth: '20%', padding: spacing.small },
+  metric: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: 2 },
+  tile: { flexGrow: 1, minWidth: '22%', padding: spacing.small },
 });

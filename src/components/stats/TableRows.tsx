@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
   },
   numberHeader: { width: sizes.touchTarget, paddingLeft: spacing.small },
   number: { width: NUMBER_WIDTH, paddingLeft: spacing.small },
-  name: { flex: 1, paddingVertical: spacing.tiny },
+  name: { flex: 1, padding: spacing.tiny, paddingLeft: 0 },
   nameText: { fontSize: 13 },
   valueCell: { flexGrow: 1, justifyContent: 'flex-end', paddingRight: spacing.small },
   value: {
