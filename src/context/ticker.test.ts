@@ -1,9 +1,13 @@
+import dayjs from 'dayjs';
 import { AppState } from 'react-native';
 
 import { getElapsedMs, getTimeoutRemainingSec, isOvertimeExcessive } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
+import { createRange } from '@/domain/math';
+import { createDispatcherFixture } from '@test/dispatcherFixtures';
 import {
   createLogCommand,
+  createMatchFixture,
   createMatchInState,
   createMoveCommand,
   createStartedMatch,
@@ -12,10 +16,6 @@ import {
   toEpochMs,
 } from '@test/matchFixtures';
 import { createMemoryStorage, createStorageEntries } from '@test/memoryStorage';
-
-import { createDataStore } from './dataStore';
-import { createMatchActions } from './matchActions';
-import { createTicker } from './ticker';
 
 const MATCH_KEY = 'sevenline:0:match:m1';
 const HOUR_MS = 3_600_000;
@@ -30,11 +30,12 @@ async function launchTicker(match: Match, offsetSec: number) {
   const addEventListener = jest
     .spyOn(AppState, 'addEventListener')
     .mockReturnValue({ remove: jest.fn() });
-  const data = createDataStore(storage);
   // performance.now() is the milliseconds since launch, and ignores setSystemTime.
   const alerts: [type: string, uptimeMs: number][] = [];
-  const ticker = createTicker(data, ({ type }) => alerts.push([type, performance.now()]));
-  const actions = createMatchActions(data, ticker);
+  const actions = createDispatcherFixture(storage, ({ type }) =>
+    alerts.push([type, performance.now()]),
+  );
+  const { data, ticker } = actions;
   const stopTicks = ticker.startTicks();
   await data.loadData().then(ticker.syncTime);
   return {
@@ -79,6 +80,23 @@ describe('ticks', () => {
     expect(onChange).toHaveBeenCalledTimes(3);
     stopTicks();
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('format no date for prepared matches, and move them to the next day at midnight', async () => {
+    // BASE_MS is far from midnight in every time zone between UTC-9 and UTC+13.
+    const app = await launchTicker(createStartedMatch(), 0);
+    for (const index of createRange(20)) app.addMatch(createMatchFixture({ id: `n${index}` }));
+    const formatDate = jest.spyOn(dayjs.prototype, 'format');
+    jest.advanceTimersByTime(59_000);
+    expect(formatDate).not.toHaveBeenCalled();
+    shiftDeviceTime(24 * HOUR_MS);
+    app.enterForeground();
+    expect([app.getMatch('m1').date, app.getMatch('n20').date]).toEqual([
+      '2025-03-15',
+      '2025-03-16',
+    ]);
+    expect(formatDate).toHaveBeenCalledTimes(1);
+    formatDate.mockRestore();
   });
 
   it("write nothing, while an event writes its match's key once", async () => {

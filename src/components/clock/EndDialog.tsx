@@ -81,7 +81,7 @@ export function EndDialog({ match, isFinal, overtime, tieBreak, onConfirm }: End
     >
       {tieBreak && <TieBreakButtons {...tieBreak} />}
       <Confirmation
-        message={overtime ? overtimeLines.filter(Boolean).join('\n') : t('live.endMessage')}
+        message={overtime ? overtimeLines.filter(Boolean).join('\n\n') : t('live.endMessage')}
         confirmLabel={overtime ? t('live.endAt', { time: length }) : t('live.endMatch')}
         cancelLabel={overtime && t('live.keepTime', { time: elapsed })}
         onConfirm={() => closeAndRun(onConfirm)}

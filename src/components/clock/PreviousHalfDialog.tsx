@@ -1,7 +1,7 @@
+import { useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { mergeIntoPreviousHalf } from '@/domain/match/halfCommands';
 import type { Match } from '@/domain/match/match';
-import { useData } from '@/context/appContext';
 import { getHalfLabel } from '@/locales/matchLabels';
 import { describeClockResult } from '@/locales/stepLabels';
 
@@ -17,7 +17,7 @@ export function PreviousHalfDialog({ match, onConfirm }: { match: Match; onConfi
   return (
     <Dialog
       title={t('live.backTo', { half })}
-      message={`${t('live.backMessage', { half, currentHalf })}\n${clockLine}`}
+      message={`${t('live.backMessage', { half, currentHalf })}\n\n${clockLine}`}
       confirmLabel={t('live.goBack')}
       onConfirm={onConfirm}
     />

@@ -30,7 +30,7 @@ export function UndoDialog({ transaction }: { transaction: Transaction }) {
           ? t('live.undoTitle', { action: describeTransaction(t, transaction) })
           : t('live.undoLastTitle')
       }
-      message={eventLines.concat(isClockChanged ? clockLine : []).join('\n')}
+      message={eventLines.concat(isClockChanged ? clockLine : []).join('\n\n')}
       confirmLabel={t('common.undo')}
       onConfirm={() => undoStep(after.id, true)}
     />

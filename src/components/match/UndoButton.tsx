@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useActions } from '@/context/appContext';
@@ -12,8 +13,11 @@ import { UndoIcon } from '../ui/icons';
 export function UndoButton({ matchId }: MatchProps) {
   const { t } = useLocale();
   const { undoStep, openOverlay, retireOtherToasts, subscribeToUndoQuestions } = useActions();
+  const isFocused = useIsFocused();
 
-  useEffect(() => retireOtherToasts(matchId), [matchId, retireOtherToasts]);
+  useEffect(() => {
+    if (isFocused) retireOtherToasts(matchId);
+  }, [isFocused, matchId, retireOtherToasts]);
   useEffect(
     () => subscribeToUndoQuestions((step) => openOverlay(<UndoDialog transaction={step} />)),
     [openOverlay, subscribeToUndoQuestions],

@@ -106,7 +106,7 @@ export const live = {
     'The clock shows {{elapsed}}, but time was up at {{length}}. Which one counts as playing time?',
   eventsAfterLength_one: '{{count}} event lies in between, and would move back to {{length}}.',
   eventsAfterLength_other: '{{count}} events lie in between, and would move back to {{length}}.',
-  eitherEndsMatch: 'The match will end either way.',
+  eitherEndsMatch: 'The match ends with either time.',
   trimEndsMatch: 'The match will end if you choose {{length}}.',
   levelScore: 'Level at {{score}}. Is a winner needed?',
   addExtraTime: 'Add extra time',
