@@ -165,3 +165,13 @@ export function getPlayerTimes(match: Match, playerIds: readonly string[], offse
 export function getEventTimes(match: Match) {
   return match.events.map(({ type, half, clockSec }) => [type, half, clockSec]);
 }
+
+/** Returns null if the command is accepted. */
+export function getRefusalReason(match: Match, [offsetSec, command]: TimedCommand) {
+  const result = applyCommand(match, command, toEpochMs(offsetSec));
+  return result.ok ? null : result.reason;
+}
+
+export function createSetupCommand(options: MatchFixtureOptions = {}): Command {
+  return { type: 'updateSetup', setup: createSetupFixture(options) };
+}

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import type { Command } from '@/domain/match/commands';
-import { getRedCardCandidateId } from '@/domain/match/eventCommands';
 import { replayMatch } from '@/domain/match/replay';
+import { proposeRedCard } from '@/domain/match/sanctions';
 import { createRange } from '@/domain/math';
 import { serializeMatchCsv } from '@/domain/reports/matchCsv';
 
@@ -14,6 +14,7 @@ import {
   createMoveCommand,
   getPlayerState,
   OPP_GOAL_COMMAND,
+  TEAM_ID,
 } from './matchFixtures';
 import {
   getPublishedCounts,
@@ -30,6 +31,7 @@ function enterRecord(record: MatchRecord) {
   const players = record.players.map((player) => ({
     ...player,
     id: `p${player.shirtNumber}`,
+    teamId: TEAM_ID,
     deleted: false,
     createdAt,
   }));
@@ -60,10 +62,11 @@ function enterRecord(record: MatchRecord) {
     }
     const previousMatch = match;
     const result = runCommand(clockSec, createLogCommand(type, playerId));
-    if (getRedCardCandidateId(previousMatch, result) !== playerId) return;
+    const draft = proposeRedCard(previousMatch, result);
+    if (!draft) return;
     promptedNumbers.push(shirtNumber);
     if (shouldAcceptRedCard(record, shirtNumber)) {
-      runCommand(clockSec, createLogCommand('red', playerId));
+      runCommand(clockSec, { type: 'addEvent', draft });
     }
   }
 

@@ -1,22 +1,29 @@
 import { applyCommand, type Command } from '@/domain/match/commands';
-import type { Match } from '@/domain/match/match';
-import { applyUndoStep, findUndoStep, recordCommand, type UndoHistory } from '@/domain/match/undo';
+import {
+  findUndoTransaction,
+  type LoggedMatch,
+  recordTransaction,
+  redoTransaction,
+  undoTransaction,
+} from '@/domain/match/undo';
 
-export interface UndoState {
-  match: Match;
-  history: UndoHistory;
-}
+export type Action = Command | 'undo' | 'redo';
 
-/** Applies command and records it in the history. Returns state itself if command is refused. */
-export function dispatchCommand(state: UndoState, command: Command, nowMs: number): UndoState {
-  const result = applyCommand(state.match, command, nowMs);
+/** Runs action as the app's dispatcher does. Returns state itself if action has no effect. */
+export function dispatchAction(state: LoggedMatch, action: Action, nowMs: number): LoggedMatch {
+  const { match: before, log } = state;
+  if (action === 'undo') {
+    const transaction = findUndoTransaction(state, nowMs);
+    return transaction ? undoTransaction(log, transaction) : state;
+  }
+  if (action === 'redo') {
+    const transaction = log.undone.at(-1);
+    return transaction ? redoTransaction(log, transaction) : state;
+  }
+  const result = applyCommand(before, action, nowMs);
   if (!result.ok) return state;
-  const change = { command, before: state.match, after: result.match, appliedAtMs: nowMs };
-  return { match: result.match, history: recordCommand(state.history, change) };
-}
-
-/** Returns state itself if there is nothing to undo. */
-export function dispatchUndo(state: UndoState, nowMs: number): UndoState {
-  const step = findUndoStep(state.match, state.history, nowMs);
-  return step ? applyUndoStep(state.match, state.history, step) : state;
+  const { match: after, events } = result;
+  const transaction = { command: action, before, after, events, appliedAtMs: nowMs };
+  const nextLog = recordTransaction(log, transaction);
+  return nextLog === log ? state : { match: after, log: nextLog };
 }

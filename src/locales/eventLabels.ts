@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { EventType } from '@/domain/match/events';
+import type { EventType, MatchEvent } from '@/domain/match/events';
 import type { Match } from '@/domain/match/match';
 
 /** Names an event type. A suspension is named by its length in match. */
@@ -10,4 +10,10 @@ export function getEventLabel(
   type: EventType,
 ): string {
   return t(`events.${type === 'twoMin' && suspensionSec === 60 ? 'oneMin' : type}`);
+}
+
+/** Names a group by its substitutions, which a swap may accompany. */
+export function getGroupLabel(t: TFunction, events: readonly MatchEvent[]): string {
+  const count = events.filter(({ type }) => type === 'sub').length;
+  return count > 0 ? t('timeline.substitutionCount', { count }) : t('events.slotSwap');
 }

@@ -1,10 +1,10 @@
-import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { findEvent } from '@/domain/match/eventCommands';
 import { getLineupAt } from '@/domain/match/replay';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+import { useEventEdit } from '../timeline/useEventForm';
 import { Button } from '../ui/Button';
 import { PencilIcon } from '../ui/icons';
 import { useCloseAndRun } from '../ui/OverlayHost';
@@ -13,10 +13,10 @@ import { PlayerPicker } from './PlayerPicker';
 
 export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string }) {
   const { t } = useLocale();
-  const { runCommand } = useActions();
   const navigation = useAppNavigation();
   const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
+  const runEdit = useEventEdit(match);
   const { players } = useReplay(match);
   const event = findEvent(match, eventId);
   if (!event || !('playerId' in event)) return null;
@@ -28,7 +28,7 @@ export function ScorerSheet({ matchId, eventId }: MatchProps & { eventId: string
       .map((player) => ({
         ...player,
         onSelect() {
-          runCommand(matchId, {
+          runEdit({
             type: 'editEvent',
             eventId,
             draft: { ...event, playerId: player.playerId },

@@ -1,25 +1,36 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { isGoalType, type MatchEvent } from '@/domain/match/events';
-import { findRosterEntry, type Match } from '@/domain/match/match';
+import type { Match } from '@/domain/match/match';
 import { formatScore, type TimelineEntry } from '@/domain/match/replay';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { formatClock } from '@/domain/time';
-import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { getEventLabel, getGroupLabel } from '@/locales/eventLabels';
+import { joinParts } from '@/locales/formatters';
+import { describePlayers, describeRefusal } from '@/locales/matchLabels';
 import { type ColorName, colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { EventIcon } from '../match/EventIcon';
-import { describePlayers, describeRefusal } from '@/locales/matchLabels';
 import { ScorerSheet } from '../match/ScorerSheet';
 import { AppText } from '../ui/AppText';
-import { ChevronDownIcon, ChevronUpIcon, TriangleAlertIcon } from '../ui/icons';
+import { IconButton } from '../ui/Button';
+import { ChevronDownIcon, ChevronUpIcon, PencilIcon, TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable, type TappableProps } from '../ui/Tappable';
+import { ChangeSheet } from './ChangeSheet';
+
+export function describeConflict(t: TFunction, match: Match, entry: TimelineEntry): string | null {
+  const { conflict: reason, conflictPlayerId: playerId } = entry;
+  return reason && describeRefusal(t, match, { reason, playerId });
+}
 
 interface RowFrameProps extends Omit<TappableProps, 'label' | 'children'> {
+  match: Match;
   event: MatchEvent;
   title: string;
   titleColor?: ColorName;
@@ -29,6 +40,7 @@ interface RowFrameProps extends Omit<TappableProps, 'label' | 'children'> {
 }
 
 function RowFrame({
+  match,
   event,
   title,
   titleColor,
@@ -51,7 +63,7 @@ function RowFrame({
         </AppText>
       </View>
       <View style={[layout.centered, styles.icon]}>
-        <EventIcon type={event.type} size={18} />
+        <EventIcon type={event.type} size={18} suspensionSec={match.suspensionSec} />
       </View>
       <View style={styles.texts}>
         <AppText variant="label" color={titleColor}>
@@ -80,23 +92,24 @@ export function EventRow({ match, entry, isNested }: EventRowProps) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
   const navigation = useAppNavigation();
-  const { event, playerId, conflict } = entry;
+  const { event, playerId } = entry;
   const isScorerMissing = isGoalType(event.type) && playerId === null;
-  const players = event.type === 'oppGoal' ? match.opponent : describePlayers(t, match, entry);
+  const players = event.type.startsWith('opp') ? match.opponent : describePlayers(t, match, entry);
   const texts = [
     isScorerMissing ? t('match.chooseScorer') : players,
-    t(`events.${event.type}`),
+    getEventLabel(t, match, event.type),
   ].filter(Boolean);
   const [title = '', caption = ''] = event.type === 'sub' ? texts.reverse() : texts;
   const params = { matchId: match.id, eventId: event.id };
   return (
     <RowFrame
       testID={`timeline-${event.type}`}
+      match={match}
       event={event}
       title={title}
       titleColor={isScorerMissing ? 'warning' : undefined}
       caption={caption}
-      warning={conflict && describeRefusal(t, match, { reason: conflict, playerId })}
+      warning={describeConflict(t, match, entry)}
       onPress={() =>
         isScorerMissing
           ? openOverlay(<ScorerSheet {...params} />)
@@ -104,7 +117,7 @@ export function EventRow({ match, entry, isNested }: EventRowProps) {
       }
       style={isNested && styles.nested}
     >
-      {(isGoalType(event.type) || event.type === 'oppGoal') && (
+      {match.isScoreKept && (isGoalType(event.type) || event.type === 'oppGoal') && (
         <AppText variant="label">{formatScore(entry)}</AppText>
       )}
     </RowFrame>
@@ -120,25 +133,44 @@ interface GroupRowProps {
 
 export function SubstitutionGroupRow({ match, entries, isExpanded, onPress }: GroupRowProps) {
   const { t } = useLocale();
+  const { openOverlay } = useActions();
+  const shortNames = getShortNames(match.roster);
   const listNames = (key: 'playerId' | 'outId') =>
-    entries.flatMap((entry) => findRosterEntry(match, entry[key])?.name ?? []).join(', ');
+    entries
+      .flatMap((entry) => (entry.event.type === 'sub' && shortNames.get(entry[key] ?? '')) || [])
+      .join(', ');
   const incomingNames = listNames('playerId');
+  const outgoingNames = listNames('outId');
+  const events = entries.map(({ event }) => event);
   const Icon = isExpanded ? ChevronUpIcon : ChevronDownIcon;
   return (
-    <RowFrame
-      testID="timeline-group"
-      aria-expanded={isExpanded}
-      event={entries[0]!.event}
-      title={t('timeline.substitutionCount', { count: entries.length })}
-      caption={
-        incomingNames
-          ? t('match.playerOn', { player: incomingNames })
-          : t('match.playerOff', { player: listNames('outId') })
-      }
-      onPress={onPress}
-    >
-      <Icon size={sizes.smallIcon} color={colors.textPrimary} />
-    </RowFrame>
+    <View style={styles.group}>
+      <RowFrame
+        testID="timeline-group"
+        aria-expanded={isExpanded}
+        match={match}
+        event={events[0]!}
+        title={getGroupLabel(t, events)}
+        caption={joinParts(
+          incomingNames && t('match.playerOn', { player: incomingNames }),
+          outgoingNames && t('match.playerOff', { player: outgoingNames }),
+        )}
+        onPress={onPress}
+        style={layout.fill}
+      >
+        <Icon size={sizes.smallIcon} color={colors.textPrimary} />
+      </RowFrame>
+      {!!events[0]!.groupId && (
+        <IconButton
+          testID="edit-change"
+          icon={PencilIcon}
+          color="textSecondary"
+          label={t('timeline.editChange')}
+          onPress={() => openOverlay(<ChangeSheet matchId={match.id} events={events} />)}
+          style={[layout.box, layout.attached, styles.groupAction]}
+        />
+      )}
+    </View>
   );
 }
 
@@ -150,6 +182,8 @@ const styles = StyleSheet.create({
     gap: spacing.tiny,
     paddingRight: spacing.panel,
   },
+  group: { flexDirection: 'row' },
+  groupAction: { borderLeftWidth: 0 },
   nested: { backgroundColor: colors.inputSurface },
   time: {
     width: 58,

@@ -1,38 +1,41 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
+import { getPeriod } from '@/domain/match/periods';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
 import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { joinParts } from '@/locales/formatters';
-import { spacing } from '@/theme';
+import { getHalfLabel, getPhaseLabel } from '@/locales/matchLabels';
+import { colors, sizes, spacing } from '@/theme';
 
+import { useTimeCorrection } from '../clock/useTimeCorrection';
 import { TimeSheet } from '../match/TimeSheet';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
-import { PencilIcon } from '../ui/icons';
+import { ChevronRightIcon, PencilIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { List } from '../ui/List';
 import { PanelHeader } from '../ui/Panel';
+import { Tappable } from '../ui/Tappable';
 import { EventRow, SubstitutionGroupRow } from './EventRow';
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
-  const { openOverlay, runCommand, showUndoToast } = useActions();
+  const { openOverlay } = useActions();
+  const correctTime = useTimeCorrection(match.id);
   const { half, durationSec, score } = row;
-  const title = t('match.half', { half });
-  if (durationSec === null)
-    return <PanelHeader title={title} caption={t(`phases.${match.state}`)} />;
-  const label = t('timeline.halfDuration', { half });
-
-  function saveDuration(totalSec: number): void {
-    if (!runCommand(match.id, { type: 'setHalfDuration', half, durationSec: totalSec })) return;
-    showUndoToast(match.id, { message: joinParts(label, formatClock(totalSec)) });
-  }
+  const title = getHalfLabel(t, match, half);
+  if (durationSec === null) return <PanelHeader title={title} caption={getPhaseLabel(t, match)} />;
+  const label =
+    getPeriod(match, half).kind === 'half'
+      ? t('timeline.halfDuration', { half })
+      : t('timeline.periodDuration', { name: title });
 
   return (
     <PanelHeader
@@ -53,7 +56,9 @@ function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { 
                 isHalfDuration
                 title={label}
                 initialSec={durationSec}
-                onSave={saveDuration}
+                onSave={(totalSec) =>
+                  correctTime({ type: 'setHalfDuration', half, durationSec: totalSec })
+                }
               />,
             )
           }
@@ -67,16 +72,15 @@ interface TimelineListProps {
   match: Match;
   replay: MatchReplay;
   order: 'newestFirst' | 'oldestFirst';
+  isReview?: boolean;
   header?: ReactElement;
 }
 
-export function TimelineList({ match, replay, order, header }: TimelineListProps) {
+export function TimelineList({ match, replay, order, isReview, header }: TimelineListProps) {
   const { t } = useLocale();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
-  const rows = useMemo(
-    () => getTimelineRows(match, replay, order, expandedKeys),
-    [match, replay, order, expandedKeys],
-  );
+  const navigation = useAppNavigation();
+  const rows = getTimelineRows(match, replay, { order, expandedKeys, isReview });
 
   // Below a header the rows start off screen, so they follow the first frame.
   const areRowsVisible = useDeferredValue(true, !header);
@@ -106,6 +110,23 @@ export function TimelineList({ match, replay, order, header }: TimelineListProps
             onPress={() => toggleGroup(row.key)}
           />
         );
+      case 'shootout':
+        return (
+          <View style={index > 0 && styles.section}>
+            <Tappable
+              testID="timeline-shootout"
+              label={joinParts(t('live.shootout'), formatScore(row.score))}
+              onPress={() => navigation.navigate('Shootout', { matchId: match.id })}
+              style={[layout.box, layout.row, layout.panelPadding, styles.shootout]}
+            >
+              <AppText variant="panelTitle" style={layout.fill}>
+                {t('live.shootout')}
+              </AppText>
+              <AppText variant="label">{formatScore(row.score)}</AppText>
+              <ChevronRightIcon size={sizes.smallIcon} color={colors.textPrimary} />
+            </Tappable>
+          </View>
+        );
       case 'empty':
         return (
           <AppText color="textSecondary" style={[layout.box, layout.attached, layout.panelPadding]}>
@@ -127,4 +148,7 @@ export function TimelineList({ match, replay, order, header }: TimelineListProps
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: spacing.panel } });
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.panel },
+  shootout: { minHeight: sizes.row },
+});

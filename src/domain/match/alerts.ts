@@ -3,7 +3,8 @@ import type { Match } from './match';
 import type { MatchReplay } from './replay';
 
 export type MatchAlert =
-  { type: 'halfLengthReached' | 'timeoutEnded' } | { type: 'suspensionEnded'; playerId: string };
+  | { type: 'halfLengthReached' | 'timeoutEnded' | 'oppSuspensionEnded' }
+  | { type: 'suspensionEnded'; playerId: string };
 
 export interface MatchSample {
   nowMs: number;
@@ -23,6 +24,9 @@ export function getAlerts(match: Match, previous: MatchSample, current: MatchSam
     if (teamPenaltyRemainingSec > 0 && teamPenaltyRemainingSec <= deltaSec) {
       alerts.push({ type: 'suspensionEnded', playerId });
     }
+  }
+  for (const remainingSec of previous.replay.oppSuspensionsSec) {
+    if (remainingSec <= deltaSec) alerts.push({ type: 'oppSuspensionEnded' });
   }
   return alerts;
 }

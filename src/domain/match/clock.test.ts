@@ -2,6 +2,7 @@ import {
   createMatchInState,
   createStartedMatch,
   OPP_GOAL_COMMAND,
+  type TimedCommand,
   toEpochMs,
 } from '@test/matchFixtures';
 
@@ -13,6 +14,7 @@ import {
   getTickDelayMs,
   getTimeoutRemainingSec,
   isOvertimeExcessive,
+  limitOvertime,
   shouldOfferTrim,
 } from './clock';
 import type { Match } from './match';
@@ -127,5 +129,16 @@ describe('getTickDelayMs', () => {
     (state) => {
       expect(getTickDelayMs(createMatchInState(state), toEpochMs(360))).toBe(Infinity);
     },
+  );
+});
+
+test.each<[string, number, TimedCommand[]]>([
+  ['its length', 1200, []],
+  ['its last event', 1300, [[1300, OPP_GOAL_COMMAND]]],
+  ['the time that the coach kept', 2000, [[2000, { type: 'confirmOvertime' }]]],
+])('a half left running overnight counts up to %s, %i s', (_, expectedSec, commands) => {
+  const nowMs = toEpochMs(99_600);
+  expect(getElapsedSec(limitOvertime(createStartedMatch(commands), nowMs), nowMs)).toBe(
+    expectedSec,
   );
 });

@@ -30,7 +30,7 @@ describe('clock transitions', () => {
     { type: 'returnToPreviousHalf' },
     { type: 'reopen' },
     { type: 'adjustClock', deltaSec: 60 },
-    { type: 'setHalfDuration', half: 1, durationSec: 300 },
+    { type: 'setHalfDuration', half: 1, durationSec: 400 },
   ];
 
   /** Earlier halves last 600 s. A half that has started reads 300 s at offsetSec 5300. */
@@ -52,7 +52,10 @@ describe('clock transitions', () => {
       endHalf: half === halves ? ['finished', half, 300] : ['halftime', half + 1, 0],
       endMatch: ['finished', half, 300],
       adjustClock: [state, half, 360],
-      ...(half > 1 && { setHalfDuration: [state, half, 300] }),
+      ...(half > 1 && {
+        setHalfDuration: [state, half, 300],
+        returnToPreviousHalf: [state, half - 1, 900],
+      }),
     };
     const callTimeout = ['timeout', half, 300];
     const resume = ['running', half, 300];
@@ -67,7 +70,10 @@ describe('clock transitions', () => {
         returnToPreviousHalf: ['paused', half - 1, 600],
         setHalfDuration: ['halftime', half, 0],
       },
-      finished: { reopen: ['paused', half, 300], setHalfDuration: ['finished', half, 300] },
+      finished: {
+        reopen: ['paused', half, 300],
+        setHalfDuration: ['finished', half, half === 1 ? 400 : 300],
+      },
     }[state];
   }
 
@@ -119,13 +125,14 @@ describe('adjustClock', () => {
   // p2 is on court throughout; p8 replaced p3 at 2:40.
   // prettier-ignore
   it.each([
-    [0, 180, [[180, 0], [160, 20], [20, 160]]],
-    [60, 240, [[240, 0], [160, 80], [80, 160]]],
-    [-60, 120, [[120, 0], [120, 0], [0, 120]]],
-  ])('by %i s at 3:00 gives %i s and shifts playing time', (deltaSec, expectedSec, expectedTimes) => {
+    [[], 180, [[180, 0], [160, 20], [20, 160]]],
+    [[60], 240, [[240, 0], [160, 80], [80, 160]]],
+    [[-60], 120, [[120, 0], [120, 0], [0, 120]]],
+    [[-60, 60], 180, [[180, 0], [160, 20], [20, 160]]],
+  ])('by %j s at 3:00 gives %i s and shifts playing time', (deltasSec, expectedSec, expectedTimes) => {
     const match = createStartedMatch([
       [160, createMoveCommand('p8', 'field2')],
-      [180, { type: 'adjustClock', deltaSec }],
+      ...deltasSec.map((deltaSec): TimedCommand => [180, { type: 'adjustClock', deltaSec }]),
     ]);
     expect(getElapsedSec(match, toEpochMs(180))).toBe(expectedSec);
     expect(getPlayerTimes(match, ['p2', 'p3', 'p8'], 180)).toEqual(expectedTimes);
@@ -197,13 +204,33 @@ describe('ending and reopening', () => {
     [1230, createLogCommand('goal', 'p2')],
   ]);
 
-  it('drops the unplayed half and its lineup changes when the match ends at half-time', () => {
+  it('counts no unplayed half when the match ends at half-time', () => {
     const match = applyCommands(halftimeMatch, [[1300, { type: 'endMatch' }]]);
     expect(getEventTimes(match)).toEqual([['goal', 1, 1210]]);
     expect(replayMatch(match, toEpochMs(9000))).toMatchObject({
       matchSec: 1210,
       halfScores: [{ ownScore: 1, oppScore: 0 }],
     });
+  });
+
+  it('reopens at half-time, with the lineup changes of the break', () => {
+    const match = applyCommands(halftimeMatch, [
+      [1300, { type: 'endMatch' }],
+      [1400, { type: 'reopen' }],
+    ]);
+    expect(match).toMatchObject({ state: 'halftime', currentHalf: 2 });
+    expect(getEventTimes(match)).toEqual(getEventTimes(halftimeMatch));
+  });
+
+  it('adds a half that was started by mistake to the end of the one before', () => {
+    const match = createStartedMatch([
+      [480, { type: 'endHalf' }],
+      [500, { type: 'start' }],
+      [530, createLogCommand('goal', 'p7')],
+      [560, { type: 'returnToPreviousHalf' }],
+    ]);
+    expect(match).toMatchObject({ state: 'running', currentHalf: 1, clockSec: 540 });
+    expect(getEventTimes(match)).toEqual([['goal', 1, 510]]);
   });
 
   it('keeps half-time lineup changes, at the end of the reopened half', () => {

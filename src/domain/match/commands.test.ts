@@ -4,9 +4,8 @@ import {
   createLogCommand,
   createMatchInState,
   createMoveCommand,
-  createSetupFixture,
+  createSetupCommand,
   createStartedMatch,
-  type MatchFixtureOptions,
   OPP_GOAL_COMMAND,
   toEpochMs,
 } from '@test/matchFixtures';
@@ -18,10 +17,6 @@ import { MATCH_STATES, type MatchState } from './match';
 
 const draft = { type: 'goal', playerId: 'p7', half: 1, clockSec: 10 } as const;
 
-function createSetupCommand(options: MatchFixtureOptions): Command {
-  return { type: 'updateSetup', setup: createSetupFixture(options) };
-}
-
 describe.each(MATCH_STATES)('in state %s', (state) => {
   const STARTED_ONLY = { setup: 'matchNotStarted' } as const;
   const UNFINISHED_ONLY = { finished: 'notApplicable' } as const;
@@ -31,11 +26,14 @@ describe.each(MATCH_STATES)('in state %s', (state) => {
     [{ type: 'addEvent', draft }, STARTED_ONLY],
     [{ type: 'editEvent', eventId: 'e1', draft: { ...draft, clockSec: 20 } }, STARTED_ONLY],
     [{ type: 'deleteEvent', eventId: 'e1' }, STARTED_ONLY],
-    [{ type: 'restoreEvent', event: { ...draft, id: 'e9', sequence: 9 } }, STARTED_ONLY],
+    [{ type: 'retimeEvents', eventIds: ['e1'], time: { half: 1, clockSec: 5 } }, STARTED_ONLY],
+    [{ type: 'deleteEvents', eventIds: ['e1'] }, STARTED_ONLY],
+    [{ type: 'markAbsent', playerId: 'p9' }, {}],
+    [{ type: 'setRotation', changes: { interval: 'off' } }, {}],
     [createMoveCommand('p8', 'field1'), UNFINISHED_ONLY],
     [{ type: 'moveSlot', slotId: 'field1', x: 0.5, y: 0.1 }, UNFINISHED_ONLY],
     [{ type: 'setFormation', formation: getFormations(6)[1]! }, UNFINISHED_ONLY],
-    [createArrivalCommand(11), LIVE_ONLY],
+    [createArrivalCommand(11), UNFINISHED_ONLY],
     [{ type: 'logDeparture', playerId: 'p7' }, LIVE_ONLY],
     [{ type: 'setShirtNumber', playerId: 'p7', shirtNumber: 77 }, {}],
     [createSetupCommand({ opponent: 'Oppsal' }), {}],
@@ -64,6 +62,8 @@ describe('values that matchSchema would reject', () => {
   it.each<[string, MatchState, Command]>([
     ['slot position NaN', 'running', { type: 'moveSlot', slotId: 'field1', x: NaN, y: 0.5 }],
     ['deltaSec NaN', 'running', { type: 'adjustClock', deltaSec: NaN }],
+    ['deltaSec 1e11', 'running', { type: 'adjustClock', deltaSec: 1e11 }],
+    ['an empty excluded id', 'running', { type: 'setRotation', changes: { excludedIds: [''] } }],
     ['shirtNumber 100', 'running', { type: 'setShirtNumber', playerId: 'p7', shirtNumber: 100 }],
     [
       'arrival with number 0',
@@ -87,4 +87,15 @@ describe('values that matchSchema would reject', () => {
     const match = createStartedMatch([], { format: 4 });
     expect(() => applyCommand(match, command, toEpochMs(10))).toThrow(message);
   });
+});
+
+test('a batch applies all of its commands or none', () => {
+  const match = createMatchInState('setup');
+  const applyBatch = (command: Command) =>
+    applyCommand(match, { type: 'batch', commands: [{ type: 'start' }, command] }, toEpochMs(0));
+  expect(applyBatch(OPP_GOAL_COMMAND)).toMatchObject({
+    match: { state: 'running' },
+    events: [{ type: 'oppGoal', clockSec: 0 }],
+  });
+  expect(applyBatch(createLogCommand('save', 'p2'))).toMatchObject({ reason: 'saveByFieldPlayer' });
 });

@@ -8,26 +8,22 @@ import {
   createStartedMatch,
   getEventTimes,
   getPlayerState,
+  getRefusalReason,
   OPP_GOAL_COMMAND,
-  type TimedCommand,
   toEpochMs,
 } from '@test/matchFixtures';
 
 import { applyCommand, type Command } from './commands';
-import { getRedCardCandidateId } from './eventCommands';
 import {
   COUNTED_EVENT_TYPES,
   type CountedEventType,
   createEventCounts,
+  type EventDetails,
   type EventDraft,
 } from './events';
 import type { Match } from './match';
 import { formatScore, replayMatch } from './replay';
-
-function getRefusalReason(match: Match, [offsetSec, command]: TimedCommand): string | null {
-  const result = applyCommand(match, command, toEpochMs(offsetSec));
-  return result.ok ? null : result.reason;
-}
+import { proposeRedCard } from './sanctions';
 
 describe('logEvent', () => {
   it('refuses a second red card', () => {
@@ -46,7 +42,7 @@ describe('logEvent', () => {
       const match = createStartedMatch([
         [192.9, createLogCommand(type, 'p1')],
         [1210, { type: 'endHalf' }],
-        [1300, createLogCommand(type, 'p1')],
+        [1270, createLogCommand(type, 'p1')],
       ]);
       expect(getEventTimes(match)).toEqual([
         [type, 1, 192],
@@ -67,6 +63,18 @@ describe('logEvent', () => {
       [600, createLogCommand('sevenGoal', 'p7')],
     ]);
     expect(replayMatch(match, toEpochMs(700)).halfScores.map(formatScore)).toEqual(['1–1', '2–1']);
+  });
+
+  it('asks for the half more than 60 s into a break, and logs in the one that is confirmed', () => {
+    const match = createMatchInState('halftime');
+    const logAt361Sec = (command: Command) => getEventTimes(applyCommands(match, [[361, command]]));
+    expect(getRefusalReason(match, [361, OPP_GOAL_COMMAND])).toBe('halfNotStarted');
+    expect(logAt361Sec({ type: 'batch', commands: [{ type: 'start' }, OPP_GOAL_COMMAND] })).toEqual(
+      [['oppGoal', 2, 0]],
+    );
+    expect(
+      logAt361Sec({ type: 'logEvent', details: { type: 'oppGoal' }, isInPreviousHalf: true }),
+    ).toEqual([['oppGoal', 1, 300]]);
   });
 
   it('accepts a goal by a bench player without a conflict', () => {
@@ -124,7 +132,6 @@ describe('editing', () => {
     [600, { type: 'start' }],
   ]);
   const deleteCommand: Command = { type: 'deleteEvent', eventId: 'e1' };
-  const restoreCommand: Command = { type: 'restoreEvent', event: match.events[0]! };
 
   it.each([
     [1, 0, null],
@@ -145,33 +152,19 @@ describe('editing', () => {
     );
   });
 
-  it('deletes a goal after full-time and restores it at its index', () => {
+  it('deletes a goal after full-time', () => {
     const editedMatch = applyCommands(match, [
       [900, { type: 'endHalf' }],
       [910, deleteCommand],
     ]);
     expect(formatScore(replayMatch(editedMatch, toEpochMs(910)))).toBe('0–1');
     expect(getPlayerState(editedMatch, 'p7', 910).counts.goal).toBe(0);
-    expect(applyCommands(editedMatch, [[912, restoreCommand]]).events).toEqual(match.events);
-  });
-
-  it('gives a restored event a new sequence if its own is taken', () => {
-    const event = { ...match.events[0]!, sequence: 2 };
-    const { events } = applyCommands(match, [
-      [700, deleteCommand],
-      [700, { type: 'restoreEvent', event }],
-    ]);
-    expect(events).toMatchObject([
-      { id: 'e2', sequence: 2 },
-      { id: 'e1', sequence: 3 },
-    ]);
   });
 
   it('drops the fields of the previous type when the type changes', () => {
-    const { event } = applyAcceptedCommand(match, [
-      700,
-      createEditCommand(match, 'e1', { type: 'oppGoal' }),
-    ]);
+    const {
+      events: [event],
+    } = applyAcceptedCommand(match, [700, createEditCommand(match, 'e1', { type: 'oppGoal' })]);
     expect(event).toEqual({ id: 'e1', sequence: 1, type: 'oppGoal', half: 1, clockSec: 50 });
   });
 
@@ -183,13 +176,6 @@ describe('editing', () => {
       createEditCommand(match, 'e1', {}),
       'notApplicable',
     ],
-    ['a second restoration', [deleteCommand, restoreCommand], restoreCommand, 'notApplicable'],
-    [
-      'restoring past the end of a shortened half',
-      [deleteCommand, { type: 'setHalfDuration', half: 1, durationSec: 40 }],
-      restoreCommand,
-      'timeOutsideHalf',
-    ],
   ])('refuses %s', (_, earlierCommands, command, expectedReason) => {
     const editedMatch = applyCommands(
       match,
@@ -199,16 +185,15 @@ describe('editing', () => {
   });
 });
 
-describe('getRedCardCandidateId', () => {
+describe('proposeRedCard', () => {
   const getCandidateId = (match: Match, command: Command) =>
-    getRedCardCandidateId(match, applyAcceptedCommand(match, [900, command]));
+    proposeRedCard(match, applyAcceptedCommand(match, [900, command]))?.playerId ?? null;
 
   it.each<[CountedEventType[], CountedEventType, string | null]>([
     [['twoMin'], 'twoMin', null],
     [['twoMin', 'twoMin'], 'twoMin', 'p7'],
     [['twoMin', 'twoMin', 'twoMin'], 'twoMin', 'p7'],
     [['twoMin', 'twoMin', 'twoMin'], 'yellow', null],
-    [['twoMin', 'twoMin', 'red'], 'twoMin', null],
   ])('after %j a live %s gives %s', (earlierTypes, type, expectedId) => {
     const match = createStartedMatch(
       earlierTypes.map((earlierType) => [10, createLogCommand(earlierType, 'p7')]),
@@ -233,9 +218,10 @@ describe('getRedCardCandidateId', () => {
     expect(getCandidateId(match, createEditCommand(match, eventId, changes))).toBe(expectedId);
   });
 
-  it('names the player when an earlier suspension is added', () => {
+  it('is timed at the last suspension when an earlier suspension is added', () => {
     const draft = { type: 'twoMin', playerId: 'p7', half: 1, clockSec: 5 } as const;
-    expect(getCandidateId(match, { type: 'addEvent', draft })).toBe('p7');
+    const result = applyAcceptedCommand(match, [900, { type: 'addEvent', draft }]);
+    expect(proposeRedCard(match, result)).toEqual({ ...draft, type: 'red', clockSec: 400 });
   });
 
   it('leaves a plain suspension when the red card is declined', () => {
@@ -245,4 +231,46 @@ describe('getRedCardCandidateId', () => {
       counts: { twoMin: 3, red: 0 },
     });
   });
+});
+
+describe('validation', () => {
+  const match = createStartedMatch([
+    [100, createLogCommand('red', 'p2')],
+    [100, createLogCommand('twoMin', 'p8')],
+    [250, OPP_GOAL_COMMAND],
+    [300, { type: 'endHalf' }],
+  ]);
+  const createSub = (inId: string, outId: string) =>
+    ({ type: 'sub', slotId: 'field2', inId, outId }) as const;
+
+  // prettier-ignore
+  it.each<[string, EventDetails, number, number, string | null]>([
+    ['a second red card', { type: 'red', playerId: 'p2' }, 1, 200, 'playerSentOff'],
+    ['a second red card before the first', { type: 'red', playerId: 'p2' }, 1, 50, 'playerSentOff'],
+    ['a shot 60 s after a red card', { type: 'goal', playerId: 'p2' }, 1, 160, null],
+    ['a shot 61 s after a red card', { type: 'goal', playerId: 'p2' }, 1, 161, 'playerSentOff'],
+    ['a shot by a suspended player', { type: 'miss', playerId: 'p8' }, 1, 150, null],
+    ['a suspended substitute', createSub('p8', 'p3'), 1, 219, 'playerSuspended'],
+    ['a substitute who is on court', createSub('p4', 'p3'), 1, 200, 'playerAlreadyOnCourt'],
+    ['an outgoing player on the bench', createSub('p9', 'p10'), 1, 200, 'playerNotOnCourt'],
+    ['a substitution in the break', createSub('p9', 'p3'), 2, 0, null],
+    ['a goal in the unplayed half', { type: 'goal', playerId: 'p7' }, 2, 0, 'halfNotStarted'],
+  ])('treats %s alike, added or edited', (_, details, half, clockSec, expectedReason) => {
+    const draft = { ...details, half, clockSec };
+    expect(getRefusalReason(match, [310, { type: 'addEvent', draft }])).toBe(expectedReason);
+    expect(getRefusalReason(match, [310, { type: 'editEvent', eventId: 'e3', draft }])).toBe(expectedReason);
+  });
+});
+
+test.each([
+  ['e1', 'timeout'],
+  ['e2', 'paused'],
+])('deleting %s during the timeout e2 gives state %s', (eventId, state) => {
+  const match = createStartedMatch([
+    [100, { type: 'callTimeout' }],
+    [100, { type: 'resume' }],
+    [200, { type: 'callTimeout' }],
+    [210, { type: 'deleteEvent', eventId }],
+  ]);
+  expect(match).toMatchObject({ state, clockSec: 200 });
 });

@@ -58,7 +58,7 @@ function saveEvents(match: Match, savedEvents: MatchEvent[], nowMs: number): Com
   const otherEvents = match.events.filter(({ id }) => !savedIds.includes(id));
   const nextMatch = { ...match, events: sortEvents([...otherEvents, ...savedEvents]) };
   for (const event of savedEvents) {
-    const refusal = validateEvent(nextMatch, event, nowMs);
+    const refusal = validateEvent(match, nextMatch, event, nowMs);
     if (refusal) return refusal;
   }
   return acceptCommand(nextMatch, savedEvents);

@@ -23,13 +23,21 @@ function isWithinHalf(match: Match, { half, clockSec }: EventTime, nowMs: number
   );
 }
 
-/** Checks an event that is logged, added or edited. match already holds event. */
-export function validateEvent(match: Match, event: MatchEvent, nowMs: number): Refusal | null {
+/**
+ * Checks an event that is logged, added or edited. match already holds event. The clock is read
+ * from previousMatch, because an event in the future would raise that of match.
+ */
+export function validateEvent(
+  previousMatch: Match,
+  match: Match,
+  event: MatchEvent,
+  nowMs: number,
+): Refusal | null {
   const playerIds = getEventPlayerIds(event);
   for (const playerId of playerIds) assertPlayerId(match, playerId);
   if ('slotId' in event) assertSlotId(match, event.slotId);
   if ('otherSlotId' in event) assertSlotId(match, event.otherSlotId);
-  if (!isWithinHalf(match, event, nowMs)) return refuseCommand('timeOutsideHalf');
+  if (!isWithinHalf(previousMatch, event, nowMs)) return refuseCommand('timeOutsideHalf');
   const isInUnplayedHalf = match.state === 'halftime' && event.half === match.currentHalf;
   if (isInUnplayedHalf && !isLineupType(event.type) && !isPresenceType(event.type)) {
     return refuseCommand('halfNotStarted');

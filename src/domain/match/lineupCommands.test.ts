@@ -137,3 +137,30 @@ describe('setFormation', () => {
     expect(applyCommand(match, command, toEpochMs(90))).toMatchObject({ reason: 'notApplicable' });
   });
 });
+
+describe('movePlayers', () => {
+  const moves = [
+    { playerId: 'p8', slotId: 'field1' },
+    { playerId: 'p9', slotId: 'field2' },
+  ] as const;
+  const match = createStartedMatch([[300, { type: 'movePlayers', moves: [...moves] }]]);
+
+  it('logs one group, which is retimed as a whole', () => {
+    const time = { half: 1, clockSec: 240 };
+    const editedMatch = applyCommands(match, [
+      [400, { type: 'retimeEvents', eventIds: ['e1', 'e2'], time }],
+    ]);
+    expect(editedMatch.events).toMatchObject([{ groupId: 'e1' }, { groupId: 'e1' }]);
+    expect(getPlayerTimes(editedMatch, ['p2', 'p9'], 400).flat()).toEqual([240, 160, 160, 240]);
+  });
+
+  it('is refused as a whole', () => {
+    const suspendedMatch = createStartedMatch([[290, createLogCommand('twoMin', 'p9')]]);
+    const result = applyCommand(
+      suspendedMatch,
+      { type: 'movePlayers', moves: [...moves] },
+      toEpochMs(300),
+    );
+    expect(result).toEqual({ ok: false, reason: 'playerSuspended', playerId: 'p9' });
+  });
+});

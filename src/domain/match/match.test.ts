@@ -25,7 +25,7 @@ describe('matchSchema', () => {
   it.each([
     ['a date with a time', { date: '2025-03-15T10:00:00Z' }],
     ['slots of another format', { format: 5 }],
-    ['currentHalf above halves', { halves: 1 }],
+    ['a currentHalf without a length', { halves: 1, halfLengthsSec: [1200] }],
     ['a missing half duration', { halfDurationsSec: [] }],
     ['a running clock without clockStartedAt', { state: 'running' }],
     ['a duplicate roster entry', { roster: [...match.roster, match.roster[0]] }],

@@ -1,17 +1,21 @@
 import {
   applyCommands,
   createArrivalCommand,
+  createEditCommand,
+  createLogCommand,
   createMatchInState,
   createMoveCommand,
   createStartedMatch,
   getEventTimes,
   getPlayerState,
   getPlayerTimes,
+  getRefusalReason,
   toEpochMs,
 } from '@test/matchFixtures';
 
 import { applyCommand, type Command } from './commands';
-import { replayMatch } from './replay';
+import { type Match, MATCH_STATES } from './match';
+import { findPlayerState, replayMatch } from './replay';
 
 const DEPARTURE_COMMAND: Command = { type: 'logDeparture', playerId: 'p2' };
 
@@ -91,4 +95,68 @@ test('an arrival added after full-time starts the bench time of a selected or un
     [0, 200],
     [0, 600],
   ]);
+});
+
+describe('a player who is not here yet', () => {
+  const ABSENT_COMMAND: Command = { type: 'markAbsent', playerId: 'p9' };
+  const findPlayer = (match: Match, playerId = 'p9') =>
+    findPlayerState(replayMatch(match, toEpochMs(900)), playerId);
+
+  it.each(MATCH_STATES)('is no player of the match in state %s', (state) => {
+    expect(
+      findPlayer(applyCommands(createMatchInState(state), [[310, ABSENT_COMMAND]])),
+    ).toBeUndefined();
+  });
+
+  it('has bench time from the arrival', () => {
+    const match = createStartedMatch([
+      [100, ABSENT_COMMAND],
+      [400, createArrivalCommand(9)],
+    ]);
+    expect(getPlayerTimes(match, ['p9'], 500)).toEqual([[0, 100]]);
+  });
+
+  it('cannot have an event of their own', () => {
+    const match = createStartedMatch([[50, createLogCommand('goal', 'p9')]]);
+    expect(getRefusalReason(match, [100, ABSENT_COMMAND])).toBe('playerHasEvents');
+  });
+
+  it.each([
+    ['p8', [500, 0, 0, 500]],
+    ['p9', [440, 60, 60, 440]],
+    [undefined, [440, 60, 0, 500]],
+  ])('was replaced at the start by %s, and p8 came on at 1:00', (replacementId, expectedTimes) => {
+    const match = createStartedMatch([
+      [60, createMoveCommand('p8', 'field1')],
+      [100, { type: 'markAbsent', playerId: 'p2', replacementId }],
+    ]);
+    expect(findPlayer(match, 'p2')).toBeUndefined();
+    expect(getPlayerTimes(match, ['p8', 'p9'], 500).flat()).toEqual(expectedTimes);
+    expect(replayMatch(match, toEpochMs(500)).entries.filter((entry) => entry.conflict)).toEqual(
+      [],
+    );
+  });
+
+  it('never came if the match ends in the break of the arrival, until it is reopened', () => {
+    const match = applyCommands(createMatchInState('halftime'), [
+      [310, ABSENT_COMMAND],
+      [320, createArrivalCommand(9)],
+      [330, { type: 'endMatch' }],
+    ]);
+    expect(findPlayer(match)).toBeUndefined();
+    expect(findPlayer(applyCommands(match, [[340, { type: 'reopen' }]]))?.isAvailable).toBe(true);
+  });
+
+  it("never came once the arrival is another player's, which flags the substitution", () => {
+    const match = createStartedMatch([
+      [10, ABSENT_COMMAND],
+      [100, createArrivalCommand(9)],
+      [200, createMoveCommand('p9', 'field1')],
+    ]);
+    const editedMatch = applyCommands(match, [
+      [300, createEditCommand(match, 'e1', { playerId: 'p10' })],
+    ]);
+    expect(findPlayer(editedMatch)).toBeUndefined();
+    expect(replayMatch(editedMatch, toEpochMs(300)).entries[1]?.conflict).toBe('playerAbsent');
+  });
 });

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import {
   BASE_MS,
+  createArrivalCommand,
   createLogCommand,
   createMoveCommand,
   createPlayerFixtures,
@@ -72,6 +73,37 @@ describe.each([
     );
     expect(rows[1]?.slice(0, 3)).toEqual(['1', expectedCell, '0']);
     expect(rows.at(-1)?.slice(3)).toEqual(['8', expectedCell, '2', expectedCell, '0', '0']);
+  });
+
+  it('leaves out a player who never came', () => {
+    const match = createStartedMatch([
+      [10, { type: 'markAbsent', playerId: 'p9' }],
+      [300, { type: 'endHalf' }],
+      [310, createArrivalCommand(9)],
+      [320, { type: 'endMatch' }],
+    ]);
+    expect(parseRows(match)).toHaveLength(11);
+    expect(parseRows(match).flat()).not.toContain('Zoë');
+  });
+
+  it('adds rows for opposition suspensions and throws, which change no total', () => {
+    const match = createStartedMatch(
+      [
+        [10, { type: 'logEvent', details: { type: 'oppTwoMin' } }],
+        [60, { type: 'startShootout' }],
+        [70, { type: 'logThrow', isGoal: true, playerId: 'p1' }],
+        [80, { type: 'logThrow', isGoal: false, playerId: null }],
+        [90, { type: 'endMatch' }],
+      ],
+      { halves: 1 },
+    );
+    const lines = parseRows(match).map((row) => row.join());
+    expect(lines[1]).toMatch(/^1,Ada,0,0,0,0,0,0,0,0,1.0,/);
+    expect(lines.slice(-3)).toEqual([
+      '1,00:00:10,oppTwoMin,,,,,0,0',
+      '1,00:01:00,shootoutGoal,1,Ada,,,0,0',
+      '1,00:01:00,oppShootoutMiss,,,,,0,0',
+    ]);
   });
 
   it('names the outgoing player that replay found', () => {

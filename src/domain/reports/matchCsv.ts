@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import { findRosterEntry, type Match } from '../match/match';
-import { replayMatch } from '../match/replay';
+import { getEventPlayerIds } from '../match/events';
+import type { Match } from '../match/match';
+import { findPlayerState, replayMatch } from '../match/replay';
 import { formatTimestamp } from '../time';
 
 /** "semicolon" also writes decimal commas, for spreadsheets in regions that use them. */
@@ -12,14 +13,14 @@ const PLAYER_HEADER =
 const TIMELINE_HEADER = 'half,time,type,number,name,outNumber,outName,ownScore,oppScore';
 
 export function serializeMatchCsv(match: Match, nowMs: number, dialect: CsvDialect): string {
-  const { players, entries } = replayMatch(match, nowMs);
+  const replay = replayMatch(match, nowMs);
   const formatMinutes = (totalSec: number) =>
     (Math.round(totalSec / 6) / 10).toFixed(1).replace('.', dialect === 'comma' ? '.' : ',');
   const getPlayerCells = (playerId: string | null) => {
-    const entry = findRosterEntry(match, playerId);
+    const entry = findPlayerState(replay, playerId);
     return [entry?.shirtNumber, entry?.name];
   };
-  const playerRows = players.map(({ shirtNumber, name, counts, courtSec, benchSec }) => [
+  const playerRows = replay.players.map(({ shirtNumber, name, counts, courtSec, benchSec }) => [
     shirtNumber,
     name,
     counts.goal,
@@ -33,6 +34,12 @@ export function serializeMatchCsv(match: Match, nowMs: number, dialect: CsvDiale
     formatMinutes(courtSec),
     formatMinutes(benchSec),
   ]);
+  // An event that concerns only players who never came is left out with them.
+  const entries = replay.entries.filter(
+    ({ event, playerId, outId }) =>
+      getEventPlayerIds(event).length === 0 ||
+      [playerId, outId].some((id) => findPlayerState(replay, id)),
+  );
   const timelineRows = entries.map(({ event, playerId, outId, ownScore, oppScore }) => [
     event.half,
     formatTimestamp(event.clockSec),
@@ -42,6 +49,18 @@ export function serializeMatchCsv(match: Match, nowMs: number, dialect: CsvDiale
     ownScore,
     oppScore,
   ]);
+  // A throw takes no time and changes no score, so it has those of the end of play.
+  for (const { side, isGoal, playerId } of match.shootout?.throws ?? []) {
+    timelineRows.push([
+      match.currentHalf,
+      formatTimestamp(match.clockSec),
+      `${side === 'own' ? 'shootout' : 'oppShootout'}${isGoal ? 'Goal' : 'Miss'}`,
+      ...getPlayerCells(playerId),
+      ...getPlayerCells(null),
+      replay.ownScore,
+      replay.oppScore,
+    ]);
+  }
   const csv = Papa.unparse(
     [PLAYER_HEADER.split(','), ...playerRows, [], TIMELINE_HEADER.split(','), ...timelineRows],
     { delimiter: dialect === 'comma' ? ',' : ';', newline: '\r\n', escapeFormulae: true },

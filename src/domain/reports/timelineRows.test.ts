@@ -24,7 +24,7 @@ function getRows(
   order: 'newestFirst' | 'oldestFirst' = 'oldestFirst',
   expandedKeys: readonly string[] = [],
 ) {
-  return getTimelineRows(match, replayMatch(match, toEpochMs(200)), order, expandedKeys);
+  return getTimelineRows(match, replayMatch(match, toEpochMs(200)), { order, expandedKeys });
 }
 
 const formatKeys = (rows: { key: string }[]) => rows.map((row) => row.key).join(' ');
@@ -60,4 +60,50 @@ test('a flagged substitution is not grouped', () => {
 test('substitutions are not grouped across half-time', () => {
   const match = applyCommands(MATCH, [[160, createMoveCommand('p2', 'field4')]]);
   expect(formatKeys(getRows(match))).toBe('half-1 e1 group-e2 e4 half-2 e5');
+});
+
+describe('a Change', () => {
+  const moves = [
+    { playerId: 'p2', slotId: 'goalkeeper' },
+    { playerId: 'p8', slotId: 'field1' },
+  ] as const;
+  const match = createStartedMatch([
+    [100, { type: 'movePlayers', moves: [...moves] }],
+    [105, createMoveCommand('p9', 'field2')],
+  ]);
+
+  it('is one row with its swap, apart from a substitution made by hand', () => {
+    expect(formatKeys(getRows(match))).toBe('half-1 group-e1 e3');
+  });
+
+  it('shows a flagged event while collapsed', () => {
+    const draft = { type: 'twoMin', playerId: 'p8', half: 1, clockSec: 50 } as const;
+    const editedMatch = applyCommands(match, [[160, { type: 'addEvent', draft }]]);
+    expect(formatKeys(getRows(editedMatch))).toBe('half-1 e4 group-e1 e2 e3');
+  });
+});
+
+test('isReview keeps the flagged events and the goals without a scorer', () => {
+  const match = applyCommands(MATCH, [
+    [160, { type: 'addEvent', draft: { type: 'twoMin', playerId: 'p9', half: 1, clockSec: 50 } }],
+    [160, { type: 'logEvent', details: { type: 'goal', playerId: null } }],
+  ]);
+  const options = { order: 'oldestFirst', isReview: true } as const;
+  expect(formatKeys(getTimelineRows(match, replayMatch(match, toEpochMs(200)), options))).toBe(
+    'half-1 e3 e6',
+  );
+});
+
+test('a shoot-out is the newest row, with its tally', () => {
+  const match = createStartedMatch(
+    [
+      [100, { type: 'startShootout' }],
+      [110, { type: 'logThrow', isGoal: true, playerId: null }],
+    ],
+    { halves: 1 },
+  );
+  expect(getRows(match, 'newestFirst')[0]).toMatchObject({
+    kind: 'shootout',
+    score: { ownScore: 1, oppScore: 0 },
+  });
 });
