@@ -1,5 +1,4 @@
 import {
-  createLogCommand,
   createMatchFixture,
   createMatchInState,
   createMoveCommand,

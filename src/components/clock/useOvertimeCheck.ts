@@ -7,25 +7,24 @@ import { isOvertimeExcessive } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 
 import { useLiveCommands } from '../live/useLiveCommands';
-import { useForgottenClocks } from './useForgottenClocks';
+import { offerTrim } from './forgottenClocks';
 
 /** Asks about a half that has run far over, on opening and whenever the app becomes active. */
 export function useOvertimeCheck(matchId: string): void {
-  const { getMatch, syncTime } = useActions();
+  const app = useActions();
   const { overlays } = useStores();
   const navigation = useNavigation();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const { offerTrim } = useForgottenClocks();
   // A question that was closed without an answer is not repeated until the match changes.
   const askedMatch = useRef<Match>(undefined);
 
   const checkOvertime = useEffectEvent(() => {
     if (!navigation.isFocused() || overlays.getState()) return;
-    const nowMs = syncTime();
-    const match = getMatch(matchId);
+    const nowMs = app.syncTime();
+    const match = app.getMatch(matchId);
     if (!isOvertimeExcessive(match, nowMs) || askedMatch.current === match) return;
     askedMatch.current = match;
-    offerTrim(match, runLiveCommand);
+    offerTrim(app, match, runLiveCommand);
   });
 
   useEffect(() => {

@@ -1,24 +1,29 @@
-import { useActions } from '@/context/appContext';
+import type { TFunction } from 'i18next';
+
+import { type Actions, useActions } from '@/context/appContext';
+import { useLocale } from '@/context/LocaleProvider';
 import { getSlotIds } from '@/domain/formations/formation';
 import type { Acceptance, Refusal } from '@/domain/match/commandResult';
 import type { Command } from '@/domain/match/commands';
 import { playHaptic } from '@/services/haptics';
 
+import { createToastPresenter } from '../clock/commandToast';
+import { checkOtherClocks } from '../clock/forgottenClocks';
 import { EmptySlotsDialog, StartAndLogDialog } from '../clock/StartDialogs';
-import { useCommandToast } from '../clock/useCommandToast';
-import { useForgottenClocks } from '../clock/useForgottenClocks';
 import { useRedCardPrompt } from '../match/useRedCardPrompt';
 
 function hasStart(command: Command): boolean {
   return command.type === 'batch' ? command.commands.some(hasStart) : command.type === 'start';
 }
 
-/** Runs the commands of Live Match, each with its haptic signal, toast and questions. */
-export function useLiveCommands(matchId: string) {
-  const app = useActions();
-  const offerRedCard = useRedCardPrompt();
-  const showCommandToast = useCommandToast(matchId);
-  const { checkOtherClocks } = useForgottenClocks();
+// Outside the hook, because React Compiler skips a hook that declares a recursive function.
+function createLiveCommands(
+  app: Actions,
+  t: TFunction,
+  matchId: string,
+  offerRedCard: ReturnType<typeof useRedCardPrompt>,
+) {
+  const showCommandToast = createToastPresenter(app, t, matchId, runLiveCommand);
 
   /** Returns null if command was refused, or waits for the answer to a question. */
   function runLiveCommand(command: Command, areEmptySlotsAccepted = false): Acceptance | null {
@@ -49,11 +54,20 @@ export function useLiveCommands(matchId: string) {
     const result = app.runCommand(matchId, command, offerStart);
     if (!result) return null;
     playHaptic('accepted');
-    showCommandToast(command, result, runLiveCommand);
-    if (match.state !== 'running' && result.match.state === 'running') checkOtherClocks(matchId);
+    showCommandToast(command, result);
+    if (match.state !== 'running' && result.match.state === 'running')
+      checkOtherClocks(app, t, matchId);
     offerRedCard(match, result);
     return result;
   }
 
   return { runLiveCommand, reportRefusal: app.reportRefusal };
+}
+
+/** Runs the commands of Live Match, each with its haptic signal, toast and questions. */
+export function useLiveCommands(matchId: string) {
+  const app = useActions();
+  const { t } = useLocale();
+  const offerRedCard = useRedCardPrompt();
+  return createLiveCommands(app, t, matchId, offerRedCard);
 }

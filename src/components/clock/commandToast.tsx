@@ -1,5 +1,6 @@
-import { useActions } from '@/context/appContext';
-import { useLocale } from '@/context/LocaleProvider';
+import type { TFunction } from 'i18next';
+
+import type { Actions } from '@/context/appContext';
 import type { ToastAction } from '@/context/toastStore';
 import { isClockCommandAllowed } from '@/domain/match/clockCommands';
 import type { Acceptance } from '@/domain/match/commandResult';
@@ -14,18 +15,14 @@ import { getHalfLabel } from '@/locales/matchLabels';
 import { SaveFormationSheet } from '../live/SaveFormationSheet';
 import { ScorerSheet } from '../match/ScorerSheet';
 
-type CommandRunner = (command: Command) => void;
-
 /** Returns a function that shows the toast of an accepted command, with its follow-up action. */
-export function useCommandToast(matchId: string) {
-  const { t } = useLocale();
-  const app = useActions();
-
-  function getEventAction(
-    match: Match,
-    event: MatchEvent,
-    runCommand: CommandRunner,
-  ): ToastAction | undefined {
+export function createToastPresenter(
+  app: Actions,
+  t: TFunction,
+  matchId: string,
+  runCommand: (command: Command) => void,
+) {
+  function getEventAction(match: Match, event: MatchEvent): ToastAction | undefined {
     if (event.type === 'twoMin') {
       const { playerId } = event;
       if (!findPlayerState(getCachedReplay(match, app.getData().nowMs), playerId)?.slotId) return;
@@ -54,7 +51,7 @@ export function useCommandToast(matchId: string) {
     };
   }
 
-  return ({ type }: Command, { match, events: [event] }: Acceptance, runCommand: CommandRunner) => {
+  return ({ type }: Command, { match, events: [event] }: Acceptance) => {
     switch (type) {
       // The clock and its notice show these.
       case 'start':
@@ -79,7 +76,7 @@ export function useCommandToast(matchId: string) {
       }
       default:
         if (type === 'movePlayer' && match.state === 'setup') return;
-        app.showUndoToast(matchId, { action: event && getEventAction(match, event, runCommand) });
+        app.showUndoToast(matchId, { action: event && getEventAction(match, event) });
     }
   };
 }
