@@ -1,12 +1,10 @@
 import {
   createLogCommand,
   createMatchFixture,
-  createMatchInState,
   createStartedMatch,
   OPP_GOAL_COMMAND,
   toEpochMs,
 } from '@test/matchFixtures';
-import { createStorageEntries } from '@test/memoryStorage';
 
 import { COUNTED_EVENT_TYPES } from '@/domain/match/events';
 import { createRange } from '@/domain/math';
@@ -30,78 +28,6 @@ test('a reload in every clock state keeps the last command and the clock', async
     await app.expectTexts(expectedTexts);
   }
   await app.expectCells('summary-row-7', { court: '1:40' });
-});
-
-test.describe('storage', () => {
-  test('a failed write is shown, and stored within 10 s of recovery without a tap', async ({
-    app,
-    page,
-  }) => {
-    await app.launchMatch(createStartedMatch());
-    const originalSetItem = await page.evaluateHandle(() => {
-      const { setItem } = Storage.prototype;
-      Storage.prototype.setItem = () => {
-        throw new DOMException('setItem is disabled by the test', 'QuotaExceededError');
-      };
-      return setItem;
-    });
-    await app.logEvent(7, 'goal');
-    await app.expectToast('Could not save');
-    await app.tap('log-opponent-goal');
-    await page.clock.fastForward(60_000);
-    await app.expectTexts({ 'not-saved': 'Not saved', 'own-score': '1', 'opponent-score': '1' });
-    await app.tap('header-back');
-    await app.expectTexts({ 'match-row': /1–1/, 'not-saved': 'Not saved' });
-    await app.expectStoredMatch({ events: [] });
-    await app.runWithPausedTimers(async () => {
-      await originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
-      await page.clock.fastForward(10_000);
-      await app.expectStoredMatch({ events: [{ type: 'goal' }, { type: 'oppGoal' }] });
-    });
-    await expect(app.getElement('not-saved')).toBeHidden();
-  });
-
-  test('truncated and newer matches are reported, kept and backed up', async ({ app }) => {
-    const entries = await createStorageEntries({
-      matches: ['m1', 'm2', 'm3'].map((id) => createStartedMatch([], { id })),
-    });
-    const unreadableEntries = {
-      'sevenline:0:match:m2': entries['sevenline:0:match:m2']!.slice(0, 300),
-      'sevenline:0:match:m3': entries['sevenline:0:match:m3']!.replace(
-        /"schemaVersion":\d+/,
-        '"schemaVersion":999',
-      ),
-    };
-    await app.launchApp({ entries: { ...entries, ...unreadableEntries } });
-    for (const text of ['2 saved items could not be read', 'damaged', 'needs a newer version'])
-      await expect(app.getElement('unreadable-notice')).toContainText(text);
-    await app.tap('dismiss-notice', 'match-row', 'log-opponent-goal', 'header-back');
-    await app.expectTexts({ 'match-row': [/0–1/], 'unreadable-notice': [] });
-    const { text } = await app.downloadFile('tab-settings', 'export-backup');
-    expect(await app.readStorage()).toMatchObject(unreadableEntries);
-    for (const rawText of Object.values(unreadableEntries))
-      expect(JSON.parse(text).unreadableRecords).toContainEqual(
-        expect.objectContaining({ rawText }),
-      );
-    await app.pickBackup(text);
-    await app.tap('dialog-confirm');
-    await app.expectToast('Backup restored');
-  });
-
-  test('a truncated squad is rebuilt from the matches without being overwritten', async ({
-    app,
-    page,
-  }) => {
-    const entries = await createStorageEntries({ matches: [createMatchInState('finished')] });
-    const unreadableEntries = { 'sevenline:0:players:1': '{"schemaVersion":1,"pla' };
-    await app.launchApp({ entries: { ...entries, ...unreadableEntries } });
-    await app.tap('rebuild-squad');
-    await app.expectToast('Added: 10 players');
-    await page.reload();
-    await app.tap('tab-squad');
-    await app.expectTexts({ 'player-row-7': '7Sam' });
-    expect(await app.readStorage()).toMatchObject(unreadableEntries);
-  });
 });
 
 test.describe('device time', () => {

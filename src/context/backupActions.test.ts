@@ -4,7 +4,7 @@ import { createRange } from '@/domain/math';
 import { serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { getSeasonStats } from '@/domain/stats/seasonStats';
-import type { PickedFile, SharedFile } from '@/services/services';
+import { createFakeServices } from '@test/fakeServices';
 import {
   BASE_MS,
   createLogCommand,
@@ -21,7 +21,8 @@ import {
 } from '@test/memoryStorage';
 
 import { createBackupActions } from './backupActions';
-import { createDataStore, selectMatch } from './dataStore';
+import { createDataStore } from './dataStore';
+import { selectMatch } from './selectors';
 
 const STORAGE_ERROR = new Error('storage call rejected');
 const OLD_DATA = {
@@ -50,10 +51,8 @@ const NEW_CONTENTS = {
 
 function createApp(entries: StorageEntries) {
   const storage = createMemoryStorage(entries);
-  const shareFile = jest.fn(async (_file: SharedFile) => {});
-  const pickFile = jest.fn(async (): Promise<PickedFile | null> => null);
   const data = createDataStore(storage);
-  const services = { storage, shareFile, pickFile, DatePicker: () => null };
+  const services = createFakeServices(storage);
   return { data, ...services, ...createBackupActions(data, services) };
 }
 
@@ -89,6 +88,7 @@ async function restoreText(app: App, text: string): Promise<void> {
   await jest.runAllTimersAsync();
 }
 
+beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
 beforeEach(() => jest.useFakeTimers({ now: BASE_MS }));
 afterEach(() => jest.useRealTimers());
 
@@ -146,7 +146,7 @@ describe('exportBackup', () => {
     async (key) => {
       for (const [reason, rawText] of [
         ['damaged', '{"schemaVersion":1,"na'],
-        ['newerVersion', '{"schemaVersion":2,"name":"Zoë"}'],
+        ['newerVersion', '{"schemaVersion":3,"name":"Zoë"}'],
       ] as const) {
         const source = await launchApp({
           ...(await createStorageEntries(OLD_DATA)),
@@ -205,7 +205,7 @@ describe('pickBackup', () => {
   it.each([
     ['damaged', text.slice(0, -1), 1000, 1],
     ['unknownFormat', '{"schemaVersion":1,"players":[]}', 1000, 1],
-    ['newerVersion', text.replace('"schemaVersion":1', '"schemaVersion":2'), 1000, 1],
+    ['newerVersion', text.replace('"schemaVersion":2', '"schemaVersion":3'), 1000, 1],
     ['tooLarge', text, 52_428_801, 0],
   ])(
     'reports a file as %s and changes nothing',
@@ -233,8 +233,7 @@ describe('restoreBackup', () => {
   const FAULTS = {
     rejected: () => Promise.reject(STORAGE_ERROR),
     'applied and rejected': (applyWrite) => applyWrite().then(() => Promise.reject(STORAGE_ERROR)),
-    // The write never settles, so no catch or finally block runs.
-    killed: () => new Promise(() => {}),
+    'never settled': () => new Promise(() => {}),
   } satisfies Record<string, Fault>;
 
   function injectFault({ storage }: App, writeNumber: number, fault: Fault): void {
@@ -246,34 +245,32 @@ describe('restoreBackup', () => {
     storage.multiRemove = (keys) => runWrite(() => multiRemove(keys));
   }
 
-  // Writes 1-6 are the records, 7 is the head and 8 removes the dataset of the earlier restore.
+  // Writes 1-8 are the records, 9 is the head and 10 removes the dataset of the earlier restore.
   it.each(Object.entries(FAULTS))(
     'leaves the old or the new data if any write is %s',
     async (faultName, fault) => {
-      for (const writeNumber of createRange(8)) {
+      for (const writeNumber of createRange(10)) {
         const entries = await createStorageEntries();
         const app = await launchApp(entries);
         await app.restoreBackup(createBackupFixture(OLD_DATA));
         const previousEntries = { ...entries };
-        const isCommitted = writeNumber === 8;
+        const isCommitted = writeNumber === 10;
         const expectedContents = isCommitted ? NEW_CONTENTS : OLD_CONTENTS;
         const onRejected = jest.fn();
         injectFault(app, writeNumber, fault);
         app.restoreBackup(BACKUP).catch(onRejected);
         await jest.runAllTimersAsync();
-        if (faultName !== 'killed') {
-          expect(getContents(app)).toEqual(expectedContents);
-          expect(onRejected).toHaveBeenCalledTimes(isCommitted ? 0 : 1);
-          if (!isCommitted) expect(entries).toEqual(previousEntries);
-        }
+        expect(getContents(app)).toEqual(expectedContents);
+        expect(onRejected).toHaveBeenCalledTimes(isCommitted ? 0 : 1);
+        if (!isCommitted && faultName !== 'never settled') expect(entries).toEqual(previousEntries);
         const relaunched = await launchApp(entries);
         expect(getContents(relaunched)).toEqual(expectedContents);
 
-        // The next restore inherits no record: 4 new keys, 6 kept keys and the head remain.
+        // The next restore inherits no record: 6 new keys, 8 kept keys and the head remain.
         await relaunched.restoreBackup(createBackupFixture());
         expect([getContents(relaunched).matchStates, Object.keys(entries).length]).toEqual([
           {},
-          11,
+          15,
         ]);
       }
     },

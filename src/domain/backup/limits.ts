@@ -12,23 +12,37 @@ const MAX_LENGTHS = new Map([
   ['events', MAX_EVENT_COUNT],
 ]);
 
-/** Above the counts in MAX_BACKUP_MB of real matches. */
-const MAX_CHARACTER_COUNTS = { '{': 1e6, '[': 2e5, ',': 4e6 };
+// Above the counts in MAX_BACKUP_MB of real matches, which have 6 commas per object.
+const MAX_OBJECT_COUNT = 8e5;
+const MAX_ARRAY_COUNT = 2e5;
+const MAX_COMMA_COUNT = 4e6;
+const MAX_COMMAS_PER_OBJECT = 100;
 
 export function isBackupTooLarge(sizeBytes: number): boolean {
   return sizeBytes > MAX_BACKUP_MB * 1024 * 1024;
 }
 
-/** Bounds what JSON.parse(text) allocates: 50 MB of "{}," would need 1 GB. */
+/** Stops counting above maxCount. */
+function countCharacter(text: string, character: string, maxCount: number): number {
+  let count = 0;
+  for (let index = text.indexOf(character); index >= 0 && count <= maxCount; count += 1) {
+    index = text.indexOf(character, index + 1);
+  }
+  return count;
+}
+
+/** Bounds what JSON.parse(text) allocates: 50 MB of "{}," is 17 million objects. */
 export function hasTooManyValues(text: string): boolean {
-  return Object.entries(MAX_CHARACTER_COUNTS).some(([character, maxCount]) => {
-    let index = -1;
-    for (let count = 0; count <= maxCount; count += 1) {
-      index = text.indexOf(character, index + 1);
-      if (index < 0) return false;
-    }
-    return true;
-  });
+  const objectCount = countCharacter(text, '{', MAX_OBJECT_COUNT);
+  const maxCommaCount = Math.min(
+    MAX_COMMA_COUNT,
+    MAX_ITEM_COUNT + objectCount * MAX_COMMAS_PER_OBJECT,
+  );
+  return (
+    objectCount > MAX_OBJECT_COUNT ||
+    countCharacter(text, '[', MAX_ARRAY_COUNT) > MAX_ARRAY_COUNT ||
+    countCharacter(text, ',', maxCommaCount) > maxCommaCount
+  );
 }
 
 /** Checks the length of every array and object in unvalidated JSON. */

@@ -64,11 +64,12 @@ export function createCollectionStore(reader: RecordReader, { writeRecord }: Rec
 
     writeCollection<Name extends CollectionName>(name: Name, value: Collections[Name]): void {
       const mainName = getMainRecordName(name);
-      const targetName = reader.unreadableRecords.has(mainName)
-        ? `${name}:${temporarySuffix}`
-        : mainName;
+      const isOwnRecord = (recordName: string) => getRecordKind(recordName) === name;
+      // The temporary record wins the merge with an unreadable one that is read later.
+      const hasUnreadableRecord = [...reader.unreadableRecords.keys()].some(isOwnRecord);
+      const targetName = hasUnreadableRecord ? `${name}:${temporarySuffix}` : mainName;
       const mergedNames = [...records.keys()].filter(
-        (recordName) => getRecordKind(recordName) === name && recordName !== targetName,
+        (recordName) => isOwnRecord(recordName) && recordName !== targetName,
       );
       const fields = { [name]: value };
       // A merged record gets value too until its removal is stored, so that it reverts nothing.
@@ -76,7 +77,8 @@ export function createCollectionStore(reader: RecordReader, { writeRecord }: Rec
       for (const recordName of mergedNames) writeRecord(recordName, fields);
       writeRecord(targetName, fields, () => {
         for (const recordName of mergedNames) {
-          writeRecord(recordName, null, () => records.delete(recordName));
+          if (recordName !== mainName)
+            writeRecord(recordName, null, () => records.delete(recordName));
         }
       });
     },

@@ -44,6 +44,7 @@ function createControlledQueue() {
   };
 }
 
+beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
