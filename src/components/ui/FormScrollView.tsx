@@ -15,7 +15,8 @@ export function FormScrollView({ children, contentContainerStyle, ...props }: Sc
 
   function revealInput(input: TextInput | null): void {
     focusedInput.current = input;
-    input?.measureLayout(content.current, (_left, inputTop, _width, inputHeight) => {
+    if (!input || !content.current) return;
+    input.measureLayout(content.current, (_left, inputTop, _width, inputHeight) => {
       const { top, height } = viewport.current;
       // The top edge has priority when the input is taller than the viewport.
       const y = Math.min(inputTop, Math.max(top, inputTop + inputHeight + spacing.small - height));

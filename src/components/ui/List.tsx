@@ -18,6 +18,8 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) 
 
 // By default FlashList scrolls past a row that is added at the top.
 const CONTENT_POSITION = { disabled: true };
+// By default FlashList mounts two rows per layout pass until the screen is filled.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
 
 export function List<Item>(props: FlashListProps<Item>) {
   return (
@@ -26,6 +28,7 @@ export function List<Item>(props: FlashListProps<Item>) {
       contentContainerStyle={layout.pagePadding}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION}
+      overrideProps={OVERRIDE_PROPS}
       {...props}
     />
   );

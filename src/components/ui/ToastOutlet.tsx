@@ -41,7 +41,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
         {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
         <AppText
           variant={message.length > MAX_LARGE_TEXT_LENGTH ? 'smallLabel' : 'label'}
-          numberOfLines={isError ? undefined : 2}
+          numberOfLines={isError ? undefined : 2 * message.split('\n').length}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
           style={layout.fill}
         >
