@@ -34,8 +34,11 @@ export function findControls(page: Page): Promise<Control[]> {
 /** The first matching pattern applies. The weights keep most input in a running match. */
 const WEIGHTS: [testIdPattern: RegExp, weight: number][] = [
   [/^delete-match$/, 0],
-  [/^(reopen-match|match-row|save-match|fill-slots|select-all-players)$/, 20],
-  [/^(sort-|summary-row|export-csv|next-match|tab-(?!matches)|restore-backup)/, 0.05],
+  [/^(reopen-match|match-row|save-match|fill-slots|select-all-players|end-shootout)$/, 20],
+  [
+    /^(sort-|summary-row|export-csv|open-share|share-|send-match|next-match|tab-(?!matches)|restore-backup)/,
+    0.05,
+  ],
   [/^(end-half|end-match|edit-match|event-red|close-sheet|open-timeline|lineup-card)/, 0.4],
   [/^(timeline-|edit-half)/, 0.2],
 ];
