@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
+import { HistoryStatus } from '@/components/app/HistoryStatus';
 import { PlayerSheet } from '@/components/squad/PlayerSheet';
 import { PlayerReport } from '@/components/stats/PlayerReport';
 import { IconButton } from '@/components/ui/Button';
-import { LoadingState } from '@/components/ui/EmptyState';
 import { PencilIcon, ShareIcon } from '@/components/ui/icons';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useActions, useData } from '@/context/appContext';
@@ -56,7 +56,7 @@ export function PlayerCardScreen({ route, navigation }: ScreenProps<'PlayerCard'
           <PlayerReport {...cardData} />
         </ScrollContent>
       ) : (
-        <LoadingState />
+        <HistoryStatus />
       )}
     </Screen>
   );

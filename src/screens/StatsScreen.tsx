@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { HistoryStatus } from '@/components/app/HistoryStatus';
 import { type ColumnKey, COLUMNS, omitEmptyColumns } from '@/components/stats/columns';
 import { PeriodSelector } from '@/components/stats/PeriodSelector';
 import { StatTable } from '@/components/stats/StatTable';
 import { AppText } from '@/components/ui/AppText';
 import { DateField } from '@/components/ui/DateField';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ChartColumnIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
@@ -73,7 +74,7 @@ export function StatsScreen() {
   );
   return (
     <Screen isTab title={t('tabs.stats')}>
-      {isHistoryLoaded ? content : <LoadingState />}
+      {isHistoryLoaded ? content : <HistoryStatus />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import Svg, { Line, Text } from 'react-native-svg';
 
 import { colors, fonts } from '@/theme';
 
@@ -33,14 +34,14 @@ export function FormChart({ columns }: { columns: { label: string; value: number
           const height = getBarHeight(value);
           const x = `${(columnIndex + 0.5) * COLUMN_PERCENT}%`;
           return (
-            <G key={columnIndex}>
-              <Rect
-                x={x}
-                y={chartHeight - height}
-                width={BAR_WIDTH}
-                height={height}
-                transform={`translate(${-BAR_WIDTH / 2} 0)`}
-                fill={value > 0 ? colors.accent : colors.inputBorder}
+            <Fragment key={columnIndex}>
+              <Line
+                x1={x}
+                x2={x}
+                y1={chartHeight}
+                y2={chartHeight - height}
+                strokeWidth={BAR_WIDTH}
+                stroke={value > 0 ? colors.accent : colors.inputBorder}
               />
               <Text
                 x={x}
@@ -52,7 +53,7 @@ export function FormChart({ columns }: { columns: { label: string; value: number
               >
                 {String(value)}
               </Text>
-            </G>
+            </Fragment>
           );
         })}
       </Svg>

@@ -1,9 +1,10 @@
 import { useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { needsReview } from '@/domain/reports/timelineRows';
 import { formatPlayer } from '@/domain/squad/player';
+import { getMatchResult } from '@/domain/stats/matchSummary';
 import { getSeasonStats } from '@/domain/stats/seasonStats';
 import { formatDuration } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -19,6 +20,11 @@ import { Tappable } from '../ui/Tappable';
 import { type ColumnKey, omitEmptyColumns } from './columns';
 import { MatchResultPanel, type ReportProps } from './MatchResultPanel';
 import { StatTable } from './StatTable';
+
+/** Lower bounds for the heights of the screen's parts. */
+const SURROUNDING_HEIGHT = 290;
+const SCORE_HEIGHT = 170;
+const MIN_ROW_HEIGHT = 28;
 
 // prettier-ignore
 const COLUMN_KEYS: ColumnKey[] = [
@@ -71,28 +77,39 @@ function PlayerTable({ match }: Pick<ReportProps, 'match'>) {
   );
 }
 
+function PlayingTimePanel({ match, replay }: ReportProps) {
+  const { t } = useLocale();
+  const { height } = useWindowDimensions();
+  // The first frame has the rows within the window.
+  const freeHeight =
+    height - SURROUNDING_HEIGHT - (getMatchResult(match, replay) ? SCORE_HEIGHT : 0);
+  const rowCount = useDeferredValue(Infinity, Math.max(0, Math.ceil(freeHeight / MIN_ROW_HEIGHT)));
+  const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
+  return (
+    <Panel
+      title={t('summary.playingTime')}
+      caption={`| ${t('summary.fairShare', { time: formatDuration(replay.fairShareSec) })}`}
+    >
+      {playersByTime.slice(0, rowCount).map((player) => (
+        <PlayingTimeRow
+          key={player.playerId}
+          testID={`playing-time-${player.shirtNumber}`}
+          title={formatPlayer(player)}
+          time={player}
+          scaleSec={replay.matchSec}
+        />
+      ))}
+    </Panel>
+  );
+}
+
 /** Everything on Summary above the timeline. */
 export function MatchReport({ match, replay }: ReportProps) {
-  const { t } = useLocale();
-  const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
   return (
     <View style={layout.sections}>
       <ReviewNotice match={match} replay={replay} />
       <MatchResultPanel match={match} replay={replay} />
-      <Panel
-        title={t('summary.playingTime')}
-        caption={`| ${t('summary.fairShare', { time: formatDuration(replay.fairShareSec) })}`}
-      >
-        {playersByTime.map((player) => (
-          <PlayingTimeRow
-            key={player.playerId}
-            testID={`playing-time-${player.shirtNumber}`}
-            title={formatPlayer(player)}
-            time={player}
-            scaleSec={replay.matchSec}
-          />
-        ))}
-      </Panel>
+      <PlayingTimePanel match={match} replay={replay} />
       <PlayerTable match={match} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -10,6 +10,7 @@ import Animated, {
 import { useLocale } from '@/context/LocaleProvider';
 import type { PlayerStats } from '@/domain/stats/seasonStats';
 import { sortRows } from '@/domain/stats/sortRows';
+import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { colors, fontScaleLimits, gradients, sizes } from '@/theme';
 
 import { ChevronRightIcon } from '../ui/icons';
@@ -17,7 +18,6 @@ import { layout } from '../ui/layout';
 import { type ColumnKey, COLUMNS } from './columns';
 import { getTableLayout } from './tableLayout';
 import { BodyRow, HeaderRow, type Sort } from './TableRows';
-import { useIncrementalCount } from './useIncrementalCount';
 
 const DEFAULT_SORT: Sort = { key: 'number', direction: 'ascending' };
 const BATCH_ROW_COUNT = 4;
@@ -48,11 +48,11 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
   const scrollX = useSharedValue(0);
   const viewportWidth = useSharedValue(0);
 
-  const tableLayout = getTableLayout(
-    rows,
-    columnKeys,
-    formatters,
-    Math.min(fontScale, fontScaleLimits.flowing),
+  // React Compiler leaves this call unmemoised, and every sort would then render every cell.
+  const tableLayout = useMemo(
+    () =>
+      getTableLayout(rows, columnKeys, formatters, Math.min(fontScale, fontScaleLimits.flowing)),
+    [rows, columnKeys, formatters, fontScale],
   );
   const tableWidth = tableLayout.width;
   // The first frame has the cells within the window; the others follow in batches of rows.
