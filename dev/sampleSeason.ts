@@ -158,6 +158,7 @@ export function createSampleSeason({
   });
   const settings = DEFAULT_SETTINGS;
   return {
+    kind: 'backup',
     createdAt,
     teams: [TEAM],
     players,

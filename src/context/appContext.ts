@@ -1,20 +1,19 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 
 import type { MatchDraft } from '@/domain/forms/matchForm';
-import { findRosterEntry } from '@/domain/match/match';
-import { formatPlayer } from '@/domain/squad/player';
 import type { SquadListDraft } from '@/domain/squadList/draft';
 import { createI18n } from '@/locales/i18n';
-import { playHaptic } from '@/services/haptics';
 import type { Services } from '@/services/services';
 
+import { createAlertHandler } from './alertHandler';
 import { createBackupActions } from './backupActions';
 import { createFormationActions, createSquadActions } from './collectionActions';
 import { createDataStore, type DataState } from './dataStore';
 import { createMatchActions } from './matchActions';
 import { createOverlayStore } from './overlayStore';
-import type { ReadableStore } from './store';
+import { createRotationStore } from './rotationStore';
 import { selectTeam } from './selectors';
+import type { ReadableStore } from './store';
 import { createTeamActions } from './teamActions';
 import { createTicker } from './ticker';
 import { createToastStore } from './toastStore';
@@ -31,16 +30,8 @@ export function createAppContextValue(services: Services) {
   const data = createDataStore(services.storage);
   const toasts = createToastStore();
   const overlays = createOverlayStore();
-  const ticker = createTicker(data, (alert, match) => {
-    playHaptic('deadline');
-    const player = alert.type === 'suspensionEnded' && findRosterEntry(match, alert.playerId);
-    // A visible toast stays, since the coach may be reaching for its Undo.
-    if (player && !toasts.getState()) {
-      toasts.showToast({
-        message: i18n.t('live.suspensionEnded', { player: formatPlayer(player) }),
-      });
-    }
-  });
+  const ticker = createTicker(data, createAlertHandler(toasts, i18n));
+  const rotation = createRotationStore(data);
   const drafts = new Map<string, unknown>();
   const getDraftKey = (name: keyof Drafts) => `${selectTeam(data.getState()).id}:${name}`;
   const actions = {
@@ -65,7 +56,7 @@ export function createAppContextValue(services: Services) {
     ...createFormationActions(data),
     ...createBackupActions(data, services),
   };
-  return { services, i18n, data, ticker, toasts, overlays, actions };
+  return { services, i18n, data, ticker, toasts, overlays, rotation, actions };
 }
 
 export type AppContextValue = ReturnType<typeof createAppContextValue>;
@@ -84,6 +75,7 @@ function useAppContext(): AppContextValue {
 
 export const useActions = (): Actions => useAppContext().actions;
 export const useServices = (): Omit<Services, 'storage'> => useAppContext().services;
+export const useRotationStore = () => useAppContext().rotation;
 export const useI18n = () => useAppContext().i18n;
 
 type StoreName = 'data' | 'toasts' | 'overlays';

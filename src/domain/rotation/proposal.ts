@@ -1,0 +1,144 @@
+import { getElapsedSec, isHalfInProgress, setClock } from '../match/clock';
+import type { Command } from '../match/commands';
+import { type EventType, getEventPlayerIds, type MatchEvent } from '../match/events';
+import type { Match } from '../match/match';
+import { type MatchReplay, replayMatch } from '../match/replay';
+import { getCachedReplay } from '../match/replayCache';
+import { resolvePairs } from './pairs';
+import { NOTICE_SEC, planRotation } from './planRotation';
+import { isBreakUnchanged } from './remainingHalves';
+import type { RotationContext } from './rotationContext';
+import type { Change, FixedChange, Pair } from './rotationSettings';
+
+/** A change stays fixed until it is this much overdue. */
+const GRACE_SEC = 60;
+// prettier-ignore
+const ROTATION_EVENT_TYPES: EventType[] = ['sub', 'slotSwap', 'twoMin', 'red', 'playerArrival', 'playerDeparture'];
+
+/** A plan, with the record from which it was made. */
+export interface Proposal {
+  match: Match;
+  changes: Change[];
+}
+
+const isRotationEvent = (event: MatchEvent) => ROTATION_EVENT_TYPES.includes(event.type);
+
+/** False when only goals, shots or stops of the clock separate match from previous. */
+export function needsReplanning(previous: Match, match: Match, nowMs: number): boolean {
+  const listInputs = (record: Match) => [
+    record.rotation,
+    record.roster,
+    record.startingLineup,
+    record.suspensionSec,
+    record.halfLengthsSec,
+    record.halfDurationsSec,
+    isHalfInProgress(record),
+    ...record.events.filter(isRotationEvent),
+  ];
+  const [previousInputs, inputs] = [listInputs(previous), listInputs(match)];
+  return (
+    previousInputs.length !== inputs.length ||
+    previousInputs.some((input, index) => input !== inputs[index]) ||
+    Math.abs(getElapsedSec(previous, nowMs) - getElapsedSec(match, nowMs)) > 1
+  );
+}
+
+/** Returns the pairs of change that are possible after delaySec and were not made by hand. */
+function getOpenPairs(
+  match: Match,
+  replay: MatchReplay,
+  { pairs, sequence }: FixedChange,
+  delaySec = 0,
+): Pair[] {
+  const movedIds = match.events.flatMap((event) =>
+    event.type === 'sub' && event.sequence >= sequence ? getEventPlayerIds(event) : [],
+  );
+  const unmadePairs = pairs.filter(
+    ({ inId, outId }) => !movedIds.includes(inId) || !movedIds.includes(outId ?? inId),
+  );
+  return resolvePairs(replay, unmadePairs, delaySec);
+}
+
+function findNextChange({ match, changes: [change] }: Proposal): FixedChange | undefined {
+  return change && { ...change, sequence: match.nextSequence };
+}
+
+/** Returns the next change of previous, if the coach may be about to tap Change for it. */
+function findFrozenChange(previous: Proposal, match: Match, clockSec: number) {
+  const change = findNextChange(previous);
+  if (!change || previous.match.state === 'setup' || isBreakUnchanged(match)) return undefined;
+  const isSamePlan =
+    previous.match.rotation === match.rotation && previous.match.nextSequence <= match.nextSequence;
+  const isDue = clockSec >= change.clockSec - NOTICE_SEC && clockSec <= change.clockSec + GRACE_SEC;
+  return isSamePlan && isDue ? change : undefined;
+}
+
+/** Replays up to the half's last rotation event, so that a plan does not depend on when it is made. */
+function replayToLastChange(match: Match, nowMs: number): MatchReplay {
+  const last = match.events.filter(isRotationEvent).at(-1);
+  const clockSec = last?.half === match.currentHalf ? last.clockSec : 0;
+  const events = match.events.filter(
+    (event) => event.half < match.currentHalf || event.clockSec <= clockSec,
+  );
+  return replayMatch(setClock({ ...match, events }, 'paused', clockSec * 1000, nowMs), nowMs);
+}
+
+/** Plans from the real lineup. The coach's edit, or a change of previous that is due, stays. */
+export function proposeRotation(
+  match: Match,
+  context: RotationContext,
+  nowMs: number,
+  previous?: Proposal,
+): Proposal {
+  const replay = getCachedReplay(match, nowMs);
+  const clockSec = getElapsedSec(match, nowMs);
+  for (const change of [
+    match.rotation.editedChange,
+    previous && findFrozenChange(previous, match, clockSec),
+  ]) {
+    if (change?.half !== match.currentHalf) continue;
+    const pairs = getOpenPairs(match, replay, change, Math.max(0, change.clockSec - clockSec));
+    if (pairs.length > 0)
+      return { match, changes: planRotation(match, replay, context, { ...change, pairs }) };
+  }
+  const { editedChange } = match.rotation;
+  const skippedChange =
+    editedChange?.half === match.currentHalf && editedChange.pairs.length === 0
+      ? editedChange
+      : undefined;
+  const changes = planRotation(match, replayToLastChange(match, nowMs), context, skippedChange);
+  const isOutdated =
+    changes[0]?.half === match.currentHalf && changes[0].clockSec + GRACE_SEC < clockSec;
+  return { match, changes: isOutdated ? planRotation(match, replay, context) : changes };
+}
+
+/** Returns the pairs that Change would make now. Off the clock, only a change at 0:00 is offered. */
+export function getProposedPairs(proposal: Proposal, match: Match, replay: MatchReplay): Pair[] {
+  const change = findNextChange(proposal);
+  const isOffered =
+    change?.half === match.currentHalf && (isHalfInProgress(match) || change.clockSec === 0);
+  return isOffered ? getOpenPairs(match, replay, change) : [];
+}
+
+export function createChangeCommand({ rotation }: Match, pairs: readonly Pair[]): Command {
+  const moves = pairs.map(({ inId, slotId }) => ({ playerId: inId, slotId }));
+  const command: Command = { type: 'movePlayers', moves };
+  if (!rotation.editedChange) return command;
+  return {
+    type: 'batch',
+    commands: [{ type: 'setRotation', changes: { editedChange: null } }, command],
+  };
+}
+
+/** Replaces the pairs of change. With no pairs it skips the change. */
+export function createEditCommand(
+  match: Match,
+  change: Change,
+  pairs: Pair[],
+  nowMs: number,
+): Command {
+  const clockSec =
+    pairs.length > 0 ? change.clockSec : Math.max(change.clockSec, getElapsedSec(match, nowMs));
+  const editedChange = { half: change.half, clockSec, pairs, sequence: match.nextSequence };
+  return { type: 'setRotation', changes: { editedChange } };
+}

@@ -1,0 +1,59 @@
+import { getHalfStartSec } from '../match/clock';
+import { isLineupType } from '../match/events';
+import type { Match } from '../match/match';
+import { findPlayerState, getLineupAt, type MatchReplay } from '../match/replay';
+import { getParticipationConflict } from '../match/replayState';
+
+/** A half, or what remains of the current one. Its times are match time. */
+export interface RemainingHalf {
+  half: number;
+  /** When its clock showed 0:00. */
+  originSec: number;
+  startSec: number;
+  endSec: number;
+  goalkeeperId: string | undefined;
+}
+
+/** True in a break in which the coach has not changed the lineup yet. */
+export function isBreakUnchanged({ state, events, currentHalf }: Match): boolean {
+  return (
+    state === 'halftime' &&
+    !events.some(({ half, type }) => half === currentHalf && isLineupType(type))
+  );
+}
+
+function isGoalkeeperUnchanged(match: Match, replay: MatchReplay): boolean {
+  const previousEnd = { half: match.currentHalf - 1, clockSec: match.halfDurationsSec.at(-1)! };
+  return getLineupAt(match, previousEnd).goalkeeper === replay.lineup.goalkeeper;
+}
+
+/** A named goalkeeper takes over at a break, if both they and the previous one may change then. */
+export function getRemainingHalves(match: Match, replay: MatchReplay): RemainingHalf[] {
+  let startSec = replay.matchSec;
+  let goalkeeper = findPlayerState(replay, replay.lineup.goalkeeper);
+  return match.halfLengthsSec.slice(match.currentHalf - 1).map((lengthSec, index) => {
+    const half = match.currentHalf + index;
+    const originSec = index === 0 ? getHalfStartSec(match, half) : startSec;
+    const named = findPlayerState(replay, match.rotation.goalkeeperIds[half - 1]);
+    if (named && !getParticipationConflict(named)) {
+      const suspendedSec = Math.max(
+        named.suspensionRemainingSec,
+        goalkeeper?.suspensionRemainingSec ?? 0,
+      );
+      const hasBreak =
+        index > 0 || (match.state === 'halftime' && isGoalkeeperUnchanged(match, replay));
+      if (hasBreak && suspendedSec <= startSec - replay.matchSec) goalkeeper = named;
+    }
+    const endSec = Math.max(startSec, originSec + lengthSec);
+    const remainingHalf = { half, originSec, startSec, endSec, goalkeeperId: goalkeeper?.playerId };
+    startSec = endSec;
+    return remainingHalf;
+  });
+}
+
+export function getPlannedGoalkeeperSec(halves: readonly RemainingHalf[], playerId: string) {
+  return halves.reduce(
+    (total, half) => total + (half.goalkeeperId === playerId ? half.endSec - half.startSec : 0),
+    0,
+  );
+}
