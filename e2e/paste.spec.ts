@@ -17,10 +17,12 @@ test.describe('Paste a list', () => {
     await app.expectTexts({
       'import-row-1': /does not look like a player/,
       'import-row-3': /Number 2 is already taken by Ben/,
-      'import-row-4': /Free number proposed/,
+      'import-row-4': /Left out: no number/,
       'import-row-5': /Enter a number from 1 to 99/,
     });
     await expect(app.getElement('confirm-import')).toBeDisabled();
+    await app.tap('import-include-4');
+    await app.expectTexts({ 'import-row-4': /Free number proposed/ });
     await page.getByLabel('Line 3 · Number').fill('12');
     await page.getByLabel('Line 5 · Include').tap();
     await app.expectTexts({ 'confirm-import': 'Add 3 players' });

@@ -84,7 +84,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
             </AppText>
           )}
           {!!statusText && (
-            <View style={[layout.row, styles.status, !suggestion && styles.note]}>
+            <View style={[layout.row, suggestion ? styles.status : styles.note]}>
               {status}
               {suggestion && (
                 <Button
@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   input: { minHeight: sizes.touchTarget, minWidth: 0 },
   numberInput: { width: sizes.row, paddingHorizontal: spacing.tiny, textAlign: 'center' },
   note: { marginTop: spacing.tiny },
-  status: { justifyContent: 'space-between' },
+  status: { justifyContent: 'space-between', marginBottom: -spacing.tiny },
   suggestion: { minWidth: sizes.touchTarget, maxWidth: '45%' },
 });

@@ -19,11 +19,12 @@ export function describeRow(t: TFunction, row: ReviewedRow): string {
     return t(`errors.${error}`, { number, name: row.holderName ?? '', limit: MAX_NAME_LENGTH });
   if (action === 'excluded') return t(EXCLUSION_KEYS[row.skipReason ?? 'user']);
   if (player) {
-    const values = { player: formatPlayer(player), oldNumber: player.shirtNumber, number };
+    const newPlayer = formatPlayer({ shirtNumber: Number(number), name: row.name });
+    const values = { player: formatPlayer(player), newPlayer, oldNumber: player.shirtNumber };
     if (player.deleted) return t('paste.former');
     if (action === 'existing')
       return row.isAbbreviated ? t('paste.existingAs', values) : t('paste.inSquad');
-    return t(row.isAbbreviated ? 'paste.updated' : 'paste.renumbered', values);
+    return t(row.isAbbreviated ? 'paste.updated' : 'paste.renumbered', { ...values, number });
   }
   if (isDuplicate) return t(action === 'repeated' ? 'paste.repeated' : 'paste.sameName');
   if (row.edit.isNamesake) return t('paste.namesake');

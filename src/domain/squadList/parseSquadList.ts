@@ -61,7 +61,7 @@ function parseSection(lines: Line[], selections: SquadListDraft['selections'], h
       const isPlayer = startsWithNumber(row) || (!header && row.numbers.length === 1);
       return [isTable && !isPlayer ? { ...row, skipReason: 'title' } : row];
     }
-    const otherRows = table.candidateIndices
+    const otherRows = (lastName === undefined ? [] : table.candidateIndices)
       .filter((other) => other !== name && other !== lastName && line.cells[other])
       .map((other): SquadListRow => {
         const selection = { name: other, number: number < 0 ? -1 : number + other - name };

@@ -66,7 +66,7 @@ function matchPlayers(rows: ReviewedRow[], players: readonly Player[]): void {
       if (!player || (pass === 'abbreviation' && matches[1] && getRank(row) === 2)) continue;
       candidates = candidates.filter((candidate) => candidate.player !== player);
       if (getRank(row) < 2) row.numberText = player.deleted ? '' : `${player.shirtNumber}`;
-      if (row.name.length <= player.name.length) row.name = player.name;
+      if (!row.edit.name && row.name.length <= player.name.length) row.name = player.name;
       const isUnchanged = Number(row.numberText) === player.shirtNumber && row.name === player.name;
       Object.assign(row, { player, isAbbreviated: matches[0]!.nameKey !== row.nameKey });
       row.action = isUnchanged && !player.deleted ? 'existing' : 'update';

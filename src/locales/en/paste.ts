@@ -43,7 +43,7 @@ export const paste = {
   inSquad: 'Already in the squad',
   existingAs: 'Already in the squad as {{player}}',
   renumbered: 'In the squad as {{oldNumber}}: gets number {{number}}.',
-  updated: 'In the squad as {{player}}: changes to this.',
+  updated: 'In the squad as {{player}}: becomes {{newPlayer}}.',
   former: 'Former player: returns to the squad.',
   repeated: 'Left out: already in this list',
   sameName: 'Another player has this name.',
