@@ -65,3 +65,13 @@ export function getPairs(
   }
   return pairs;
 }
+
+/** Puts nextId where previousId is. A pair that already has nextId gets previousId. */
+export function replaceInPairs(pairs: readonly Pair[], previousId: string, nextId: string): Pair[] {
+  const swapId = (id: string) => ({ [previousId]: nextId, [nextId]: previousId })[id] ?? id;
+  return pairs.map(({ inId, outId, slotId }) => ({
+    inId: swapId(inId),
+    outId: outId && swapId(outId),
+    slotId,
+  }));
+}

@@ -1,4 +1,4 @@
-import { getElapsedSec, isHalfInProgress, setClock } from '../match/clock';
+import { getElapsedSec, getHalfStartSec, isHalfInProgress, setClock } from '../match/clock';
 import type { Command } from '../match/commands';
 import { type EventType, getEventPlayerIds, type MatchEvent } from '../match/events';
 import type { Match } from '../match/match';
@@ -141,4 +141,16 @@ export function createEditCommand(
     pairs.length > 0 ? change.clockSec : Math.max(change.clockSec, getElapsedSec(match, nowMs));
   const editedChange = { half: change.half, clockSec, pairs, sequence: match.nextSequence };
   return { type: 'setRotation', changes: { editedChange } };
+}
+
+/** Returns the changes of proposal as they would follow if an overdue one were made now. */
+export function getProjectedChanges(
+  { match, changes }: Proposal,
+  replay: MatchReplay,
+  context: RotationContext,
+): Change[] {
+  const [change] = changes;
+  const clockSec = replay.matchSec - getHalfStartSec(match, match.currentHalf);
+  const isOverdue = change?.half === match.currentHalf && change.clockSec < clockSec;
+  return isOverdue ? planRotation(match, replay, context, { ...change, clockSec }) : changes;
 }

@@ -27,10 +27,8 @@ export const rotation = {
   breaks: 'Breaks',
   off: 'Off',
   goalkeeperOf: 'In goal · {{half}}',
-  sameGoalkeeper: 'No change',
   goalkeeperTurns_one: '{{count}} turn in goal',
   goalkeeperTurns_other: '{{count}} turns in goal',
   leftOut: 'Left out of the rotation',
   leftOutHint: 'The plan neither brings them on nor takes them off.',
-  nobodyLeftOut: 'Nobody',
 } as const;
