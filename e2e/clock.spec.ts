@@ -44,7 +44,7 @@ test('each clock state has its own notice, colour and controls', async ({ app })
   await app.tap('end-half');
   await expectState([/Half-time 0–1/], 'Start', []);
   await app.expectTexts({
-    'least-played': 'Played least: 8 Hugo, 9 Zoë, 10 Jon',
+    'least-played': 'Most owed: 8 Hugo, 9 Zoë, 10 Jon',
     'match-clock': '00:00',
     'end-half': 'Full-time',
   });

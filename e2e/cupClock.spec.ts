@@ -21,7 +21,8 @@ test('a level match that ran over goes to extra time twice, and then to a shoot-
     'clock-caption': 'Extra time 1 · 12:30 in all',
     'opponent-suspension': '1′ 0:40',
   });
-  await app.advanceTime(150);
+  await app.resumeAppAfter(150);
+  await app.expectToast('Their suspension is over');
   await app.tap('end-half', 'add-extra-time');
   // The time for which the sheet is open is not playing time.
   await app.advanceTime(90);

@@ -110,6 +110,7 @@ export function describeTransaction(t: TFunction, transaction: Transaction): str
 
 /** Returns an empty string for an alert that the clock itself shows. */
 export function describeAlert(t: TFunction, match: Match, alert: MatchAlert): string {
+  if (alert.type === 'oppSuspensionEnded') return t('live.oppSuspensionEnded');
   if (alert.type !== 'suspensionEnded') return '';
   const player = getPlayerLabel(match, alert.playerId);
   if (findPlayerEvents(match, 'red', alert.playerId).length > 0) {

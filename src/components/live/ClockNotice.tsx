@@ -6,14 +6,16 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getClockPhase, getOvertimeSec, getTimeoutRemainingSec } from '@/domain/match/clock';
-import { getLeastPlayed } from '@/domain/rotation/fairTime';
 import type { Match } from '@/domain/match/match';
 import { formatScore } from '@/domain/match/replay';
 import { getCachedReplay } from '@/domain/match/replayCache';
+import { getOwedOrder } from '@/domain/rotation/liveFairness';
+import type { RotationView } from '@/domain/rotation/rotationView';
 import { formatPlayer } from '@/domain/squad/player';
 import { getShortNames } from '@/domain/squad/shortNames';
 import { formatDuration } from '@/domain/time';
-import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
+import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
+import { useRotationValue } from '@/hooks/useRotation';
 import { describeTimeout, getPhaseLabel } from '@/locales/matchLabels';
 import { colors, spacing } from '@/theme';
 
@@ -21,7 +23,8 @@ import { AppText, type AppTextProps } from '../ui/AppText';
 import { layout } from '../ui/layout';
 import { PHASE_STYLES } from './phaseStyles';
 
-const LEAST_PLAYED_COUNT = 3;
+const MOST_OWED_COUNT = 3;
+const MIN_OWED_SEC = 30;
 
 const PULSE_ANIMATION = {
   animationName: {
@@ -64,13 +67,19 @@ function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
   );
 }
 
-function LeastPlayed({ matchId }: MatchProps) {
-  const { t } = useLocale();
-  const { players: allPlayers } = useReplayValue(matchId, (replay) => replay);
-  const names = getShortNames(allPlayers);
-  const players = getLeastPlayed(allPlayers, LEAST_PLAYED_COUNT)
+function listMostOwed({ match, replay, context, deficitsSec }: RotationView): string {
+  const names = getShortNames(replay.players);
+  return getOwedOrder(match, replay, context)
+    .filter(({ playerId, isSentOff }) => !isSentOff && deficitsSec.get(playerId)! > MIN_OWED_SEC)
+    .slice(0, MOST_OWED_COUNT)
     .map(({ shirtNumber, playerId }) => formatPlayer({ shirtNumber, name: names.get(playerId)! }))
     .join(', ');
+}
+
+function MostOwed({ matchId }: MatchProps) {
+  const { t } = useLocale();
+  const players = useRotationValue(matchId, listMostOwed);
+  if (!players) return null;
   return (
     <AppText
       testID="least-played"
@@ -79,7 +88,7 @@ function LeastPlayed({ matchId }: MatchProps) {
       numberOfLines={1}
       allowFontScaling={false}
     >
-      {t('live.leastPlayed', { players })}
+      {t('live.mostOwed', { players })}
     </AppText>
   );
 }
@@ -117,7 +126,7 @@ export const ClockNotice = memo(function ClockNotice({
           variant={phase === 'setup' ? 'body' : 'heading'}
           color={isFilled ? 'background' : color}
         />
-        {phase === 'halftime' && <LeastPlayed matchId={matchId} />}
+        {phase === 'halftime' && <MostOwed matchId={matchId} />}
       </View>
     </>
   );

@@ -60,6 +60,7 @@ export const live = {
     'The clock shows {{elapsed}}, but the half is {{length}} long. Which one counts as playing time?',
   endAt: 'End at {{time}}',
   keepTime: 'Keep {{time}}',
+  mostOwed: 'Most owed: {{players}}',
   periodOf: 'Period {{half}} of {{halves}} · {{minutes}} min',
   totalTime: '{{half}} · {{time}} in all',
   partEnded: '{{half}} ended',
