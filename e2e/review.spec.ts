@@ -65,7 +65,7 @@ test('a half cannot be corrected to no time at all', async ({ app }) => {
   await app.tap('open-timeline', 'edit-half-2');
   await app.getElement('minutes-input').fill('0');
   await app.tap('save-time');
-  await expect(app.getElement('form-error')).toHaveText('Enter 1 to 99 minutes.');
+  await expect(app.getElement('form-error')).toHaveText('Enter 1 to 60 minutes.');
   await app.expectStoredMatch({ halfDurationsSec: [600, 600] });
 });
 
@@ -112,7 +112,7 @@ test.describe('Timeline', () => {
       ['1', '60', invalidMessage],
       ['10', '1', lateMessage],
       ['', '', invalidMessage],
-      ['999', '', lateMessage],
+      ['999', '', /Enter a time up to 60:00/],
       ['-1', '0', invalidMessage],
       ['1,5', '0', invalidMessage],
     ] as const) {
