@@ -1,0 +1,26 @@
+import { createRange } from '../math';
+import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from './player';
+
+/** A player of one squad or of one match. A deleted player's number is free. */
+interface NumberedPlayer {
+  shirtNumber: number;
+  deleted?: boolean;
+}
+
+export function findPlayerByShirtNumber<T extends NumberedPlayer>(
+  players: readonly T[],
+  shirtNumber: number | null,
+): T | undefined {
+  return players.find((player) => player.shirtNumber === shirtNumber && !player.deleted);
+}
+
+/** Returns preferredNumber if it is free, otherwise the lowest free number, if any. */
+export function findFreeShirtNumber(
+  players: readonly NumberedPlayer[],
+  preferredNumber = MIN_SHIRT_NUMBER,
+): number | undefined {
+  const takenNumbers = new Set(players.map((player) => !player.deleted && player.shirtNumber));
+  return [preferredNumber, ...createRange(MAX_SHIRT_NUMBER)].find(
+    (shirtNumber) => !takenNumbers.has(shirtNumber),
+  );
+}
