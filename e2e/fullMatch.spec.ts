@@ -11,7 +11,6 @@ import Papa from 'papaparse';
 
 import { FORMATS } from '@/domain/formations/formation';
 import type { EventDetails } from '@/domain/match/events';
-import { createRange } from '@/domain/math';
 
 import type { AppDriver } from './support/AppDriver';
 import { MAX_SLIP_SEC, saveTime, SLIPS } from './support/slips';

@@ -69,7 +69,17 @@ function RowFrame({
         <AppText variant="label" color={titleColor}>
           {title}
         </AppText>
-        {!!caption && <AppText variant="caption">{caption}</AppText>}
+        {/* A long caption wraps between its parts, before it wraps within a name. */}
+        <View style={styles.caption}>
+          {caption.split(/(?<= · )/).map(
+            (part, partIndex) =>
+              !!part && (
+                <AppText key={partIndex} variant="caption" style={layout.shrink}>
+                  {part}
+                </AppText>
+              ),
+          )}
+        </View>
         {!!warning && (
           <AppText testID="event-conflict" variant="caption" color="warning">
             {warning}
@@ -184,7 +194,8 @@ const styles = StyleSheet.create({
   },
   group: { flexDirection: 'row' },
   groupAction: { borderLeftWidth: 0 },
-  nested: { backgroundColor: colors.inputSurface },
+  nested: { backgroundColor: colors.background },
+  caption: { flexDirection: 'row', flexWrap: 'wrap' },
   time: {
     width: 58,
     alignSelf: 'stretch',
