@@ -333,7 +333,7 @@ describe('a toast', () => {
     app.showUndoToast('m1');
     jest.advanceTimersByTime(1000);
     app.ticker.syncTime();
-    const expectedText = 'The minute is up: 3 Cleo\nThe team may refill after the red card: 4 Dina';
+    const expectedText = 'The minute is up: 3 Cleo\nThe team may refill for 4 Dina';
     expect(app.getToast()).toMatchObject({
       message: `${expectedText}\nGoal · 7 Sam`,
       onUndo: expect.any(Function),

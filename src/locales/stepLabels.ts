@@ -4,11 +4,12 @@ import type { MatchAlert } from '@/domain/match/alerts';
 import { getElapsedSec } from '@/domain/match/clock';
 import { getEndedSuspensions, getEventShiftsSec } from '@/domain/match/correctionEffects';
 import type { MatchEvent } from '@/domain/match/events';
-import type { Match } from '@/domain/match/match';
+import { findRosterEntry, type Match } from '@/domain/match/match';
 import { getCachedReplay } from '@/domain/match/replayCache';
 import { findPlayerEvents } from '@/domain/match/sanctions';
 import type { Transaction } from '@/domain/match/undo';
 import { formatPlayer } from '@/domain/squad/player';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { formatClock } from '@/domain/time';
 
 import { joinParts } from './formatters';
@@ -112,7 +113,10 @@ export function describeTransaction(t: TFunction, transaction: Transaction): str
 export function describeAlert(t: TFunction, match: Match, alert: MatchAlert): string {
   if (alert.type === 'oppSuspensionEnded') return t('live.oppSuspensionEnded');
   if (alert.type !== 'suspensionEnded') return '';
-  const player = getPlayerLabel(match, alert.playerId);
+  const player = formatPlayer({
+    ...findRosterEntry(match, alert.playerId)!,
+    name: getShortNames(match.roster).get(alert.playerId)!,
+  });
   if (findPlayerEvents(match, 'red', alert.playerId).length > 0) {
     return t('live.teamMayRefill', { player });
   }

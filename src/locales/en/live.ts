@@ -66,7 +66,7 @@ export const live = {
   partEnded: '{{half}} ended',
   shortSuspensionEnded: 'The minute is up: {{player}}',
   oppSuspensionEnded: 'Their suspension is over',
-  teamMayRefill: 'The team may refill after the red card: {{player}}',
+  teamMayRefill: 'The team may refill for {{player}}',
   giveSuspension: 'Give {{minutes}} min',
   minuteAdded: '+1 min',
   minuteSubtracted: '−1 min',
