@@ -81,6 +81,25 @@ test.describe('drags', () => {
     await app.expectStoredMatch({ events: [] });
   });
 
+  test('a tap that slips moves no slot, and a card stays clear of the toast', async ({
+    app,
+    page,
+  }) => {
+    const match = createStartedMatch();
+    await app.launchMatch(match);
+    const { x, y } = await app.getCenter('lineup-card-4');
+    await app.dragCard(4, { x, y: y - 25 });
+    await expectCardAt(app, 4, { x, y });
+    await app.expectStoredMatch({ slots: match.slots });
+    await app.dragCard(4, await app.getPoint('end-half', 0.7, 1.5));
+    await app.expectToast('Position moved');
+    await app.tap('log-opponent-goal', 'toast-undo');
+    await app.expectTexts({ 'opponent-score': '0' });
+    await app.finishTransitions();
+    await app.tapPoint(await app.getPoint('lineup-card-4', 0.7, 0.15));
+    await expect(page.getByRole('dialog', { name: 'Dina' })).toBeVisible();
+  });
+
   test('a card returns from a full court, from elsewhere and from a cancelled gesture', async ({
     app,
     page,
@@ -171,8 +190,8 @@ test.describe('drags', () => {
 
 test('the bench keeps its order until 5 s pass without a touch', async ({ app, page }) => {
   await app.launchMatch(createStartedMatch(), { nowMs: toEpochMs(300) });
-  await app.expectTexts({ 'even-share': 'Even share 3:20' });
-  await expect(app.getElement('lineup-card-9')).toHaveAccessibleName(/Well below the even share/);
+  await app.expectTexts({ 'even-share': 'Fair share 3:20' });
+  await expect(app.getElement('lineup-card-9')).toHaveAccessibleName(/Owed 3:00/);
   await app.runWithPausedTimers(async () => {
     await app.finishTransitions();
     await app.dragCard(8, 'lineup-card-7');
@@ -220,6 +239,7 @@ test('a suspended player leaves a countdown in the slot and cannot return early'
   await app.advanceTime(90);
   await app.dragCard(7, 'empty-slot-field6');
   await app.expectLineup(STARTING_LINEUP);
+  await app.expectTexts({ 'suspensions-7': '2′' });
 });
 
 test('a third suspension asks for the red card', async ({ app }) => {
@@ -261,8 +281,10 @@ test('only the goalkeeper is offered Save, and a bench player can be given a goa
   app,
 }) => {
   await app.launchMatch(createStartedMatch());
-  await app.logEvent(1, 'save');
-  await app.tap('toast-undo', 'lineup-card-8');
+  await app.tap('lineup-card-1');
+  const expectedBox = await app.getElement('event-goal').boundingBox();
+  await app.tap('event-save', 'toast-undo', 'lineup-card-8');
+  expect(await app.getElement('event-goal').boundingBox()).toEqual(expectedBox);
   await app.expectTexts({ 'event-goal': 'Goal', 'event-save': [] });
   await app.tap('event-goal');
   await app.expectTexts({ 'goals-8': '1', 'own-score': '1' });
@@ -275,6 +297,7 @@ test('at half-time Save belongs to the goalkeeper of the half just played', asyn
       [300, { type: 'endHalf' }],
       [310, createMoveCommand('p8', 'goalkeeper')],
     ]),
+    { nowMs: toEpochMs(320) },
   );
   await app.logEvent(1, 'save');
   await app.expectStoredMatch({
@@ -326,6 +349,26 @@ test('late arrivals and departures collect no time while absent', async ({ app }
   await app.expectCells('summary-row-23', { court: '0:00', bench: '1:00' });
 });
 
+test('a match without a score offers Substitute first and no shots', async ({ app, page }) => {
+  await app.launchMatch(createStartedMatch([], { isScoreKept: false, suspensionSec: 60 }));
+  await app.tap('lineup-card-1');
+  await expect(page.getByTestId(/^event-/)).toHaveText(['Substitute', '1 min', 'Yellow', 'Red']);
+});
+
+test('the minutes of a starter who is not here yet go to who started instead', async ({
+  app,
+  page,
+}) => {
+  await app.launchMatch(createStartedMatch([], { playerCount: 9 }), { nowMs: toEpochMs(120) });
+  await app.tap('lineup-card-7', 'player-menu', 'mark-absent', 'pick-player-8');
+  await app.tap('lineup-card-9', 'player-menu', 'mark-absent');
+  await app.expectTexts({ 'court-time-8': '2:00', 'lineup-card-7': [], 'lineup-card-9': [] });
+  await app.tap('match-menu', 'late-arrival');
+  await expect(page.getByTestId(/^pick-player-/)).toHaveText([/Sam/, /Zoë/, /Jon/]);
+  await app.tap('pick-player-7');
+  await app.expectTexts({ 'court-time-7': '0:00' });
+});
+
 test('a shirt number changes for one match only', async ({ app }) => {
   await app.launchMatch(createStartedMatch());
   await app.tap('lineup-card-7', 'player-menu', 'change-number');
@@ -350,6 +393,23 @@ test.describe('formations', () => {
     await app.expectTexts({ 'change-formation': '6+1 · 3-2-1', 'court-time-5': '1:00' });
     await app.expectStoredMatch({ events: [] });
     await app.tap('undo');
+    await expectCardAt(app, 5, origin);
+  });
+
+  test('saving moves no card, and its own name replaces a formation', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await app.launchMatch(createStartedMatch());
+    const origin = await app.getCenter('lineup-card-5');
+    await app.tap('change-formation', 'save-formation');
+    await app.fillFields({ 'field-input': 'Wide' });
+    await app.tap('save-field');
+    await app.dragCard(4, await app.getPoint('court', 0.2, 0.4));
+    const movedCenter = await app.getCenter('lineup-card-4');
+    await app.tap('toast-action', 'save-field', 'dialog-confirm');
+    await app.tap('change-formation', 'formation-5-1', 'change-formation');
+    await app.expectTexts({ 'formation-Wide': ['Wide'] });
+    await app.tap('formation-Wide');
+    await expectCardAt(app, 4, movedCenter);
     await expectCardAt(app, 5, origin);
   });
 

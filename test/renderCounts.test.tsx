@@ -12,6 +12,7 @@ import {
   createPanEvent,
   getCardPosition,
   launchLiveMatch,
+  pressElements,
   recordCommit,
   skipTime,
 } from './nativeDriver';
@@ -36,11 +37,22 @@ test('a clock tick re-renders only the texts that change, in one commit', async 
 
   expect(appTextSpy.mock.calls.map(([{ testID, children }]) => [testID, children])).toEqual([
     ['match-clock', '00:03'],
-    ['even-share', 'Even share 0:02'],
+    ['even-share', 'Fair share 0:02'],
     ...[1, 2, 3, 4, 5, 6, 7].map((shirtNumber) => [`court-time-${shirtNumber}`, '0:03']),
   ]);
   expect(recordCommit).toHaveBeenCalledTimes(1);
   expect(tappableSpy).toHaveBeenCalledTimes(0);
+  expect(boardSpy).toHaveBeenCalledTimes(0);
+});
+
+test('a goal re-renders only the card of its scorer', async () => {
+  await launchLiveMatch(createStartedMatch());
+  await pressElements('lineup-card-7');
+  resetRenderCounts();
+  await pressElements('event-goal');
+
+  const testIds = tappableSpy.mock.calls.map(([{ testID }]) => testID);
+  expect(testIds.filter((testId) => testId?.startsWith('lineup-card'))).toEqual(['lineup-card-7']);
   expect(boardSpy).toHaveBeenCalledTimes(0);
 });
 

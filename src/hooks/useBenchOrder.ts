@@ -1,38 +1,58 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
+import { useDataStore } from '@/context/appContext';
 import { type BenchOrder, reconcileBenchOrder } from '@/domain/board/benchOrder';
-import { getBenchPlayers } from '@/domain/rotation/fairTime';
-import type { MatchReplay } from '@/domain/match/replay';
 
+import { useGetOwedOrder } from './useRotation';
 import { useStableCallback } from './useStableCallback';
 
-const SORT_DELAY_MS = 5000;
+const SORT_INTERVAL_MS = 5000;
 
-/** Sorts the bench, least played first, once SORT_DELAY_MS passes with no touch and no command. */
-export function useBenchOrder(replay: MatchReplay) {
-  const sortedIds = useMemo(
-    () => getBenchPlayers(replay.players).map((player) => player.playerId),
-    [replay],
-  );
-  const [previousOrder, setOrder] = useState<BenchOrder>(sortedIds);
-  const order = reconcileBenchOrder(previousOrder, sortedIds);
+/** Sorts the bench, most owed first, after every SORT_INTERVAL_MS with no touch and no command. */
+export function useBenchOrder(matchId: string, benchIds: readonly string[]) {
+  const store = useDataStore();
+  const getOwedOrder = useGetOwedOrder(matchId);
+  const getSortedIds = () =>
+    getOwedOrder().flatMap(({ playerId, slotId }) => (slotId ? [] : playerId));
+  const [previousOrder, setOrder] = useState<BenchOrder>(getSortedIds);
+  const order = reconcileBenchOrder(previousOrder, benchIds);
   if (order !== previousOrder) setOrder(order);
 
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // timer is undefined while the screen is not focused.
+  const timer = useRef<ReturnType<typeof setInterval>>(undefined);
   const isTouched = useRef(false);
   const sortBench = useStableCallback(() => {
-    if (order.join() !== sortedIds.join() || order.length !== sortedIds.length) setOrder(sortedIds);
+    if (isTouched.current) return;
+    const sortedIds = getSortedIds();
+    if (JSON.stringify(order) !== JSON.stringify(sortedIds)) setOrder(sortedIds);
+  });
+  const restartSortTimer = useStableCallback(() => {
+    if (timer.current === undefined) return;
+    clearInterval(timer.current);
+    timer.current = setInterval(sortBench, SORT_INTERVAL_MS);
   });
   const setIsTouched = useStableCallback((value: boolean) => {
     isTouched.current = value;
-    clearTimeout(timer.current);
-    if (!value) timer.current = setTimeout(sortBench, SORT_DELAY_MS);
+    restartSortTimer();
   });
 
-  useEffect(() => {
-    setIsTouched(isTouched.current);
-    return () => clearTimeout(timer.current);
-  }, [sortedIds, setIsTouched]);
+  useFocusEffect(
+    useCallback(() => {
+      let previousMatch = store.getState().matches.get(matchId);
+      const unsubscribe = store.subscribe(() => {
+        const match = store.getState().matches.get(matchId);
+        if (match !== previousMatch) restartSortTimer();
+        previousMatch = match;
+      });
+      timer.current = setInterval(sortBench, SORT_INTERVAL_MS);
+      return () => {
+        unsubscribe();
+        clearInterval(timer.current);
+        timer.current = undefined;
+      };
+    }, [store, matchId, sortBench, restartSortTimer]),
+  );
 
-  return { order, setIsTouched };
+  return { order, setIsTouched, restartSortTimer };
 }

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -25,13 +24,7 @@ const MARKS_PATH = [
 ].join(' ');
 
 /** Draws our half of the court in rect, cropped at the top, and the goal below it. */
-export const CourtFloor = memo(function CourtFloor({
-  rect,
-  goalDepth,
-}: {
-  rect: Rect;
-  goalDepth: number;
-}) {
+export function CourtFloor({ rect, goalDepth }: { rect: Rect; goalDepth: number }) {
   const metresPerPoint = COURT_SIZE_M / rect.width;
   const height = rect.height + goalDepth;
   const viewBox = [
@@ -66,7 +59,7 @@ export const CourtFloor = memo(function CourtFloor({
       </Svg>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', pointerEvents: 'none' },

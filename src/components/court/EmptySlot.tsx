@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { getCardFontSizes } from '@/domain/board/cardText';
 import type { Rect } from '@/domain/board/geometry';
 import type { SlotId } from '@/domain/formations/formation';
 import { joinParts } from '@/locales/formatters';
@@ -11,7 +12,7 @@ import { getSlotLabel } from '@/locales/matchLabels';
 import { PlusIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
-import { CardText, getDetailFontSize } from './CardFace';
+import { CardText } from './CardFace';
 
 interface EmptySlotProps {
   slotId: SlotId;
@@ -31,7 +32,11 @@ export function EmptySlot({ slotId, rect, children, ...props }: EmptySlotProps) 
       {...props}
     >
       {slotId === 'goalkeeper' ? (
-        <CardText variant="label" color={color} fontSize={getDetailFontSize(rect.width) + 3}>
+        <CardText
+          variant="label"
+          color={color}
+          fontSize={getCardFontSizes(rect.width, rect.height).name}
+        >
           {t('match.goalkeeperShort')}
         </CardText>
       ) : (

@@ -1,6 +1,5 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
@@ -22,6 +21,14 @@ const DOT_RADIUS_M = 1.2;
 /** The thumbnail starts this far from the centre line, unless a slot is nearer. */
 const DEFAULT_TOP_M = 6.5;
 
+/** The dots share one path, which mounts one view in place of six. */
+function getDotPath({ x, y, isGoalkeeper }: Slot): string {
+  if (isGoalkeeper) return '';
+  const arc = `a ${DOT_RADIUS_M} ${DOT_RADIUS_M} 0 0 0`;
+  const start = `M ${x * COURT_SIZE_M - DOT_RADIUS_M} ${y * COURT_SIZE_M}`;
+  return `${start} ${arc} ${2 * DOT_RADIUS_M} 0 ${arc} ${-2 * DOT_RADIUS_M} 0 `;
+}
+
 export function FormationThumbnail({ slots, color }: { slots: Slot[]; color: ColorName }) {
   const topM = Math.min(
     DEFAULT_TOP_M,
@@ -36,18 +43,7 @@ export function FormationThumbnail({ slots, color }: { slots: Slot[]; color: Col
         stroke={colors.courtLine}
         strokeWidth={0.35}
       />
-      {slots.map(
-        ({ slotId, x, y, isGoalkeeper }) =>
-          !isGoalkeeper && (
-            <Circle
-              key={slotId}
-              cx={x * COURT_SIZE_M}
-              cy={y * COURT_SIZE_M}
-              r={DOT_RADIUS_M}
-              fill={colors[color]}
-            />
-          ),
-      )}
+      <Path d={slots.map(getDotPath).join('')} fill={colors[color]} />
     </Svg>
   );
 }
@@ -59,11 +55,7 @@ interface FormationPickerProps {
 }
 
 /** Offers the presets and custom formations of format. */
-export const FormationPicker = memo(function FormationPicker({
-  format,
-  selectedId,
-  onSelect,
-}: FormationPickerProps) {
+export function FormationPicker({ format, selectedId, onSelect }: FormationPickerProps) {
   const { t } = useLocale();
   const customFormations = useData((state) => state.formations);
   return (
@@ -97,7 +89,7 @@ export const FormationPicker = memo(function FormationPicker({
       </Grid>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   option: { gap: 2, paddingVertical: 6, paddingHorizontal: spacing.tiny },

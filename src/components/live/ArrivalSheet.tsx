@@ -1,8 +1,12 @@
-import { useActions, useData } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { findRosterEntry } from '@/domain/match/match';
 import { getUnselectedPlayers } from '@/domain/match/proposals';
+import { findPlayerState } from '@/domain/match/replay';
 import { findShirtNumberConflict, type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
+import { sortByShirtNumber } from '@/domain/squad/player';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
+import { useSquad } from '@/hooks/useTeam';
 
 import { PlayerPicker } from '../match/PlayerPicker';
 import { ShirtNumberSheet } from '../match/ShirtNumberSheet';
@@ -13,17 +17,20 @@ import { PlusIcon } from '../ui/icons';
 import { Sheet } from '../ui/Sheet';
 import { useLiveCommands } from './useLiveCommands';
 
-/** Lists the players who left the match and the squad players who are not in it. */
+/** Lists the roster's absent players, and then the squad players who are not in the roster. */
 export function ArrivalSheet({ matchId }: MatchProps) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
-  const replay = useReplay(useMatch(matchId));
-  const squad = useData((state) => state.players);
-  const absentPlayers: MatchPlayer[] = [
-    ...replay.players.filter((player) => !player.isAvailable),
-    ...getUnselectedPlayers(squad, replay),
-  ];
+  const match = useMatch(matchId);
+  const replay = useReplay(match);
+  const squad = useSquad(match.teamId);
+  const absentPlayers = sortByShirtNumber(
+    match.roster.filter(({ playerId }) => !findPlayerState(replay, playerId)?.isAvailable),
+  );
+  const otherPlayers = getUnselectedPlayers(squad, replay).filter(
+    ({ playerId }) => !findRosterEntry(match, playerId),
+  );
 
   function addArrival(player: MatchPlayer): void {
     const logArrival = (shirtNumber: number) =>
@@ -35,13 +42,26 @@ export function ArrivalSheet({ matchId }: MatchProps) {
     else logArrival(player.shirtNumber);
   }
 
+  const createOption = (player: MatchPlayer) => ({ ...player, onSelect: () => addArrival(player) });
+
   return (
     <Sheet title={t('live.lateArrival')}>
-      {absentPlayers.length === 0 && (
+      {absentPlayers.length + otherPlayers.length === 0 && (
         <AppText color="textSecondary">{t('live.nobodyAbsent')}</AppText>
       )}
       <PlayerPicker
-        options={absentPlayers.map((player) => ({ ...player, onSelect: () => addArrival(player) }))}
+        options={absentPlayers.map((player) => ({
+          ...createOption(player),
+          caption: t(
+            findPlayerState(replay, player.playerId)
+              ? 'events.playerDeparture'
+              : 'match.markAbsent',
+          ),
+        }))}
+      />
+      <PlayerPicker
+        title={absentPlayers.length > 0 ? t('board.otherPlayers') : undefined}
+        options={otherPlayers.map(createOption)}
       />
       <Button
         testID="add-match-player"

@@ -5,27 +5,22 @@ import { formatDuration } from '@/domain/time';
 import { type MatchProps, useReplayValue } from '@/hooks/useMatch';
 import { colors, sizes } from '@/theme';
 
-import { CardText, getDetailFontSize } from '../court/CardFace';
+import { CardText } from '../court/CardFace';
 
 interface CountdownProps extends MatchProps {
-  cardWidth: number;
+  fontSize: number;
   testID: string;
   selectRemainingSec(replay: MatchReplay): number | undefined;
 }
 
-/** Covers the bottom of a card or empty slot while a two-minute countdown runs. */
-export function Countdown({ matchId, cardWidth, testID, selectRemainingSec }: CountdownProps) {
+/** Covers the bottom of a card or empty slot while a suspension's countdown runs. */
+export function Countdown({ matchId, fontSize, testID, selectRemainingSec }: CountdownProps) {
   const remainingSec = useReplayValue(matchId, selectRemainingSec);
   if (!remainingSec) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
       <View style={styles.band}>
-        <CardText
-          testID={testID}
-          variant="title"
-          color="background"
-          fontSize={getDetailFontSize(cardWidth) + 1}
-        >
+        <CardText testID={testID} variant="title" color="background" fontSize={fontSize + 1}>
           {formatDuration(remainingSec)}
         </CardText>
       </View>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
@@ -6,9 +5,9 @@ import { useLocale } from '@/context/LocaleProvider';
 import type { Rect } from '@/domain/board/geometry';
 import { getFormatLabel } from '@/domain/formations/formation';
 import { getClockPhase, isHalfInProgress } from '@/domain/match/clock';
-import { isLastHalf } from '@/domain/match/periods';
 import { type MatchProps, useMatch, useMatchValue } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
+import { getEndLabel } from '@/locales/matchLabels';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { FormationPicker } from '../court/FormationPicker';
@@ -48,17 +47,14 @@ function FormationSheet({ matchId }: MatchProps) {
   );
 }
 
-export const CourtButtons = memo(function CourtButtons({
-  matchId,
-  rect,
-}: MatchProps & { rect: Rect }) {
+export function CourtButtons({ matchId, rect }: MatchProps & { rect: Rect }) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
   const { requestEnd } = useEndHalf(matchId);
   const formationLabel = useMatchValue(matchId, (match) =>
     joinParts(getFormatLabel(match.format), match.formationName),
   );
-  const isFinalHalf = useMatchValue(matchId, isLastHalf);
+  const endLabel = useMatchValue(matchId, (match) => getEndLabel(t, match));
   const canEndHalf = useMatchValue(matchId, isHalfInProgress);
   const isOvertime = useMatchValue(
     matchId,
@@ -87,14 +83,14 @@ export const CourtButtons = memo(function CourtButtons({
         isCompact
         variant={isOvertime ? 'solid' : 'secondary'}
         icon={FlagIcon}
-        label={t(isFinalHalf ? 'live.fullTime' : 'live.halfTime')}
+        label={endLabel}
         disabled={!canEndHalf}
         onPress={() => requestEnd('endHalf')}
         style={styles.button}
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   buttons: {

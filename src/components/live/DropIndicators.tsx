@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -21,15 +20,12 @@ const HIGHLIGHT_OUTSET = 6;
 interface DropIndicatorsProps {
   drag: SharedValue<Drag | null>;
   targets: SharedValue<DropTarget[]>;
+  zoneRect: Rect;
   benchRect: Rect;
 }
 
 /** Shows the bench's drop zone and outlines the current target, without rendering during a drag. */
-export const DropIndicators = memo(function DropIndicators({
-  drag,
-  targets,
-  benchRect,
-}: DropIndicatorsProps) {
+export function DropIndicators({ drag, targets, zoneRect, benchRect }: DropIndicatorsProps) {
   const { t } = useLocale();
   const isFromCourt = useDerivedValue(() => {
     const currentDrag = drag.get();
@@ -54,10 +50,11 @@ export const DropIndicators = memo(function DropIndicators({
       height: rect.height + 2 * HIGHLIGHT_OUTSET,
     };
   });
+  const labelHeight = benchRect.top - zoneRect.top + BENCH_HEADER_HEIGHT - 4;
   return (
     <>
-      <Animated.View testID="bench-drop-zone" style={[styles.zone, benchRect, zoneStyle]}>
-        <View style={[layout.row, layout.centered, styles.zoneLabel]}>
+      <Animated.View testID="bench-drop-zone" style={[styles.zone, zoneRect, zoneStyle]}>
+        <View style={[layout.row, layout.centered, { height: labelHeight }]}>
           <ArrowDownToLineIcon size={sizes.smallIcon} color={colors.accent} />
           <AppText variant="smallLabel" color="accent" allowFontScaling={false}>
             {t('live.dropZone')}
@@ -67,7 +64,7 @@ export const DropIndicators = memo(function DropIndicators({
       <Animated.View testID="drop-highlight" style={[styles.highlight, highlightStyle]} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   zone: {
@@ -78,7 +75,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentSurface,
     pointerEvents: 'none',
   },
-  zoneLabel: { height: BENCH_HEADER_HEIGHT - 2 },
   highlight: {
     position: 'absolute',
     zIndex: 2,

@@ -1,126 +1,92 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { canLogSave } from '@/domain/board/cardActions';
 import { getLastPlayedTime } from '@/domain/match/eventCommands';
 import type { CountedEventType } from '@/domain/match/events';
-import { findPlayerState, getLineupAt } from '@/domain/match/replay';
-import { formatPlayer } from '@/domain/squad/player';
+import { findPlayerState } from '@/domain/match/replay';
 import { countGoals } from '@/domain/stats/statLine';
 import { formatClock } from '@/domain/time';
 import { type MatchProps, useMatch, useMatchValue, useReplay } from '@/hooks/useMatch';
+import { getEventLabel } from '@/locales/eventLabels';
 import { joinParts } from '@/locales/formatters';
-import { colors, fontScaleLimits, spacing } from '@/theme';
+import { getHalfLabel } from '@/locales/matchLabels';
+import { type ColorName, colors, fontScaleLimits, spacing } from '@/theme';
 
 import { EventIcon } from '../match/EventIcon';
-import { ShirtNumberSheet } from '../match/ShirtNumberSheet';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
-import { EllipsisVerticalIcon, ShirtIcon, UserMinusIcon } from '../ui/icons';
+import { EllipsisVerticalIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
-import { MenuSheet } from '../ui/MenuSheet';
 import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { SubstituteSheet } from './LineupSheets';
+import { PlayerMenu } from './PlayerMenu';
 import { useLiveCommands } from './useLiveCommands';
 
 type ActionType = CountedEventType | 'sub';
 
-const UPPER_ROWS: ActionType[] = ['twoMin', 'yellow', 'red', 'sevenGoal', 'sevenMiss', 'miss'];
-// The last action is the most frequent one, and is nearest to the thumb.
-const FIELD_PLAYER_ROW: ActionType[] = ['sub', 'goal'];
-const GOALKEEPER_ROW: ActionType[] = ['sub', 'goal', 'save'];
+const SANCTION_TYPES: ActionType[] = ['twoMin', 'yellow', 'red'];
+const OTHER_TYPES: ActionType[] = ['sevenGoal', 'sevenMiss', 'miss', 'sub'];
+const LABEL_COLORS: Partial<Record<ActionType, ColorName>> = {
+  twoMin: 'warning',
+  sevenGoal: 'accent',
+};
 
-/** The time with which an event logged now is stamped. */
-function EventTime({ matchId }: MatchProps) {
+/** The time with which an event logged now is stamped, followed by detail. */
+function EventTime({ matchId, detail }: MatchProps & { detail: string | false }) {
   const { t } = useLocale();
   return useMatchValue(matchId, (match, nowMs) => {
     const { half, clockSec } = getLastPlayedTime(match, nowMs);
-    return joinParts(t('match.half', { half }), formatClock(clockSec));
+    return joinParts(getHalfLabel(t, match, half), formatClock(clockSec), detail);
   });
 }
 
+/**
+ * The sheet grows upwards and Save adds its row at the top, so every other action has the same
+ * position for every player. The actions have no SVG icons, which cost more to mount than the rest.
+ */
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
   const { getData, openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
-  const replay = useReplay(match);
-  const player = findPlayerState(replay, playerId);
+  const player = findPlayerState(useReplay(match), playerId);
+  const [hasSave] = useState(() => canLogSave(match, playerId, getData().nowMs));
   if (!player) return null;
-  const isStarted = match.state !== 'setup';
-  // At half-time a save is stamped at the end of the half just played.
-  const lineup =
-    match.state === 'halftime'
-      ? getLineupAt(match, getLastPlayedTime(match, getData().nowMs))
-      : replay.lineup;
-  const lastRow = lineup.goalkeeper === playerId ? GOALKEEPER_ROW : FIELD_PLAYER_ROW;
+  const { isScoreKept } = match;
 
   function runAction(type: ActionType): void {
     if (type === 'sub') openOverlay(<SubstituteSheet matchId={matchId} playerId={playerId} />);
     else runLiveCommand({ type: 'logEvent', details: { type, playerId } });
   }
 
-  const openShirtNumberSheet = () =>
-    openOverlay(
-      <ShirtNumberSheet
-        player={player}
-        players={replay.players}
-        onSave={(shirtNumber) => runLiveCommand({ type: 'setShirtNumber', playerId, shirtNumber })}
-      />,
-    );
+  function getActionLabel(type: ActionType): string {
+    if (type === 'sub') return t('live.substitute');
+    return type === 'yellow' || type === 'red' ? t(`live.${type}`) : getEventLabel(t, match, type);
+  }
 
-  const openPlayerMenu = () =>
-    openOverlay(
-      <MenuSheet
-        title={formatPlayer(player)}
-        items={[
-          {
-            testID: 'change-number',
-            icon: ShirtIcon,
-            title: t('match.changeNumber'),
-            onPress: openShirtNumberSheet,
-          },
-          isStarted && {
-            testID: 'event-playerDeparture',
-            icon: UserMinusIcon,
-            title: t('live.leavesMatch'),
-            onPress: () => runLiveCommand({ type: 'logDeparture', playerId }),
-          },
-        ]}
-      />,
-    );
-
-  function renderAction(type: ActionType) {
-    const label =
-      type === 'sub'
-        ? t('live.substitute')
-        : t(type === 'yellow' || type === 'red' ? `live.${type}` : `events.${type}`);
-    const isMain = type === lastRow.at(-1);
-    const isWide = isMain && lastRow === FIELD_PLAYER_ROW;
+  function renderAction(type: ActionType, mainStyle?: ViewStyle) {
+    const label = getActionLabel(type);
     return (
       <Tappable
         key={type}
         testID={`event-${type}`}
         label={label}
         onPress={() => closeAndRun(() => runAction(type))}
-        style={[
-          layout.box,
-          layout.centered,
-          styles.action,
-          isMain && styles.mainAction,
-          isWide && styles.wideAction,
-        ]}
+        style={mainStyle ? [styles.action, styles.mainAction, mainStyle] : styles.action}
       >
-        <EventIcon type={type} />
+        {(type === 'yellow' || type === 'red') && <EventIcon type={type} />}
         <AppText
-          variant={isWide ? 'metric' : 'label'}
-          color={isMain ? 'accent' : 'textPrimary'}
+          variant={mainStyle ? 'metric' : 'label'}
+          color={mainStyle ? 'accent' : LABEL_COLORS[type]}
           maxFontSizeMultiplier={fontScaleLimits.fixed}
-          style={layout.centeredText}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -132,12 +98,13 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
     <Sheet
       title={player.name}
       caption={
-        isStarted ? (
-          <>
-            <EventTime matchId={matchId} /> · {t('common.goalCount', { count: countGoals(player) })}
-          </>
+        match.state === 'setup' ? (
+          t('phases.setup')
         ) : (
-          t('refusals.matchNotStarted')
+          <EventTime
+            matchId={matchId}
+            detail={isScoreKept && t('common.goalCount', { count: countGoals(player) })}
+          />
         )
       }
       leading={<Badge value={player.shirtNumber} />}
@@ -146,11 +113,17 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
           testID="player-menu"
           icon={EllipsisVerticalIcon}
           label={t('common.more')}
-          onPress={openPlayerMenu}
+          onPress={() => openOverlay(<PlayerMenu matchId={matchId} playerId={playerId} />)}
         />
       }
     >
-      <View style={styles.actions}>{[...UPPER_ROWS, ...lastRow].map(renderAction)}</View>
+      <View style={styles.actions}>
+        {isScoreKept
+          ? hasSave && renderAction('save', styles.save)
+          : renderAction('sub', styles.substitute)}
+        {SANCTION_TYPES.concat(isScoreKept ? OTHER_TYPES : []).map((type) => renderAction(type))}
+        {isScoreKept && renderAction('goal', styles.goal)}
+      </View>
     </Sheet>
   );
 }
@@ -158,12 +131,18 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 7 },
   action: {
+    ...layout.box,
+    ...layout.centered,
     width: '32%',
-    minHeight: 68,
+    minHeight: 54,
+    flexDirection: 'row',
     gap: 6,
     paddingVertical: spacing.tiny,
     paddingHorizontal: 2,
   },
+  label: { flexShrink: 1, textAlign: 'center' },
   mainAction: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
-  wideAction: { width: '66%', flexDirection: 'row' },
+  goal: { width: '66%', minHeight: 68 },
+  save: { width: '100%' },
+  substitute: { width: '100%', minHeight: 84 },
 });

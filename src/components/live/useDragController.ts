@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { CourtLayout } from '@/domain/board/courtLayout';
 import { type Drag, type DropTarget, resolveDrop } from '@/domain/board/drop';
@@ -27,8 +28,10 @@ export function useDragController({
   onTouchChange,
 }: DragControllerOptions) {
   const { t } = useLocale();
-  const { runLiveCommand, reportRefusal } = useLiveCommands(matchId);
+  const { reportRefusal } = useActions();
+  const { runLiveCommand } = useLiveCommands(matchId);
   const drag = useSharedValue<Drag | null>(null);
+  const raisedPlayerId = useSharedValue<string | null>(null);
   const sharedTargets = useSharedValue(targets);
   const touches = useRef({
     playerIds: new Set<string>(),
@@ -63,8 +66,8 @@ export function useDragController({
   });
 
   const controller = useMemo<DragController>(
-    () => ({ drag, onTouchChange: handleTouchChange, onDrop: handleDrop }),
-    [drag, handleTouchChange, handleDrop],
+    () => ({ drag, raisedPlayerId, onTouchChange: handleTouchChange, onDrop: handleDrop }),
+    [drag, raisedPlayerId, handleTouchChange, handleDrop],
   );
 
   return {

@@ -9,13 +9,12 @@ import { SingleFieldSheet } from '../ui/SingleFieldSheet';
 interface FormationNameSheetProps {
   title: string;
   formation: Formation;
-  onSaved?(formation: Formation): void;
+  onSave(name: string): void;
 }
 
-/** Saves formation as a custom formation, under the name that the coach enters. */
-export function FormationNameSheet({ title, formation, onSaved }: FormationNameSheetProps) {
+/** Asks for a name that no formation other than formation has. */
+export function FormationNameSheet({ title, formation, onSave }: FormationNameSheetProps) {
   const { t } = useLocale();
-  const { saveFormation, showToast } = useActions();
   const customFormations = useData((state) => state.formations);
   return (
     <SingleFieldSheet
@@ -24,11 +23,16 @@ export function FormationNameSheet({ title, formation, onSaved }: FormationNameS
       label={t('settings.formationName')}
       initialText={formation.name}
       schema={createFormationNameField(formation, customFormations, useDescribeError())}
-      onSave={(name) => {
-        saveFormation({ ...formation, name });
-        onSaved?.({ ...formation, name });
-        showToast({ message: t('live.formationSaved', { name }) });
-      }}
+      onSave={onSave}
     />
   );
+}
+
+export function useSaveFormation(): (formation: Formation) => void {
+  const { t } = useLocale();
+  const { saveFormation, showToast } = useActions();
+  return (formation) => {
+    saveFormation(formation);
+    showToast({ message: t('live.formationSaved', { name: formation.name }) });
+  };
 }

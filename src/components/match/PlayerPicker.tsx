@@ -5,8 +5,6 @@ import { joinParts } from '@/locales/formatters';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { Grid } from '../ui/Grid';
 import { layout } from '../ui/layout';
 import { useCloseAndRun } from '../ui/OverlayHost';
 import { Tappable } from '../ui/Tappable';
@@ -19,41 +17,59 @@ export interface PlayerOption extends Pick<PlayerIdentity, 'name'> {
   onSelect(): void;
 }
 
-/** A grid of players for a sheet. Selecting one closes the sheet. */
-export function PlayerPicker({ title, options }: { title?: string; options: PlayerOption[] }) {
+interface PlayerPickerProps {
+  title?: string;
+  options: PlayerOption[];
+  /** Short names get three columns in place of two. */
+  hasShortNames?: boolean;
+}
+
+/** A grid of players for a sheet, with one view an option. Selecting one closes the sheet. */
+export function PlayerPicker({ title, options, hasShortNames }: PlayerPickerProps) {
   const closeAndRun = useCloseAndRun();
   if (options.length === 0) return null;
   return (
-    <View style={layout.stack}>
+    <View style={styles.grid}>
       {!!title && (
-        <AppText role="heading" variant="smallLabel" color="textSecondary">
+        <AppText role="heading" variant="smallLabel" color="textSecondary" style={styles.title}>
           {title}
         </AppText>
       )}
-      <Grid columnCount={2}>
-        {options.map(({ shirtNumber, name, caption, isDisabled, onSelect }, optionIndex) => (
+      {options.map(({ shirtNumber, name, caption, isDisabled, onSelect }, optionIndex) => {
+        const label = [shirtNumber, name].join(' ').trim();
+        return (
           <Tappable
             key={optionIndex}
             testID={`pick-player-${shirtNumber ?? 'none'}`}
-            label={joinParts([shirtNumber, name].join(' ').trim(), caption)}
+            label={joinParts(label, caption)}
             disabled={isDisabled}
             onPress={() => closeAndRun(onSelect)}
-            style={[layout.box, layout.row, styles.option]}
+            style={[layout.box, styles.option, hasShortNames && styles.narrowOption]}
           >
-            <Badge value={shirtNumber ?? '+'} />
-            <View style={layout.fill}>
-              <AppText variant="label" numberOfLines={1}>
-                {name}
+            <AppText variant="panelTitle" numberOfLines={2} style={layout.centeredText}>
+              {label}
+            </AppText>
+            {!!caption && (
+              <AppText variant="caption" style={layout.centeredText}>
+                {caption}
               </AppText>
-              {!!caption && <AppText variant="caption">{caption}</AppText>}
-            </View>
+            )}
           </Tappable>
-        ))}
-      </Grid>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, minHeight: sizes.control, padding: spacing.tiny },
+  // The negative margin leaves room for the column gaps, which the options' widths do not include.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginRight: -spacing.tiny },
+  title: { width: '100%' },
+  option: {
+    width: '48.5%',
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    padding: spacing.tiny,
+  },
+  narrowOption: { width: '31.8%' },
 });

@@ -5,7 +5,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { type Formation, getFormatLabel } from '@/domain/formations/formation';
 
 import { FormationThumbnail } from '../court/FormationPicker';
-import { FormationNameSheet } from '../match/FormationNameSheet';
+import { FormationNameSheet, useSaveFormation } from '../match/FormationNameSheet';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -16,6 +16,7 @@ import { Panel, PanelHeader } from '../ui/Panel';
 function FormationRow({ formation }: { formation: Formation }) {
   const { t } = useLocale();
   const { openOverlay, deleteFormation } = useActions();
+  const saveFormation = useSaveFormation();
   const { id, name, format, slots } = formation;
 
   const confirmDeletion = () =>
@@ -43,7 +44,11 @@ function FormationRow({ formation }: { formation: Formation }) {
             label={`${t('settings.renameFormation')}: ${name}`}
             onPress={() =>
               openOverlay(
-                <FormationNameSheet title={t('settings.renameFormation')} formation={formation} />,
+                <FormationNameSheet
+                  title={t('settings.renameFormation')}
+                  formation={formation}
+                  onSave={(newName) => saveFormation({ ...formation, name: newName })}
+                />,
               )
             }
           />

@@ -4,9 +4,10 @@ import { fillLineup } from '../match/lineup';
 import { createRange } from '../math';
 import { getBenchPage } from './benchLayout';
 import { getBoardLayout } from './boardLayout';
+import { getCardFontSizes, getNameFontSize } from './cardText';
 import { getSlotRect } from './courtLayout';
 import { getDropTargets, resolveDrop } from './drop';
-import { getCenter, type Point, type Rect, type Size } from './geometry';
+import { getCenter, isOverlapping, type Point, type Size } from './geometry';
 
 const PHONE_SIZE = { width: 390, height: 714 };
 
@@ -25,67 +26,102 @@ const SIZES: Record<string, Size> = {
   desktop: { width: 1920, height: 900 },
 };
 
-function createBoard(size: Size, formation: Formation, playerCount: number, pageIndex = 0) {
+function createBoard(
+  size: Size,
+  formation: Formation,
+  playerCount: number,
+  { pageIndex = 0, isScoreKept = true } = {},
+) {
   const playerIds = createRange(playerCount).map((shirtNumber) => `p${shirtNumber}`);
   const lineup = fillLineup({}, getSlotIds(formation.format), playerIds);
   const benchIds = playerIds.slice(formation.slots.length);
-  const layout = getBoardLayout(
-    size,
-    { ...formation, formationId: formation.id },
-    benchIds.length + 1,
-  );
+  const content = { ...formation, playerCount, benchCellCount: benchIds.length, isScoreKept };
+  const layout = getBoardLayout(size, content);
   const page = getBenchPage(layout.bench, benchIds, pageIndex);
-  return { layout, page, targets: getDropTargets(layout, formation.slots, lineup, page.order) };
+  const targets = getDropTargets(layout, formation.slots, lineup, page.order);
+  return { content, layout, page, targets };
 }
 
-function isOverlapping(first: Rect, second: Rect): boolean {
-  return (
-    first.left < second.left + second.width &&
-    second.left < first.left + first.width &&
-    first.top < second.top + second.height &&
-    second.top < first.top + first.height
-  );
+/** Returns the parts that are too small to touch, outside size, or overlap another. */
+function findInvalidRects(size: Size, formation: Formation, playerCount: number) {
+  const { layout, targets } = createBoard(size, formation, playerCount);
+  const cards = targets.filter(({ playerId }) => playerId).map(({ rect }) => rect);
+  const { scoreboard, controls, courtButtons, toast, changeBar } = layout;
+  const rects = [...cards, scoreboard, controls, courtButtons, toast, changeBar];
+  return rects
+    .filter(
+      (rect) =>
+        Math.min(rect.width, rect.height) < 44 ||
+        Math.min(rect.left, rect.top) < 0 ||
+        rect.left + rect.width > size.width ||
+        rect.top + rect.height > size.height ||
+        rects.some((other) => other !== rect && isOverlapping(rect, other)),
+    )
+    .map((rect) => ({ size, formation: formation.name, playerCount, rect }));
 }
 
 describe('getBoardLayout', () => {
-  it.each(Object.entries(SIZES))('fits every preset with 16 players on a %s', (_name, size) => {
-    for (const formation of FORMATS.flatMap((format) => getFormations(format))) {
-      const { layout, targets, page } = createBoard(size, formation, 16);
-      const cards = targets.filter(({ playerId }) => playerId).map(({ rect }) => rect);
-      const rects = [
-        ...cards,
-        layout.scoreboard,
-        layout.controls,
-        layout.courtButtons,
-        layout.notice,
-      ];
-      const invalidRects = rects.filter(
-        (rect) =>
-          Math.min(rect.width, rect.height) < 44 ||
-          Math.min(rect.left, rect.top) < 0 ||
-          rect.left + rect.width > size.width ||
-          rect.top + rect.height > size.height ||
-          rects.some((other) => other !== rect && isOverlapping(rect, other)),
+  const presets = FORMATS.flatMap((format) => getFormations(format));
+
+  it.each(Object.entries(SIZES))(
+    'fits every preset with up to 16 players on a %s',
+    (_name, size) => {
+      for (const formation of presets) {
+        for (const playerCount of [7, 8, 12, 16]) {
+          expect(findInvalidRects(size, formation, playerCount)).toEqual([]);
+          expect(createBoard(size, formation, playerCount).page.pageCount).toBe(1);
+        }
+      }
+    },
+  );
+
+  it.each([320, 360, 412])('overlaps nothing at width %i and heights from 425 up', (width) => {
+    const invalidRects = createRange(60).flatMap((step) =>
+      presets.flatMap((formation) =>
+        findInvalidRects({ width, height: 418 + 7 * step }, formation, 16),
+      ),
+    );
+    expect(invalidRects).toEqual([]);
+  });
+
+  it.each(Object.entries(SIZES))(
+    'shrinks the cards of closely spaced slots on a %s',
+    (_name, size) => {
+      const formation = getDefaultFormation(6);
+      const slots = formation.slots.map((slot, index) =>
+        slot.isGoalkeeper ? slot : { ...slot, x: index * 0.16 - 0.06, y: 0.6 },
       );
-      expect({ preset: formation.name, invalidRects }).toEqual({
-        preset: formation.name,
-        invalidRects: [],
-      });
-      if (size.height > 300 || formation.format === 6) expect(page.pageCount).toBe(1);
+      expect(findInvalidRects(size, { ...formation, slots }, 12)).toEqual([]);
+    },
+  );
+
+  it('shows a name of eight letters at 13 pt or more on a 390 pt phone with 16 players', () => {
+    for (const formation of presets) {
+      const { court, bench } = createBoard(PHONE_SIZE, formation, 16).layout;
+      for (const { width, height } of [court.cardSize, bench.cardSize]) {
+        const fontSize = getNameFontSize('Mathilde', width, getCardFontSizes(width, height).name);
+        expect(fontSize).toBeGreaterThanOrEqual(13);
+      }
     }
   });
 
-  it('draws larger cards in smaller formats', () => {
-    const widths = FORMATS.map(
-      (format) =>
-        createBoard(PHONE_SIZE, getDefaultFormation(format), 10).layout.court.cardSize.width,
+  it('gives the cards more height when no score is kept', () => {
+    const getCardHeight = (isScoreKept: boolean) =>
+      createBoard(PHONE_SIZE, getDefaultFormation(6), 16, { isScoreKept }).layout.court.cardSize
+        .height;
+    expect(getCardHeight(false)).toBeGreaterThan(getCardHeight(true));
+  });
+
+  it('keeps the court as it is when a player is taken off', () => {
+    const { content, layout } = createBoard(PHONE_SIZE, getDefaultFormation(6), 13);
+    expect(getBoardLayout(PHONE_SIZE, { ...content, benchCellCount: 7 }).court).toEqual(
+      layout.court,
     );
-    expect(widths).toEqual([56, 63, 69, 73]);
   });
 
   it('pages a bench that does not fit, and shows each player on exactly one page', () => {
     const getPage = (pageIndex: number) =>
-      createBoard(SIZES['small phone']!, getDefaultFormation(6), 40, pageIndex).page;
+      createBoard(SIZES['small phone']!, getDefaultFormation(6), 40, { pageIndex }).page;
     expect(getPage(0).pageCount).toBe(3);
     expect([0, 1, 2].flatMap((pageIndex) => getPage(pageIndex).order)).toEqual(
       createRange(33).map((offset) => `p${7 + offset}`),
@@ -103,8 +139,8 @@ describe('resolveDrop', () => {
     targets.find((target) => target.playerId === playerId)!.rect;
   const getPoint = (playerId: string) => getCenter(getRect(playerId));
   const { rect: court } = layout.court;
-  const freeCourt = { x: court.left + court.width * 0.75, y: court.top + court.height * 0.25 };
-  const freeBench = { x: court.width, y: getPoint('p8').y };
+  const freeCourt = { x: court.left + court.width * 0.75, y: court.top + court.height * 0.4 };
+  const freeBench = { x: getPoint('p9').x, y: layout.bench.rect.top + 8 };
   const dropCard = (playerId: string, pointer: Point, dropTargets = targets) =>
     resolveDrop(dropTargets, { playerId, pointer, cardCenter: pointer }, layout.court);
   const createMove = (playerId: string, slotId: string | null) => ({
@@ -138,16 +174,41 @@ describe('resolveDrop', () => {
     [
       'court card on free court',
       dropCard('p3', freeCourt),
-      { type: 'moveSlot', slotId: 'field2', x: 0.75, y: expect.closeTo(0.25) },
+      { type: 'moveSlot', slotId: 'field2', x: expect.closeTo(0.75), y: expect.closeTo(0.4, 1) },
     ],
     ['card on the controls', dropCard('p3', getCenter(layout.controls)), null],
   ])('resolves a %s', (_name, result, expectedResult) => {
     expect(result).toEqual(expectedResult);
   });
 
+  it('takes a player off when the pointer is in the drop zone and the card on a bench card', () => {
+    const drag = { playerId: 'p3', pointer: freeBench, cardCenter: getPoint('p9') };
+    expect(resolveDrop(targets, drag, layout.court)).toEqual(createMove('p3', null));
+  });
+
+  it('ignores a drag of less than half a card, even with the pointer on the next card', () => {
+    const { x, y } = getPoint('p4');
+    const { width, height } = getRect('p4');
+    const drag = {
+      playerId: 'p4',
+      pointer: { x: x + width / 2 + 12, y },
+      cardCenter: { x: x + 12, y },
+    };
+    expect(resolveDrop(targets, drag, layout.court)).toBeNull();
+    expect(dropCard('p4', { x, y: y - height / 2 + 1 })).toBeNull();
+    expect(dropCard('p4', { x, y: y - height / 2 })).toMatchObject({ type: 'moveSlot' });
+  });
+
+  it('keeps a card that is released on the toast below it', () => {
+    const position = dropCard('p4', getCenter(layout.toast)) as Point;
+    expect(getSlotRect(layout.court, position).top).toBeGreaterThanOrEqual(
+      layout.toast.top + layout.toast.height,
+    );
+  });
+
   it('moves a slot clear of a card that it would partly cover', () => {
     const { x, y } = getPoint('p4');
-    const position = dropCard('p2', { x, y: y - 40 }) as Point;
+    const position = dropCard('p2', { x, y: y - getRect('p4').height * 0.7 }) as Point;
     expect(position).toMatchObject({ type: 'moveSlot' });
     expect(isOverlapping(getSlotRect(layout.court, position), getRect('p4'))).toBe(false);
   });

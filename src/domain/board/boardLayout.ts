@@ -1,23 +1,41 @@
 import { clamp } from '../math';
-import { type BenchLayout, findBenchGrid, getBenchLayout } from './benchLayout';
+import { type BenchLayout, getBenchHeight, getBenchLayout, getBenchRowCount } from './benchLayout';
+import { type HeightRange, splitColumn, sumHeights } from './column';
 import {
+  type CourtFormation,
   type CourtLayout,
-  type FormationRef,
-  getCourtLayout,
-  getMinCourtHeight,
-  getPreferredCourtHeight,
+  getCourtHeight,
+  fitCourtLayout,
+  getMaxCardSize,
 } from './courtLayout';
-import type { Rect, Size } from './geometry';
+import { MAX_CARD_WIDTH, MIN_CARD_SIDE, type Rect, type Size } from './geometry';
 
 const MARGIN = 8;
-const STRIP_INSET = 4;
+const STRIP_INSET = 2;
+const BUTTONS_HEIGHT = 44;
+const NOTICE_HEIGHT = 46;
 /** The top of the court holds two strips: the court's buttons, then the notice or toast. */
-const STRIP_HEIGHT = 46;
-const CONTROLS_HEIGHT = STRIP_INSET + STRIP_HEIGHT + 2;
-const CLEAR_HEIGHT = CONTROLS_HEIGHT + STRIP_HEIGHT + 2;
-const MIN_GOAL_DEPTH = 8;
-const MIN_TABLET_WIDTH = 600;
-const MIN_LANDSCAPE_WIDTH = 560;
+const STRIPS_HEIGHT = BUTTONS_HEIGHT + NOTICE_HEIGHT + 2 * STRIP_INSET;
+const MIN_COURT_HEIGHT = getCourtHeight(MIN_CARD_SIDE, STRIPS_HEIGHT);
+const MIN_SIDE_COLUMN_WIDTH = 288;
+const MIN_TWO_COLUMN_WIDTH = 560;
+const MIN_PORTRAIT_TWO_COLUMN_WIDTH = 660;
+
+/** The parts below the bench, from the top. */
+const FOOTER_RANGES = {
+  benchGap: [2, 8, 12],
+  changeBar: [46, 92, 96],
+  changeBarGap: [3, 8, 12],
+  controls: [44, 56, 76],
+  bottomMargin: [3, MARGIN, 12],
+} as const;
+
+export interface BoardContent extends CourtFormation {
+  /** The number of players who are present. */
+  playerCount: number;
+  benchCellCount: number;
+  isScoreKept: boolean;
+}
 
 export interface BoardLayout {
   scoreboard: Rect;
@@ -25,132 +43,122 @@ export interface BoardLayout {
   /** The height of the goal, which is drawn below the court. */
   goalDepth: number;
   courtButtons: Rect;
-  notice: Rect;
+  /** Absent on a court that is too short for it; the toast then covers changeBar. */
+  notice?: Rect;
+  toast: Rect;
   bench: BenchLayout;
+  /** Where a court card is released to leave its slot empty. */
+  dropZone: Rect;
+  changeBar: Rect;
   controls: Rect;
-  /** The space that remains below the court on a portrait tablet. */
+  /** The space that remains below the court when the bench is beside it. */
   recentEvents?: Rect;
 }
 
-type Regions = Pick<BoardLayout, 'scoreboard' | 'goalDepth' | 'controls' | 'recentEvents'> &
+type Regions = Omit<BoardLayout, 'court' | 'bench' | 'courtButtons' | 'notice' | 'toast'> &
   Record<'court' | 'bench', Rect>;
 
-/** Splits column, from the top, into the scoreboard, a flexible middle and the controls. */
-function splitColumn(column: Rect, scoreboardHeight: number, controlsHeight: number) {
-  const middleTop = column.top + Math.round(scoreboardHeight);
-  const controlsTop = column.top + column.height - Math.round(controlsHeight) - MARGIN;
-  return {
-    scoreboard: { ...column, height: middleTop - column.top },
-    middle: { ...column, top: middleTop, height: controlsTop - middleTop - STRIP_INSET },
-    controls: { ...column, top: controlsTop, height: Math.round(controlsHeight) },
-  };
+function getScoreboardRange({ isScoreKept }: BoardContent): HeightRange {
+  return isScoreKept ? [60, 80, 96] : [60, 62, 68];
 }
 
-function getPhoneRegions(
-  { width, height }: Size,
-  formation: FormationRef,
-  benchCellCount: number,
-): Regions {
+function getOneColumnRegions({ width, height }: Size, content: BoardContent): Regions {
   const column = { left: MARGIN, top: 0, width: width - 2 * MARGIN, height };
-  const { scoreboard, middle, controls } = splitColumn(
-    column,
-    clamp(height * 0.11, 62, 84),
-    clamp(height * 0.082, 48, 64),
-  );
-  const getBenchHeight = (courtHeight: number) => middle.height - courtHeight - MIN_GOAL_DEPTH;
-  const benchGrid = findBenchGrid(
-    {
-      width: middle.width,
-      height: getBenchHeight(getPreferredCourtHeight(middle.width, formation.format, CLEAR_HEIGHT)),
-    },
-    benchCellCount,
-    getCourtLayout(middle, formation, CLEAR_HEIGHT, CONTROLS_HEIGHT).cardSize.width,
-  );
-  const spareHeight = middle.height - benchGrid.height;
-  const courtHeight = Math.ceil(
-    clamp(spareHeight - MIN_GOAL_DEPTH, getMinCourtHeight(CLEAR_HEIGHT), middle.width),
-  );
-  const goalDepth = clamp(spareHeight - courtHeight, MIN_GOAL_DEPTH, 2 * MIN_GOAL_DEPTH);
-  const benchOffset = courtHeight + goalDepth;
-  return {
-    scoreboard,
-    controls,
-    goalDepth,
-    court: { ...middle, height: courtHeight },
-    bench: { ...middle, top: middle.top + benchOffset, height: middle.height - benchOffset },
-  };
+  const cardHeight = getMaxCardSize(column.width, content.format).height;
+  const courtHeight = Math.max(column.width, getCourtHeight(cardHeight, STRIPS_HEIGHT));
+  const getRanges = (rowCount: number, minCourtHeight = MIN_COURT_HEIGHT) =>
+    ({
+      scoreboard: getScoreboardRange(content),
+      court: [minCourtHeight, courtHeight, courtHeight],
+      goal: [4, 12, 18],
+      bench: [
+        getBenchHeight(rowCount, MIN_CARD_SIDE),
+        getBenchHeight(rowCount, cardHeight),
+        getBenchHeight(rowCount + 1, cardHeight * 1.2),
+      ],
+      ...FOOTER_RANGES,
+    }) as const;
+  const substituteCount = content.playerCount - content.slots.length;
+  let rowCount = getBenchRowCount(column.width, substituteCount, content.benchCellCount);
+  const getOverflow = () => Math.max(0, sumHeights(getRanges(rowCount), 0) - height);
+  // The court gives up its notice before the bench gives up its second row.
+  while (rowCount > 1 && getOverflow() > (rowCount === 2 ? NOTICE_HEIGHT : 0)) rowCount -= 1;
+  const ranges = getRanges(rowCount, MIN_COURT_HEIGHT - getOverflow());
+  const { goal, ...rects } = splitColumn(column, ranges);
+  const dropZone = { ...goal, height: goal.height + rects.bench.height };
+  return { ...rects, goalDepth: goal.height, dropZone };
 }
 
-function getLandscapeRegions({ width, height }: Size): Regions {
-  const goalDepth = Math.round(clamp(height * 0.03, MIN_GOAL_DEPTH, 24));
-  const maxCourtHeight = height - goalDepth - MARGIN - STRIP_INSET;
+function getTwoColumnRegions({ width, height }: Size, content: BoardContent): Regions {
+  const isPortrait = height > width;
+  const scoreboardRange = getScoreboardRange(content);
+  // In portrait the scoreboard spans both columns.
+  const top = isPortrait ? scoreboardRange[2] + 4 * MARGIN : 0;
+  const courtTop = Math.max(top, MARGIN);
+  const goalDepth = Math.round(clamp(height * 0.025, 6, 24));
+  const maxCourtHeight = height - courtTop - goalDepth - STRIP_INSET;
   const courtWidth = Math.floor(
-    Math.min(width - Math.max(288, width * 0.34) - 3 * MARGIN, maxCourtHeight * 1.2),
-  );
-  const left = courtWidth + 2 * MARGIN;
-  const column = { left, top: 0, width: width - left - MARGIN, height };
-  const { scoreboard, middle, controls } = splitColumn(
-    column,
-    clamp(height * 0.14, 62, 100),
-    clamp(height * 0.11, 48, 80),
+    Math.min(
+      width - Math.max(MIN_SIDE_COLUMN_WIDTH, width * 0.35) - 3 * MARGIN,
+      maxCourtHeight * 1.2,
+    ),
   );
   const court = {
     left: MARGIN,
-    top: MARGIN,
+    top: courtTop,
     width: courtWidth,
     height: Math.min(courtWidth, maxCourtHeight),
   };
-  return { scoreboard, controls, goalDepth, court, bench: middle };
-}
-
-function getPortraitTabletRegions({ width, height }: Size): Regions {
-  const margin = 2 * MARGIN;
-  const goalDepth = 3 * MIN_GOAL_DEPTH;
-  const courtWidth = Math.round(width * 0.66);
-  const left = courtWidth + 2 * margin;
-  const column = { left, top: 0, width: width - left - margin, height: height - MARGIN };
-  const { scoreboard, middle, controls } = splitColumn(
-    column,
-    Math.min(height * 0.14, 128),
-    clamp(height * 0.24, 156, 232),
+  const left = courtWidth + 2 * MARGIN;
+  const rects = splitColumn(
+    { left, top, width: width - left - MARGIN, height: height - top },
+    {
+      scoreboard: isPortrait ? [0, 0, 0] : scoreboardRange,
+      bench: [getBenchHeight(2, MIN_CARD_SIDE), getBenchHeight(3, 2 * MIN_CARD_SIDE), height],
+      ...FOOTER_RANGES,
+      // In portrait the controls are stacked.
+      controls: isPortrait ? [156, 180, 240] : FOOTER_RANGES.controls,
+    },
   );
-  const courtHeight = Math.min(courtWidth, height - middle.top - goalDepth - margin);
-  const court = { left: margin, top: middle.top, width: courtWidth, height: courtHeight };
-  const eventsTop = court.top + court.height + goalDepth + margin;
+  const eventsTop = court.top + court.height + goalDepth + MARGIN;
+  const eventsHeight = rects.bottomMargin.top - eventsTop;
   return {
-    scoreboard: { ...scoreboard, left: margin, width: width - 2 * margin },
-    controls,
-    goalDepth,
+    ...rects,
+    scoreboard: isPortrait
+      ? { left: MARGIN, top: 0, width: width - 2 * MARGIN, height: top }
+      : rects.scoreboard,
     court,
-    bench: middle,
-    recentEvents: { ...court, top: eventsTop, height: Math.max(0, height - eventsTop - margin) },
+    goalDepth,
+    dropZone: rects.bench,
+    recentEvents: eventsHeight > 0 ? { ...court, top: eventsTop, height: eventsHeight } : undefined,
   };
 }
 
-/** Positions everything on Live Match within size, so that nothing scrolls. */
-export function getBoardLayout(
-  size: Size,
-  formation: FormationRef,
-  benchCellCount: number,
-): BoardLayout {
-  const getPortraitRegions =
-    size.width >= MIN_TABLET_WIDTH ? getPortraitTabletRegions : getPhoneRegions;
-  const isLandscape = size.width > size.height && size.width >= MIN_LANDSCAPE_WIDTH;
-  const regions = isLandscape
-    ? getLandscapeRegions(size)
-    : getPortraitRegions(size, formation, benchCellCount);
-  const court = getCourtLayout(regions.court, formation, CLEAR_HEIGHT, CONTROLS_HEIGHT);
-  const getStrip = (offset: number) => ({
-    left: court.rect.left + STRIP_INSET,
-    top: court.rect.top + offset,
-    width: court.rect.width - 2 * STRIP_INSET,
-    height: STRIP_HEIGHT,
-  });
+/** Positions everything on Live Match within size. */
+export function getBoardLayout(size: Size, content: BoardContent): BoardLayout {
+  const hasTwoColumns =
+    size.width >= (size.height > size.width ? MIN_PORTRAIT_TWO_COLUMN_WIDTH : MIN_TWO_COLUMN_WIDTH);
+  const regions = (hasTwoColumns ? getTwoColumnRegions : getOneColumnRegions)(size, content);
+  const { left, top, width, height } = regions.court;
+  const inset = height < width ? STRIP_INSET : 3 * STRIP_INSET;
+  const courtButtons = {
+    left: left + inset,
+    top: top + inset,
+    width: width - 2 * inset,
+    height: BUTTONS_HEIGHT,
+  };
+  const noticeOffset = BUTTONS_HEIGHT + 2 * inset;
+  const notice =
+    height >= MIN_COURT_HEIGHT
+      ? { ...courtButtons, top: top + noticeOffset, height: NOTICE_HEIGHT }
+      : undefined;
+  const maxBenchCardWidth = Math.min(MAX_CARD_WIDTH, width * 0.29);
   return {
     ...regions,
-    court,
-    courtButtons: getStrip(STRIP_INSET),
-    notice: getStrip(CONTROLS_HEIGHT),
-    bench: getBenchLayout(regions.bench, benchCellCount, court.cardSize.width),
+    court: fitCourtLayout(regions.court, content, noticeOffset + (notice?.height ?? 0)),
+    courtButtons,
+    notice,
+    toast: notice ?? regions.changeBar,
+    bench: getBenchLayout(regions.bench, content.benchCellCount, maxBenchCardWidth),
   };
 }

@@ -5,10 +5,17 @@ import type { Lineup } from '../match/match';
 import { getBenchCellRect } from './benchLayout';
 import type { BoardLayout } from './boardLayout';
 import { type CourtLayout, getSlotPosition, getSlotRect } from './courtLayout';
-import { containsPoint, getCenter, type Point, type Rect } from './geometry';
+import {
+  containsPoint,
+  getCenter,
+  getDistance,
+  isOverlapping,
+  type Point,
+  type Rect,
+} from './geometry';
 
 const CARD_HIT_MARGIN = 3;
-const MIN_CARD_DISTANCE = 2;
+const MIN_CARD_GAP = 2;
 
 export interface DropTarget {
   /** A "slot" is empty or holds a court card; "court" and "bench" are the free areas. */
@@ -26,7 +33,7 @@ export interface Drag {
 }
 
 export function getDropTargets(
-  { court, bench }: BoardLayout,
+  { court, bench, dropZone }: BoardLayout,
   slots: readonly Slot[],
   lineup: Lineup,
   benchOrder: BenchOrder,
@@ -42,7 +49,7 @@ export function getDropTargets(
       playerId ? [{ kind: 'benchCard', rect: getBenchCellRect(bench, cellIndex), playerId }] : [],
     ),
     { kind: 'court', rect: court.rect },
-    { kind: 'bench', rect: bench.rect },
+    { kind: 'bench', rect: dropZone },
   ];
 }
 
@@ -54,35 +61,63 @@ export function findSourceSlotId(
   return targets.find((target) => target.playerId === playerId)?.slotId;
 }
 
+/** True once the card is half its size or more from rect; a shorter drag is an imprecise tap. */
+function hasLeftOrigin(rect: Rect, { x, y }: Point): boolean {
+  'worklet';
+  const origin = getCenter(rect);
+  return Math.hypot((x - origin.x) / rect.width, (y - origin.y) / rect.height) >= 0.5;
+}
+
 /** Returns what releasing drag would act on, or undefined if the card would return. */
 export function findDropTarget(targets: readonly DropTarget[], drag: Drag): DropTarget | undefined {
   'worklet';
+  const source = targets.find((target) => target.playerId === drag.playerId);
+  if (!source || !hasLeftOrigin(source.rect, drag.cardCenter)) return undefined;
   const isArea = (target: DropTarget) => target.kind === 'court' || target.kind === 'bench';
-  const cards = targets.filter((target) => !isArea(target) && target.playerId !== drag.playerId);
+  const cards = targets.filter((target) => !isArea(target) && target !== source);
+  const area = targets.find(
+    (target) => isArea(target) && containsPoint(target.rect, drag.pointer, 0),
+  );
+  // In the drop zone only the pointer counts, since the card also covers the bench cards there.
   const hit =
     cards.find(({ rect }) => containsPoint(rect, drag.pointer, CARD_HIT_MARGIN)) ??
-    cards.find(({ rect }) => containsPoint(rect, drag.cardCenter, 0)) ??
-    targets.find((target) => isArea(target) && containsPoint(target.rect, drag.pointer, 0));
-  if (findSourceSlotId(targets, drag.playerId) || hit?.kind === 'slot') return hit;
+    (area?.kind === 'bench'
+      ? area
+      : (cards.find(({ rect }) => containsPoint(rect, drag.cardCenter, 0)) ?? area));
+  if (source.slotId || hit?.kind === 'slot') return hit;
   if (hit?.kind !== 'court') return undefined;
-  const getDistance = ({ rect }: DropTarget) =>
-    Math.hypot(getCenter(rect).x - drag.pointer.x, getCenter(rect).y - drag.pointer.y);
+  const getPointerDistance = ({ rect }: DropTarget) => getDistance(getCenter(rect), drag.pointer);
   const emptySlots = cards.filter((target) => !target.playerId);
-  return emptySlots.sort((left, right) => getDistance(left) - getDistance(right))[0] ?? hit;
+  return (
+    emptySlots.sort((left, right) => getPointerDistance(left) - getPointerDistance(right))[0] ?? hit
+  );
 }
 
-/** Moves the dragged card's centre by the shortest distance out of each slot that it overlaps. */
-function resolveOverlaps(targets: readonly DropTarget[], drag: Drag): Point {
-  const otherSlots = targets.filter(({ slotId, playerId }) => slotId && playerId !== drag.playerId);
-  return otherSlots.reduce(({ x, y }, { rect }) => {
-    const center = getCenter(rect);
-    const overlapX = rect.width + MIN_CARD_DISTANCE - Math.abs(x - center.x);
-    const overlapY = rect.height + MIN_CARD_DISTANCE - Math.abs(y - center.y);
-    if (overlapX <= 0 || overlapY <= 0) return { x, y };
-    return overlapX < overlapY
-      ? { x: x + (x < center.x ? -overlapX : overlapX), y }
-      : { x, y: y + (y < center.y ? -overlapY : overlapY) };
-  }, drag.cardCenter);
+/** Returns the slot position nearest to the dragged card at which it overlaps no other slot. */
+function findFreePosition(
+  targets: readonly DropTarget[],
+  { playerId, cardCenter }: Drag,
+  court: CourtLayout,
+): Point | null {
+  const otherRects = targets
+    .filter((target) => target.slotId && target.playerId !== playerId)
+    .map(({ rect }) => rect);
+  const getCandidates = (axis: keyof Point, cardSide: number) => [
+    cardCenter[axis],
+    ...otherRects.flatMap((rect) =>
+      [-1, 1].map((sign) => getCenter(rect)[axis] + sign * (cardSide + MIN_CARD_GAP)),
+    ),
+  ];
+  const [center] = getCandidates('x', court.cardSize.width)
+    .flatMap((x) =>
+      getCandidates('y', court.cardSize.height).map((y) =>
+        getSlotRect(court, getSlotPosition(court, { x, y })),
+      ),
+    )
+    .filter((rect) => !otherRects.some((other) => isOverlapping(rect, other)))
+    .map(getCenter)
+    .sort((left, right) => getDistance(left, cardCenter) - getDistance(right, cardCenter));
+  return center ? getSlotPosition(court, center) : null;
 }
 
 /** Returns the command for releasing drag, "courtFull" if it is refused, or null for no effect. */
@@ -99,5 +134,6 @@ export function resolveDrop(
   }
   if (!slotId) return 'courtFull';
   if (target.playerId) return { type: 'movePlayer', playerId: target.playerId, slotId };
-  return { type: 'moveSlot', slotId, ...getSlotPosition(court, resolveOverlaps(targets, drag)) };
+  const position = findFreePosition(targets, drag, court);
+  return position && { type: 'moveSlot', slotId, ...position };
 }

@@ -15,12 +15,10 @@ export interface Rect extends Size {
   top: number;
 }
 
-export const MIN_CARD_WIDTH = 44;
-export const CARD_ASPECT_RATIO = 1.08;
-
-export function getCardSize(width: number): Size {
-  return { width: Math.floor(width), height: Math.floor(width * CARD_ASPECT_RATIO) };
-}
+export const MIN_CARD_SIDE = 44;
+export const MAX_CARD_WIDTH = 144;
+/** The limit on a card's height divided by its width. */
+export const MAX_CARD_ASPECT_RATIO = 1.18;
 
 export function getCenter(rect: Rect): Point {
   'worklet';
@@ -33,5 +31,19 @@ export function containsPoint(rect: Rect, point: Point, margin: number): boolean
   return (
     Math.abs(point.x - center.x) <= rect.width / 2 + margin &&
     Math.abs(point.y - center.y) <= rect.height / 2 + margin
+  );
+}
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function isOverlapping(first: Rect, second: Rect): boolean {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
   );
 }

@@ -14,19 +14,19 @@ const GOALKEEPER_POSITION: Position = [0, 2];
 // prettier-ignore
 const PRESET_POSITIONS: Record<Format, Record<string, Position[]>> = {
   6: {
-    '6-0': [[8.2, 3.6], [4.95, 6.6], [1.65, 7.6]],
-    '5-1': [[7.9, 4.2], [4.3, 7], [0, 7.6], [0, 12]],
+    '6-0': [[8.1, 2.6], [5.7, 7], [1.9, 7.6]],
+    '5-1': [[8, 4.2], [4, 7], [0, 7.6], [0, 12]],
     '4-2': [[7.4, 4.8], [2.4, 7.6], [4, 12]],
     '3-2-1': [[7.3, 5], [0, 7.6], [4, 9.8], [0, 12]],
     '3-3': [[6.2, 6], [0, 7.6], [5.8, 11], [0, 12]],
     '2-4': [[3, 7.4], [7.6, 9.6], [2.6, 12]],
-    '1-5': [[0, 7.6], [8, 9], [4.3, 11.4], [0, 12]],
+    '1-5': [[0, 7.6], [8, 9], [4, 11.4], [0, 12]],
   },
   5: {
-    '5-0': [[7.9, 4.2], [4.1, 7.1], [0, 7.7]],
+    '5-0': [[8, 4.2], [4, 7.1], [0, 7.7]],
     '4-1': [[7.3, 5], [2.6, 7.6], [0, 12]],
     '3-2': [[6.4, 5.8], [0, 7.6], [3.9, 11.8]],
-    '2-3': [[3.2, 7.3], [7, 10.6], [0, 12]],
+    '2-3': [[3, 7.4], [7, 10.6], [0, 12]],
   },
   4: {
     '4-0': [[7.3, 5.2], [2.6, 7.9]],
@@ -66,14 +66,6 @@ export function getFormations(
     createPreset(format, name, positions),
   );
   return [...presets, ...customFormations.filter((formation) => formation.format === format)];
-}
-
-/** Returns how far from the goal line a preset reaches; the maximum for any other formationId. */
-export function getPresetDepthM(format: Format, formationId: string): number {
-  const preset = getFormations(format).find(({ id }) => id === formationId);
-  return preset
-    ? (1 - Math.min(...preset.slots.map(({ y }) => y))) * COURT_SIZE_M
-    : MAX_PRESET_DEPTH_M;
 }
 
 export function getDefaultFormation(format: Format): Formation {

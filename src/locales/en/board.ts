@@ -4,6 +4,7 @@ export const board = {
   goesOffNext: 'Goes off next',
   suspensionCount_one: '{{count}} suspension',
   suspensionCount_other: '{{count}} suspensions',
+  suspended: 'Suspended',
   whoStarts: 'Who starts instead?',
   whoStarted: 'Who started instead?',
   playerAbsent: '{{player}} is not here yet',

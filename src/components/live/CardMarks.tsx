@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+
+import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
+import { type ColorName, colors } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+
+export interface CardStatus {
+  goalCount: number;
+  penaltyCard: 'yellow' | 'red' | null;
+  suspensionCount: number;
+  isSuspended: boolean;
+}
+
+interface CardMarksProps extends MatchProps {
+  shirtNumber: number;
+  fontSize: number;
+  status: CardStatus;
+  direction: 'on' | 'off' | null;
+  owedMinutes: number;
+}
+
+/** Draws at most one mark in each corner of a card, so that none covers the name. */
+export function CardMarks({
+  matchId,
+  shirtNumber,
+  fontSize,
+  status,
+  direction,
+  owedMinutes,
+}: CardMarksProps) {
+  const suspensionMinutes = useMatchValue(matchId, (match) => match.suspensionSec / 60);
+  const { goalCount, penaltyCard, suspensionCount } = status;
+  const side = fontSize + 2;
+  const markSize = {
+    minWidth: side,
+    height: side,
+    lineHeight: side,
+    fontSize: Math.max(9, Math.round(fontSize * 0.8)),
+  };
+  const suspensions =
+    suspensionCount > 0 &&
+    `${suspensionCount > 1 ? `${suspensionCount}×` : ''}${suspensionMinutes}′`;
+
+  const renderMark = (
+    name: string,
+    text: ReactNode,
+    style: StyleProp<TextStyle>,
+    background: ColorName,
+  ) => (
+    <AppText
+      testID={`${name}-${shirtNumber}`}
+      variant="title"
+      color={background === 'warningSurface' ? 'warning' : 'background'}
+      allowFontScaling={false}
+      style={[styles.mark, markSize, style, { backgroundColor: colors[background] }]}
+    >
+      {text}
+    </AppText>
+  );
+
+  return (
+    <>
+      {direction === 'on' && renderMark('change-on', '↑', styles.topLeft, 'accent')}
+      {direction === 'off' && renderMark('change-off', '↓', styles.topLeft, 'textPrimary')}
+      {owedMinutes > 0 && renderMark('owed', `−${owedMinutes}′`, styles.topRight, 'warning')}
+      {goalCount > 0 &&
+        renderMark(
+          'goals',
+          goalCount,
+          owedMinutes > 0 ? styles.bottomRight : styles.topRight,
+          'accent',
+        )}
+      {penaltyCard
+        ? renderMark(
+            `${penaltyCard}-card`,
+            suspensions,
+            [styles.bottomLeft, { minWidth: side * 0.72 }],
+            `${penaltyCard}Card`,
+          )
+        : suspensions &&
+          renderMark('suspensions', suspensions, styles.bottomLeft, 'warningSurface')}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    position: 'absolute',
+    paddingHorizontal: 1,
+    textAlign: 'center',
+    fontVariant: ['proportional-nums'],
+  },
+  topLeft: { left: -2, top: -3 },
+  topRight: { right: -2, top: -3 },
+  bottomLeft: { left: -3, bottom: 0, letterSpacing: -0.8 },
+  bottomRight: { right: -2, bottom: 0 },
+});
