@@ -247,6 +247,27 @@ test('a team that keeps no score sees playing time and no zeros', async ({ app }
   });
 });
 
+test('Stats uses hours for every time once one is long, and limits a clock left running', async ({
+  app,
+}) => {
+  const longMatch = createStartedMatch(
+    [
+      [600, createMoveCommand('p8', 'field6')],
+      [2400, { type: 'endMatch' }],
+    ],
+    { halfLengthSec: 2400 },
+  );
+  const matches = [
+    createStartedMatch(),
+    ...['m2', 'm3', 'm4', 'm5'].map((id) => ({ ...longMatch, id })),
+  ];
+  await app.launchApp({ data: { matches }, nowMs: toEpochMs(99_600) });
+  await app.tap('tab-stats');
+  await app.expectCells('stats-row-1', { court: '3:00 h', bench: '0:00 h' });
+  await app.tap('stats-row-7');
+  await app.expectTexts({ 'played-minutes': '60 min' });
+});
+
 test('deleting a match removes the toast whose buttons act on it', async ({ app }) => {
   await app.launchMatch(createStartedMatch());
   await app.tap('own-score', 'match-menu', 'delete-match', 'dialog-confirm');

@@ -112,6 +112,7 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
           <HeaderRow
             tableLayout={tableLayout}
             pinnedStyle={pinnedStyle}
+            cellCount={completeRowCount > 0 ? columnKeys.length : initialCellCount}
             sort={sort}
             onSort={changeSort}
           />

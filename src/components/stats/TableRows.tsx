@@ -24,6 +24,8 @@ export interface Sort {
 
 interface RowProps {
   tableLayout: TableLayout;
+  /** The number of leading columns that are rendered. */
+  cellCount: number;
   /** Cancels the table's horizontal scroll offset. */
   pinnedStyle: AnimatedStyle<ViewStyle>;
 }
@@ -33,8 +35,15 @@ function getNextDirection(sort: Sort, key: Sort['key']): SortDirection {
   return key === 'number' || key === 'player' ? 'ascending' : 'descending';
 }
 
+/** Takes the width of the columns that are not rendered yet. */
+function renderSpacer({ columns }: TableLayout, cellCount: number) {
+  const width = sumValues(columns.slice(cellCount).map((column) => column.width));
+  return width > 0 && <View style={{ width }} />;
+}
+
 export function HeaderRow({
   tableLayout,
+  cellCount,
   pinnedStyle,
   sort,
   onSort,
@@ -72,9 +81,10 @@ export function HeaderRow({
         {renderCell('number', t('stats.shirtNumber'), [styles.numberHeader], '#')}
         {renderCell('player', t('common.player'), [layout.fill])}
       </Animated.View>
-      {tableLayout.columns.map(({ key, title, width }) =>
-        renderCell(key, title, [styles.valueCell, { width }]),
-      )}
+      {tableLayout.columns
+        .slice(0, cellCount)
+        .map(({ key, title, width }) => renderCell(key, title, [styles.valueCell, { width }]))}
+      {renderSpacer(tableLayout, cellCount)}
     </View>
   );
 }
@@ -82,9 +92,8 @@ export function HeaderRow({
 interface BodyRowProps extends RowProps {
   testID: string;
   stats: PlayerStats;
-  /** One text per column, of which the first cellCount are rendered. */
+  /** One text per column. */
   texts: string[];
-  cellCount: number;
 }
 
 export function BodyRow({
@@ -136,9 +145,7 @@ export function BodyRow({
           {texts[columnIndex]}
         </Text>
       ))}
-      {cellCount < columns.length && (
-        <View style={{ width: sumValues(columns.slice(cellCount).map(({ width }) => width)) }} />
-      )}
+      {renderSpacer(tableLayout, cellCount)}
     </Tappable>
   );
 }
