@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { EditButtons } from '@/components/timeline/EditButtons';
 import { EventFields } from '@/components/timeline/EventFields';
@@ -55,7 +56,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         <EditButtons
           events={event ? [event] : []}
           onDelete={submitCommand}
-          onSave={handleSubmit(submitCommand)}
+          // The keyboard would cover the error of a lower field.
+          onSave={handleSubmit(submitCommand, () => Keyboard.dismiss())}
         />
       }
     >

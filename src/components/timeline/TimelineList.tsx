@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
@@ -10,6 +10,7 @@ import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { joinParts } from '@/locales/formatters';
 import { getHalfLabel, getPhaseLabel } from '@/locales/matchLabels';
 import { colors, sizes, spacing } from '@/theme';
@@ -24,6 +25,8 @@ import { List } from '../ui/List';
 import { PanelHeader } from '../ui/Panel';
 import { Tappable } from '../ui/Tappable';
 import { EventRow, SubstitutionGroupRow } from './EventRow';
+
+const INCREMENTAL_ROW_COUNT = 24;
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
@@ -82,8 +85,8 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
   const navigation = useAppNavigation();
   const rows = getTimelineRows(match, replay, { order, expandedKeys, isReview });
 
-  // Below a header the rows start off screen, so they follow the first frame.
-  const areRowsVisible = useDeferredValue(true, !header);
+  // Below a header the rows start off screen, so they mount a few at a time.
+  const rowCount = useIncrementalCount(header ? INCREMENTAL_ROW_COUNT : 0, 2);
 
   function toggleGroup(key: string): void {
     setExpandedKeys((keys) =>
@@ -139,7 +142,7 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
   return (
     <List
       testID="timeline"
-      data={areRowsVisible ? rows : null}
+      data={header && rowCount < INCREMENTAL_ROW_COUNT ? rows.slice(0, rowCount) : rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}

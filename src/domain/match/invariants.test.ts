@@ -18,7 +18,7 @@ import { type Match, MATCH_STATES, matchSchema } from './match';
 import { findPlayerState, replayMatch } from './replay';
 import { hasClockCommand } from './undo';
 
-const RUN_COUNT = 25;
+const RUN_COUNT = 30;
 
 function assertScenarios(check: (run: ReturnType<typeof runScenario>) => void) {
   fc.assert(

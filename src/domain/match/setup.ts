@@ -3,6 +3,7 @@ import type { Formation } from '../formations/formation';
 import { createRange } from '../math';
 import { DEFAULT_ROTATION } from '../rotation/rotationSettings';
 import type { Player } from '../squad/player';
+import { findPlayerByShirtNumber } from '../squad/shirtNumbers';
 import { formatLocalDate } from '../time';
 import { getHalfDurationSec } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
@@ -38,7 +39,8 @@ export function findShirtNumberConflict(
   players: readonly MatchPlayer[],
   { playerId, shirtNumber }: Omit<MatchPlayer, 'name'>,
 ): MatchPlayer | undefined {
-  return players.find((other) => other.shirtNumber === shirtNumber && other.playerId !== playerId);
+  const otherPlayers = players.filter((other) => other.playerId !== playerId);
+  return findPlayerByShirtNumber(otherPlayers, shirtNumber);
 }
 
 export function getFormationFields({ id, name, format, slots }: Formation) {
