@@ -4,6 +4,7 @@ import { HistoryStatus } from '@/components/app/HistoryStatus';
 import { type ColumnKey, COLUMNS, omitEmptyColumns } from '@/components/stats/columns';
 import { PeriodSelector } from '@/components/stats/PeriodSelector';
 import { StatTable } from '@/components/stats/StatTable';
+import { TeamPicker } from '@/components/teams/TeamPicker';
 import { AppText } from '@/components/ui/AppText';
 import { DateField } from '@/components/ui/DateField';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -73,7 +74,7 @@ export function StatsScreen() {
     />
   );
   return (
-    <Screen isTab title={t('tabs.stats')}>
+    <Screen isTab title={t('tabs.stats')} actions={<TeamPicker />}>
       {isHistoryLoaded ? content : <HistoryStatus />}
     </Screen>
   );
