@@ -14,6 +14,8 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    // A global is slow to look up in Jest's sandbox, and the planner calls Math in its inner loops.
+    sandboxInjectedGlobals: ['Math'],
     roots: ['<rootDir>/src', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },

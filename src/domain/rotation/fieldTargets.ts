@@ -1,11 +1,11 @@
 import type { PlayerState } from '../match/replayState';
 import { clamp, sumValues } from '../math';
-import type { PlayingTime } from './fairShare';
+import { getShareRate, type PlayingTime } from './fairShare';
 import { getPlannedGoalkeeperSec, type RemainingHalf } from './remainingHalves';
-import { MIN_BLOCK_SEC } from './blocks';
+import { MIN_BLOCK_SEC } from './search/blocks';
 
-/** A plan can miss a target by about this much. */
-const HALF_SHARE_MARGIN_SEC = 45;
+/** A plan can miss a minimum by about this much. */
+const HALF_SHARE_MARGIN_SEC = 20;
 
 interface Claim {
   /** The eligible time at full-time. */
@@ -17,7 +17,7 @@ interface Claim {
 }
 
 /** Divides totalSec so that, within its bounds, every claim ends on one rate of its eligibleSec. */
-function divideTime(claims: readonly Claim[], totalSec: number) {
+function divideTime(claims: readonly Claim[], totalSec: number): number[] {
   const getPartsSec = (rate: number) =>
     claims.map((claim) =>
       clamp(rate * claim.eligibleSec - claim.courtSec, claim.minSec, claim.maxSec),
@@ -26,7 +26,7 @@ function divideTime(claims: readonly Claim[], totalSec: number) {
   for (let step = 0.25; step > 1e-5; step /= 2) {
     rate += sumValues(getPartsSec(rate)) < totalSec ? step : -step;
   }
-  return { rate, partsSec: getPartsSec(rate) };
+  return getPartsSec(rate);
 }
 
 /** True for the goalkeeper of a half, whether played or planned. */
@@ -39,7 +39,7 @@ export function hasGoalkeeperTime(player: PlayerState, halves: readonly Remainin
 }
 
 /** True for a goalkeeper who has not been a field player yet, and has a half in which to be one. */
-export function needsFieldTurn(player: PlayerState, halves: readonly RemainingHalf[]): boolean {
+function needsFieldTurn(player: PlayerState, halves: readonly RemainingHalf[]): boolean {
   return (
     hasGoalkeeperTime(player, halves) &&
     player.courtSec === player.goalkeeperSec &&
@@ -47,41 +47,47 @@ export function needsFieldTurn(player: PlayerState, halves: readonly RemainingHa
   );
 }
 
-/** Returns for each of players the field time that would end their day on its fair share. */
-export function getFieldTargetsSec(
+/** Returns for each of players the field time that would end their day on its fair share, and the least that they must get. */
+export function getFieldTargets(
   players: readonly PlayerState[],
   halves: readonly RemainingHalf[],
   fieldSec: number,
   dayTimes: readonly PlayingTime[],
-): number[] {
+): { targetSec: number; minSec: number }[] {
   const remainingSec = halves.at(-1)!.endSec - halves[0]!.startSec;
-  const matchClaims = players.map((player): Claim => {
-    const goalkeeperSec = getPlannedGoalkeeperSec(halves, player.playerId);
+  // Which player has the court time does not affect the rate, so fieldSec is spread evenly.
+  const finalTimes = players.map((player) => {
+    const { playerId } = player;
+    const plannedSec = getPlannedGoalkeeperSec(halves, playerId);
     const eligibleSec = Math.max(0, remainingSec - player.suspensionRemainingSec);
-    const maxSec = Math.max(0, eligibleSec - goalkeeperSec);
     return {
+      playerId,
+      plannedSec,
+      maxSec: Math.max(0, eligibleSec - plannedSec),
       eligibleSec: player.eligibleSec + eligibleSec,
-      courtSec: player.courtSec + goalkeeperSec,
-      minSec: needsFieldTurn(player, halves) ? Math.min(MIN_BLOCK_SEC, maxSec) : 0,
+      goalkeeperSec: player.goalkeeperSec + plannedSec,
+      courtSec: player.courtSec + plannedSec + fieldSec / players.length,
+    };
+  });
+  const matchRate = getShareRate(finalTimes);
+  const claims = players.map((player, index): Claim => {
+    const { eligibleSec, plannedSec, maxSec } = finalTimes[index]!;
+    const courtSec = player.courtSec + plannedSec;
+    const earlier = dayTimes.find(({ playerId }) => playerId === player.playerId);
+    // Earlier matches never cut a player below half of this match's share.
+    const halfShareSec = earlier
+      ? Math.ceil((matchRate * eligibleSec) / 2) + HALF_SHARE_MARGIN_SEC
+      : 0;
+    const turnSec = needsFieldTurn(player, halves) ? MIN_BLOCK_SEC : 0;
+    return {
+      eligibleSec: eligibleSec + (earlier?.eligibleSec ?? 0),
+      courtSec: courtSec + (earlier?.courtSec ?? 0),
+      minSec: Math.min(Math.max(turnSec, halfShareSec - courtSec), maxSec),
       maxSec,
     };
   });
-  const { rate, partsSec } = divideTime(matchClaims, fieldSec);
-  if (dayTimes.length === 0) return partsSec;
-  const dayClaims = matchClaims.map((claim, index): Claim => {
-    const earlier = dayTimes.find(({ playerId }) => playerId === players[index]!.playerId);
-    // Earlier matches never cut a player below half of this match's share.
-    const halfShareSec = (rate * claim.eligibleSec) / 2;
-    return {
-      eligibleSec: claim.eligibleSec + (earlier?.eligibleSec ?? 0),
-      courtSec: claim.courtSec + (earlier?.courtSec ?? 0),
-      minSec: clamp(
-        halfShareSec + HALF_SHARE_MARGIN_SEC - claim.courtSec,
-        claim.minSec,
-        claim.maxSec,
-      ),
-      maxSec: claim.maxSec,
-    };
-  });
-  return divideTime(dayClaims, fieldSec).partsSec;
+  return divideTime(claims, fieldSec).map((targetSec, index) => ({
+    targetSec,
+    minSec: claims[index]!.minSec,
+  }));
 }

@@ -7,11 +7,12 @@ import type { Pair } from './rotationSettings';
 
 /** Returns the time until an empty slot may be filled. */
 export function getVacancySec({ slotPenaltiesSec, players }: MatchReplay, slotId: SlotId): number {
-  // After a substitute's suspension the coach empties another player's slot.
-  return (
-    slotPenaltiesSec[slotId] ??
-    Math.max(0, ...players.map((player) => player.teamPenaltyRemainingSec))
+  // A penalty that is shown in no slot, such as a substitute's, is served by any empty slot.
+  const shownSec = Object.values(slotPenaltiesSec);
+  const otherPenaltiesSec = players.flatMap(({ slotId: playerSlotId, teamPenaltyRemainingSec }) =>
+    playerSlotId || shownSec.includes(teamPenaltyRemainingSec) ? [] : teamPenaltyRemainingSec,
   );
+  return Math.max(slotPenaltiesSec[slotId] ?? 0, ...otherPenaltiesSec);
 }
 
 export function applyPairs(lineup: Lineup, pairs: readonly Pair[]): Lineup {

@@ -4,8 +4,9 @@ import { type EventType, getEventPlayerIds, type MatchEvent } from '../match/eve
 import type { Match } from '../match/match';
 import { type MatchReplay, replayMatch } from '../match/replay';
 import { getCachedReplay } from '../match/replayCache';
+import { NOTICE_SEC } from './blockProblem';
 import { resolvePairs } from './pairs';
-import { NOTICE_SEC, planRotation } from './planRotation';
+import { planRotation } from './planRotation';
 import { isBreakUnchanged } from './remainingHalves';
 import type { RotationContext } from './rotationContext';
 import type { Change, FixedChange, Pair } from './rotationSettings';

@@ -3,6 +3,7 @@ import { isLineupType } from '../match/events';
 import type { Match } from '../match/match';
 import { findPlayerState, getLineupAt, type MatchReplay } from '../match/replay';
 import { getParticipationConflict } from '../match/replayState';
+import { getVacancySec } from './pairs';
 
 /** A half, or what remains of the current one. Its times are match time. */
 export interface RemainingHalf {
@@ -38,7 +39,7 @@ export function getRemainingHalves(match: Match, replay: MatchReplay): Remaining
     if (named && !getParticipationConflict(named)) {
       const suspendedSec = Math.max(
         named.suspensionRemainingSec,
-        goalkeeper?.suspensionRemainingSec ?? 0,
+        goalkeeper?.suspensionRemainingSec ?? getVacancySec(replay, 'goalkeeper'),
       );
       const hasBreak =
         index > 0 || (match.state === 'halftime' && isGoalkeeperUnchanged(match, replay));

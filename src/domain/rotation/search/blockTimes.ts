@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp } from '../../math';
 import { type Block, type BlockProblem, MIN_BLOCK_SEC } from './blocks';
 
 const TIME_STEP_SEC = 5;
@@ -22,7 +22,7 @@ export function createBlocks(
         startSec + (startSec > segment.startSec ? MIN_BLOCK_SEC : 0),
       );
       const maxEndSec = segment.endSec - (count - 1) * MIN_BLOCK_SEC;
-      const lengthSec = (factor * (segment.endSec - startSec)) / count;
+      const lengthSec = Math.round((factor * (segment.endSec - startSec)) / count);
       const endSec = count === 1 ? maxEndSec : clamp(startSec + lengthSec, minEndSec, maxEndSec);
       blocks.push({ segmentIndex, startSec, endSec, candidateIndices: [] });
       startSec = endSec;
@@ -57,10 +57,10 @@ export function fitChangeTimes(problem: BlockProblem, blocks: Block[], owedSec: 
       }
       // Overshooting converges in fewer passes; the last pass rounds.
       const isLast = pass === FIT_PASS_COUNT;
-      const stepCount =
-        (segment.endSec - block.endSec - ((isLast ? 1 : 1.5) * gradient) / weight) / TIME_STEP_SEC;
+      const stepSec = isLast ? TIME_STEP_SEC : 1;
+      const remainingSec = segment.endSec - block.endSec - ((isLast ? 1 : 1.5) * gradient) / weight;
       const endSec = clamp(
-        segment.endSec - (isLast ? Math.round(stepCount) : stepCount) * TIME_STEP_SEC,
+        segment.endSec - Math.round(remainingSec / stepSec) * stepSec,
         block.startSec > segment.startSec ? block.startSec + MIN_BLOCK_SEC : segment.earliestSec,
         next.endSec - MIN_BLOCK_SEC,
       );

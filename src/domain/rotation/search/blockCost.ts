@@ -2,13 +2,19 @@ import { type Block, type BlockProblem, getBlockSec, MIN_BLOCK_SEC } from './blo
 
 /** A plan should still fit when every change is made this late. */
 const EXPECTED_DELAY_SEC = 30;
-const SL = 10,
-  WAIT = 10,
-  TOL = 8;
+/** The cost of one second of each fault. */
+const COSTS = {
+  spread: 0.1,
+  excessSpread: 3,
+  longWait: 0.1,
+  lostDelay: 10,
+  goalkeeperError: 2,
+  belowMinimum: 50,
+};
 
 /** Plans whose spread is within this are about as even. */
 export function getToleranceSec({ intervalSec }: BlockProblem): number {
-  return intervalSec / TOL;
+  return intervalSec / 8;
 }
 
 /** Rises with each block, and with its difference from intervalSec. */
@@ -26,7 +32,9 @@ export function getSpreadSec({ candidates }: BlockProblem, owedSec: number[]): n
 export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: number[]): number {
   const { candidates, segments, intervalSec } = problem;
   const spreadSec = getSpreadSec(problem, owedSec);
-  let cost = spreadSec / 10 + 3 * Math.max(0, spreadSec - getToleranceSec(problem));
+  let cost =
+    COSTS.spread * spreadSec +
+    COSTS.excessSpread * Math.max(0, spreadSec - getToleranceSec(problem));
   const turnEndsSec: number[] = [];
   let longestWaitSec = 1.5 * intervalSec;
   for (const block of blocks) {
@@ -37,7 +45,7 @@ export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: num
         ({ startSec }) => startSec > block.startSec && startSec < segment.endSec,
       ).length;
       const requiredSec = MIN_BLOCK_SEC + laterCount * (MIN_BLOCK_SEC + EXPECTED_DELAY_SEC);
-      cost += SL * Math.max(0, block.startSec + requiredSec - segment.endSec);
+      cost += COSTS.lostDelay * Math.max(0, block.startSec + requiredSec - segment.endSec);
     }
     for (const index of block.candidateIndices) {
       const { isOnCourt, changedAtSec } = candidates[index]!;
@@ -46,9 +54,10 @@ export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: num
       turnEndsSec[index] = block.endSec;
     }
   }
-  candidates.forEach(({ weight, needsFieldTurn }, index) => {
-    if (weight < 1) cost += 2 * Math.max(0, Math.abs(owedSec[index]!) - intervalSec / 2);
-    if (needsFieldTurn && turnEndsSec[index] === undefined) cost += 1000;
+  candidates.forEach(({ weight, targetSec, minSec }, index) => {
+    if (weight < 1)
+      cost += COSTS.goalkeeperError * Math.max(0, Math.abs(owedSec[index]!) - intervalSec / 2);
+    cost += COSTS.belowMinimum * Math.max(0, minSec - targetSec + owedSec[index]!);
   });
-  return cost + (longestWaitSec - 1.5 * intervalSec) / WAIT;
+  return cost + COSTS.longWait * (longestWaitSec - 1.5 * intervalSec);
 }

@@ -1,4 +1,4 @@
-import { clamp, createRange, sumValues } from '../math';
+import { clamp, createRange, sumValues } from '../../math';
 import { assignBlocks, exchangeBlocks } from './assignBlocks';
 import { getLengthCost, getPlanCost, getSpreadSec, getToleranceSec } from './blockCost';
 import { type Block, type BlockProblem, MIN_BLOCK_SEC } from './blocks';

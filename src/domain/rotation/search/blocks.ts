@@ -5,6 +5,8 @@ export const MIN_BLOCK_SEC = 120;
 export interface Candidate {
   /** The field time that would give the player their fair share. */
   targetSec: number;
+  /** The least field time that a plan may give them. */
+  minSec: number;
   isOnCourt: boolean;
   /** When the player last came on or went off. */
   changedAtSec: number;
@@ -12,7 +14,6 @@ export interface Candidate {
   lockedUntilSec: number;
   /** By segment index. */
   isGoalkeeper: boolean[];
-  needsFieldTurn: boolean;
   /** Below 1 for a goalkeeper, whose target is met less closely than a field player's. */
   weight: number;
 }

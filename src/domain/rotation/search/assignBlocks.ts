@@ -2,6 +2,9 @@ import { type Block, type BlockProblem, type Candidate, getBlockSec } from './bl
 
 /** A second of waiting, or of the current turn, counts as this much time owed. */
 const WAIT_WEIGHT = 0.05;
+const EXCHANGE_PARTNER_COUNT = 4;
+const REQUIRED_PRIORITY = 1e6;
+const LOCKED_PRIORITY = 1e9;
 
 function isLocked(
   { isAtBreak }: BlockProblem,
@@ -21,8 +24,8 @@ export function assignBlocks(problem: BlockProblem, blocks: Block[]): number[] {
     segments.forEach(({ startSec, endSec }, segmentIndex) => {
       if (!candidate.isGoalkeeper[segmentIndex]) availableSec += endSec - startSec;
     });
-    const { isOnCourt, changedAtSec, needsFieldTurn } = candidate;
-    return { candidate, index, isOnCourt, changedAtSec, needsFieldTurn, availableSec, priority: 0 };
+    const { isOnCourt, changedAtSec, minSec } = candidate;
+    return { candidate, index, isOnCourt, changedAtSec, minSec, availableSec, priority: 0 };
   });
   for (const block of blocks) {
     const { segmentIndex, startSec } = block;
@@ -34,17 +37,18 @@ export function assignBlocks(problem: BlockProblem, blocks: Block[]): number[] {
         (owedSec[state.index]! + sign * WAIT_WEIGHT * (startSec - state.changedAtSec)) /
         (state.availableSec + 1);
       state.availableSec -= lengthSec;
-      if (state.needsFieldTurn && state.availableSec < 1) state.priority = 1e6;
-      if (isLocked(problem, blocks, block, state.candidate)) state.priority = -sign * 1e9;
+      if (state.minSec > state.availableSec) state.priority = REQUIRED_PRIORITY;
+      if (isLocked(problem, blocks, block, state.candidate))
+        state.priority = -sign * LOCKED_PRIORITY;
     }
     fieldStates.sort((left, right) => right.priority - left.priority);
     block.candidateIndices = [];
     fieldStates.forEach((state, rank) => {
-      const isOnCourt = rank < slotCount && state.priority > -1e9;
+      const isOnCourt = rank < slotCount && state.priority > -LOCKED_PRIORITY;
       if (isOnCourt !== state.isOnCourt) state.changedAtSec = startSec;
       state.isOnCourt = isOnCourt;
       if (!isOnCourt) return;
-      state.needsFieldTurn = false;
+      state.minSec -= lengthSec;
       owedSec[state.index]! -= lengthSec;
       block.candidateIndices.push(state.index);
     });
@@ -53,8 +57,8 @@ export function assignBlocks(problem: BlockProblem, blocks: Block[]): number[] {
 }
 
 /**
- * Gives the most owed field player a block of another, alone or in return for a shorter one, where
- * that evens them out most. Updates owedSec, and returns false if no exchange helps.
+ * Moves one block, or exchanges two, between the most owed field player (the least owed if sign is
+ * -1) and another. Updates owedSec, and returns false if no exchange helps.
  */
 export function exchangeBlocks(
   problem: BlockProblem,
@@ -68,7 +72,7 @@ export function exchangeBlocks(
     (left, right) => sign * (owedSec[right]! - owedSec[left]!),
   );
   let best = { gain: 1, otherIndex: -1, deltaSec: 0, blocks: [] as (Block | undefined)[] };
-  for (const otherIndex of otherIndices.slice(-4)) {
+  for (const otherIndex of otherIndices.slice(-EXCHANGE_PARTNER_COUNT)) {
     const listBlocks = (onIndex: number, offIndex: number) =>
       blocks.filter(
         (block) =>
