@@ -7,12 +7,13 @@ import type { Services } from '@/services/services';
 
 import { createAlertHandler } from './alertHandler';
 import { createBackupActions } from './backupActions';
-import { createFormationActions, createSquadActions } from './collectionActions';
 import { createDataStore, type DataState } from './dataStore';
+import { createFormationActions } from './formationActions';
 import { createMatchActions } from './matchActions';
 import { createOverlayStore } from './overlayStore';
 import { createRotationStore } from './rotationStore';
 import { selectTeam } from './selectors';
+import { createSquadActions } from './squadActions';
 import type { ReadableStore } from './store';
 import { createTeamActions } from './teamActions';
 import { createTicker } from './ticker';

@@ -8,6 +8,7 @@ import { EventEditorScreen } from '@/screens/EventEditorScreen';
 import { ImportSquadScreen } from '@/screens/ImportSquadScreen';
 import { LiveMatchScreen } from '@/screens/LiveMatchScreen';
 import { MatchSetupScreen } from '@/screens/MatchSetupScreen';
+import { NewSeasonScreen } from '@/screens/NewSeasonScreen';
 import { PlayerCardScreen } from '@/screens/PlayerCardScreen';
 import { RotationScreen } from '@/screens/RotationScreen';
 import { SummaryScreen } from '@/screens/SummaryScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
             <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="PlayerCard" component={PlayerCardScreen} />
+            <Stack.Screen name="NewSeason" component={NewSeasonScreen} />
             <Stack.Screen name="ImportSquad" component={ImportSquadScreen} />
           </Stack.Navigator>
         </OverlayHost>

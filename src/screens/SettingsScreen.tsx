@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { BackupPanel } from '@/components/settings/BackupPanel';
 import { FormationsPanel } from '@/components/settings/FormationsPanel';
 import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
+import { TeamPicker } from '@/components/teams/TeamPicker';
+import { TeamsPanel } from '@/components/teams/TeamsPanel';
 import { ChevronDownIcon, InfoIcon, LanguagesIcon, ShieldCheckIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelHeader } from '@/components/ui/Panel';
@@ -26,7 +28,7 @@ export function SettingsScreen() {
     ...LANGUAGES.map((value) => ({ value, label: LOCALES[value].name })),
   ];
   return (
-    <Screen isTab title={t('tabs.settings')}>
+    <Screen isTab title={t('tabs.settings')} actions={<TeamPicker />}>
       <ScrollContent>
         <UnreadableNotice />
         <View>
@@ -47,6 +49,7 @@ export function SettingsScreen() {
           />
         </View>
         <BackupPanel />
+        <TeamsPanel />
         <FormationsPanel />
         <View>
           <PanelHeader title={t('settings.about')} />

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { UnreadableNotice } from '@/components/settings/UnreadableNotice';
 import { PlayerSheet } from '@/components/squad/PlayerSheet';
+import { SeasonPanel } from '@/components/squad/SeasonPanel';
+import { TeamPicker } from '@/components/teams/TeamPicker';
 import { Badge } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,14 +15,21 @@ import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
+import { getDuplicateShirtNumbers } from '@/domain/squad/shirtNumbers';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSquad, useTeam } from '@/hooks/useTeam';
+import { joinParts } from '@/locales/formatters';
 import { getRecordKind } from '@/services/storage/records';
 
 export function SquadScreen() {
   const { t } = useLocale();
   const { openOverlay } = useActions();
   const navigation = useAppNavigation();
-  const players = getActivePlayers(useData((state) => state.players));
+  const teamId = useTeam().id;
+  const squad = useSquad();
+  const players = getActivePlayers(squad);
+  const duplicateNumbers = getDuplicateShirtNumbers(players);
+  const isDuplicate = (player: Player) => duplicateNumbers.includes(player.shirtNumber);
   const isUnreadable = useData((state) =>
     state.unreadableRecords.some(({ key }) => getRecordKind(key) === 'players'),
   );
@@ -30,14 +39,17 @@ export function SquadScreen() {
       key={player.id}
       testID={`player-row-${player.shirtNumber}`}
       title={player.name}
-      label={formatPlayer(player)}
-      leading={<Badge value={player.shirtNumber} />}
+      caption={isDuplicate(player) ? t('squad.duplicateNumber') : undefined}
+      label={joinParts(formatPlayer(player), isDuplicate(player) && t('squad.duplicateNumber'))}
+      leading={
+        <Badge value={player.shirtNumber} color={isDuplicate(player) ? 'warning' : 'accent'} />
+      }
       onPress={() => navigation.navigate('PlayerCard', { playerId: player.id })}
       actions={
         <IconButton
           testID={`edit-player-${player.shirtNumber}`}
           icon={PencilIcon}
-          color="textSecondary"
+          color={isDuplicate(player) ? 'warning' : 'textSecondary'}
           label={`${t('squad.editPlayer')}: ${formatPlayer(player)}`}
           onPress={() => openOverlay(<PlayerSheet player={player} />)}
         />
@@ -49,6 +61,7 @@ export function SquadScreen() {
     <Screen
       isTab
       title={t('tabs.squad')}
+      actions={<TeamPicker />}
       footer={
         <View style={layout.columns}>
           <Button
@@ -69,15 +82,15 @@ export function SquadScreen() {
         </View>
       }
     >
-      {players.length === 0 && !isUnreadable ? (
+      {squad.length === 0 && !isUnreadable ? (
         <EmptyState
           icon={UsersIcon}
           title={t('squad.emptyTitle')}
           message={t('squad.emptyMessage')}
         />
       ) : (
-        <ScrollContent>
-          {players.length === 0 ? (
+        <ScrollContent key={teamId}>
+          {squad.length === 0 ? (
             <UnreadableNotice />
           ) : (
             <View>
@@ -85,6 +98,7 @@ export function SquadScreen() {
               {players.map(renderRow)}
             </View>
           )}
+          {squad.length > 0 && <SeasonPanel />}
         </ScrollContent>
       )}
     </Screen>

@@ -69,7 +69,11 @@ export function ArrivalSheet({ matchId }: MatchProps) {
         label={t('squad.addPlayer')}
         onPress={() =>
           openOverlay(
-            <PlayerSheet isSingleEntry onAdded={(player) => addArrival(toMatchPlayer(player))} />,
+            <PlayerSheet
+              teamId={match.teamId}
+              isSingleEntry
+              onAdded={(player) => addArrival(toMatchPlayer(player))}
+            />,
           )
         }
       />

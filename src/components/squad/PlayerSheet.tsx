@@ -1,133 +1,106 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { useActions, useData } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { createPlayerFormSchema } from '@/domain/forms/playerForm';
 import {
+  findFormerPlayer,
   formatPlayer,
-  getActivePlayers,
   type Player,
   type PlayerIdentity,
 } from '@/domain/squad/player';
-import { useDescribeError } from '@/hooks/useDescribeError';
+import { isDoubleTap } from '@/hooks/guards';
+import { useSquad } from '@/hooks/useTeam';
 
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { fieldStyles, FormError } from '../ui/Field';
 import { layout } from '../ui/layout';
-import { useCloseAndRun } from '../ui/OverlayHost';
+import { useCloseAndRun, useOpenPicker } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
+import { EditPlayerSheet } from './EditPlayerSheet';
+import { PlayerFields, usePlayerForm } from './PlayerFields';
 
-/** A second submission this soon after a player was added is the second tap of a double tap. */
-const REPEAT_WINDOW_MS = 500;
-
-interface PlayerSheetProps {
-  /** The player to edit; without one, the sheet adds players. */
-  player?: Player;
+interface AddPlayerSheetProps {
+  /** The team that players join; defaults to the current one. */
+  teamId?: string;
   /** Omits "Save and add another". */
   isSingleEntry?: boolean;
+  /** Also receives a former player who is restored. */
   onAdded?(player: Player): void;
 }
 
-export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps) {
+function AddPlayerSheet({ teamId, isSingleEntry, onAdded }: AddPlayerSheetProps) {
   const { t } = useLocale();
-  const { addPlayers, applySquadChanges, openOverlay } = useActions();
+  const { applySquadChanges } = useActions();
   const closeAndRun = useCloseAndRun();
-  const otherPlayers = getActivePlayers(useData((state) => state.players)).filter(
-    ({ id }) => id !== player?.id,
-  );
+  const openNestedOverlay = useOpenPicker();
+  const squad = useSquad(teamId);
   const [confirmation, setConfirmation] = useState('');
   const addedAtMs = useRef(-Infinity);
-  const { control, handleSubmit, formState, getValues, reset, setFocus } = useForm({
-    resolver: zodResolver(createPlayerFormSchema(otherPlayers, useDescribeError())),
-    defaultValues: { shirtNumber: String(player?.shirtNumber ?? ''), name: player?.name ?? '' },
-  });
+  const form = usePlayerForm(squad);
+  const { control, handleSubmit, getValues, reset, setFocus } = form;
+  const { isDirty } = useFormState({ control });
   const isBlank = () => getValues('shirtNumber') + getValues('name') === '';
 
-  function savePlayer(identity: PlayerIdentity): void {
-    if (player) applySquadChanges({ updates: [{ id: player.id, ...identity }] });
-    else addPlayers([identity]).forEach((addedPlayer) => onAdded?.(addedPlayer));
+  /** Passes runSave the function that saves identity, after asking about a former namesake. */
+  function resolvePlayer(identity: PlayerIdentity, runSave: (save: () => void) => void): void {
+    function addPlayer(): void {
+      const { addedPlayers } = applySquadChanges({ teamId, additions: [identity] });
+      onAdded?.(addedPlayers[0]!);
+    }
+    const formerPlayer = findFormerPlayer(squad, identity);
+    if (!formerPlayer) return runSave(addPlayer);
+    const restorePlayer = () => {
+      const player = { ...formerPlayer, shirtNumber: identity.shirtNumber, deleted: false };
+      applySquadChanges({ updates: [player] });
+      onAdded?.(player);
+    };
+    openNestedOverlay(
+      <Dialog
+        title={t('squad.bringBackTitle', { name: formerPlayer.name })}
+        message={t('squad.bringBackMessage', { number: formerPlayer.shirtNumber })}
+        confirmLabel={t('squad.bringBack')}
+        cancelLabel={t('squad.addAsNew')}
+        onConfirm={() => runSave(restorePlayer)}
+        onCancel={() => runSave(addPlayer)}
+      />,
+    );
   }
 
   function saveAndClose(): void {
     if (confirmation && isBlank()) closeAndRun();
-    else void handleSubmit((identity) => closeAndRun(() => savePlayer(identity)))();
+    else void handleSubmit((identity) => resolvePlayer(identity, closeAndRun))();
+  }
+
+  function saveAndReset(identity: PlayerIdentity, save: () => void): void {
+    if (isBlank()) return;
+    const message = t('squad.added', { player: formatPlayer(identity) });
+    save();
+    addedAtMs.current = Date.now();
+    setFocus('shirtNumber');
+    reset();
+    setConfirmation(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }
 
   function saveAndContinue(): void {
-    if (isBlank() && Date.now() - addedAtMs.current < REPEAT_WINDOW_MS) return;
-    void handleSubmit((identity) => {
-      if (isBlank()) return;
-      const message = t('squad.added', { player: formatPlayer(identity) });
-      savePlayer(identity);
-      addedAtMs.current = Date.now();
-      setFocus('shirtNumber');
-      reset();
-      setConfirmation(message);
-      AccessibilityInfo.announceForAccessibility(message);
-    })();
+    if (isBlank() && isDoubleTap(addedAtMs.current)) return;
+    void handleSubmit((identity) =>
+      resolvePlayer(identity, (save) => saveAndReset(identity, save)),
+    )();
   }
 
-  const confirmDeletion = (deletedPlayer: Player) =>
-    openOverlay(
-      <Dialog
-        title={t('squad.deleteTitle', { player: formatPlayer(deletedPlayer) })}
-        message={t('squad.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        onConfirm={() => applySquadChanges({ updates: [{ id: deletedPlayer.id, deleted: true }] })}
-      />,
-    );
-
-  const isQuickEntry = !player && !isSingleEntry;
   return (
-    <Sheet
-      title={t(player ? 'squad.editPlayer' : 'squad.addPlayer')}
-      caption={confirmation}
-      hasUnsavedInput={formState.isDirty}
-    >
+    <Sheet title={t('squad.addPlayer')} caption={confirmation} hasUnsavedInput={isDirty}>
+      <PlayerFields
+        form={form}
+        autoFocus
+        returnKeyType={confirmation ? 'next' : 'done'}
+        onSubmit={confirmation ? saveAndContinue : saveAndClose}
+      />
       <View style={layout.columns}>
-        <TextField
-          testID="player-number-input"
-          control={control}
-          name="shirtNumber"
-          label={t('squad.number')}
-          inputMode="numeric"
-          autoFocus={!player}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('name')}
-          style={fieldStyles.shirtNumber}
-        />
-        <TextField
-          testID="player-name-input"
-          control={control}
-          name="name"
-          label={t('common.name')}
-          autoCapitalize="words"
-          returnKeyType={confirmation ? 'next' : 'done'}
-          submitBehavior="submit"
-          onSubmitEditing={confirmation ? saveAndContinue : saveAndClose}
-          style={layout.fill}
-        />
-      </View>
-      <FormError message={formState.errors.shirtNumber?.message} />
-      <FormError message={formState.errors.name?.message} />
-      <View style={layout.columns}>
-        {player && (
-          <Button
-            testID="delete-player"
-            variant="danger"
-            label={t('common.delete')}
-            onPress={() => confirmDeletion(player)}
-            style={layout.fill}
-          />
-        )}
-        {isQuickEntry && (
+        {!isSingleEntry && (
           <Button
             testID="save-and-add-player"
             label={t('squad.saveAndAddAnother')}
@@ -145,4 +118,9 @@ export function PlayerSheet({ player, isSingleEntry, onAdded }: PlayerSheetProps
       </View>
     </Sheet>
   );
+}
+
+/** Edits player; without one, adds players. */
+export function PlayerSheet({ player, ...props }: AddPlayerSheetProps & { player?: Player }) {
+  return player ? <EditPlayerSheet player={player} /> : <AddPlayerSheet {...props} />;
 }

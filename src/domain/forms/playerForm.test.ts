@@ -18,6 +18,7 @@ test.each([
   ['shirtNumber', '1e1', 'numberOutOfRange'],
   ['shirtNumber', '07', 'numberTaken 7 Sam'],
   ['name', ' \t', 'nameEmpty'],
+  ['name', '\u200b \u3164\u2060', 'nameEmpty'],
   ['name', 'a'.repeat(41), 'nameTooLong 40'],
 ])('the player form refuses %s %j with %s', (field, text, message) => {
   const { error } = schema.safeParse({ shirtNumber: '1', name: 'Ada', [field]: text });

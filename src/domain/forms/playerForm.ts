@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, parseShirtNumber, type PlayerIdentity } from '../squad/player';
+import {
+  MAX_NAME_LENGTH,
+  parseShirtNumber,
+  type Player,
+  type PlayerIdentity,
+} from '../squad/player';
+import { findPlayerByShirtNumber } from '../squad/shirtNumbers';
 import { createNameField, createNumberField, type DescribeError } from './fields';
 
 /** otherPlayers hold the numbers that are taken. */
@@ -10,8 +16,8 @@ export function createShirtNumberField(
 ) {
   return createNumberField(parseShirtNumber, describeError('numberOutOfRange')).superRefine(
     (number, context) => {
-      const holder = otherPlayers.find((player) => player.shirtNumber === number);
-      if (holder) context.addIssue(describeError('numberTaken', { number, name: holder.name }));
+      const player = findPlayerByShirtNumber(otherPlayers, number);
+      if (player) context.addIssue(describeError('numberTaken', { number, name: player.name }));
     },
   );
 }
@@ -24,4 +30,20 @@ export function createPlayerFormSchema(
     shirtNumber: createShirtNumberField(otherPlayers, describeError),
     name: createNameField(MAX_NAME_LENGTH, describeError),
   });
+}
+
+/**
+ * For values whose only error is a teammate's number: returns the parsed values, and that teammate
+ * with the number of player. Returns null if the exchange would leave a duplicate.
+ */
+export function parseNumberExchange(
+  teammates: readonly Player[],
+  { shirtNumber }: Player,
+  values: { shirtNumber: string; name: string },
+) {
+  const teammate = findPlayerByShirtNumber(teammates, parseShirtNumber(values.shirtNumber));
+  if (!teammate || findPlayerByShirtNumber(teammates, shirtNumber)) return null;
+  const otherPlayers = teammates.filter((other) => other !== teammate);
+  const { data: identity } = createPlayerFormSchema(otherPlayers, String).safeParse(values);
+  return identity ? { identity, teammate: { ...teammate, shirtNumber } } : null;
 }

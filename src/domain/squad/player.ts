@@ -20,14 +20,22 @@ export const playerSchema = z.object({
 
 export type Player = z.infer<typeof playerSchema>;
 export type PlayerIdentity = Pick<Player, 'shirtNumber' | 'name'>;
+export type PlayerUpdate = Pick<Player, 'id'> & Partial<PlayerIdentity & Pick<Player, 'deleted'>>;
 
+// Includes the Hangul fillers, and the keycap mark, so that keycap emoji become plain digits.
+const INVISIBLE_PATTERN = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\ufe0f|\u20e3/gu;
+
+export const removeInvisible = (text: string) => text.replace(INVISIBLE_PATTERN, '');
+
+/** Returns "" if no character is visible. Otherwise joiners stay, which some scripts need. */
 export function normalizeName(text: string): string {
+  if (removeInvisible(text).trim() === '') return '';
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns a key that is equal for names differing only in case, spacing or normalisation. */
 export function getNameKey(name: string): string {
-  return normalizeName(name).toLowerCase();
+  return normalizeName(removeInvisible(name)).toLowerCase();
 }
 
 /** Returns null unless text is an integer in [minimum, maximum]; leading zeros are accepted. */
@@ -47,6 +55,22 @@ export function sortByShirtNumber<T extends PlayerIdentity>(players: readonly T[
 
 export function getActivePlayers(players: readonly Player[]): Player[] {
   return sortByShirtNumber(players.filter((player) => !player.deleted));
+}
+
+export function getFormerPlayers(players: readonly Player[]): Player[] {
+  return sortByShirtNumber(players.filter((player) => player.deleted));
+}
+
+/** Of several former players with name, returns the one with shirtNumber, or else the newest. */
+export function findFormerPlayer(
+  squad: readonly Player[],
+  { shirtNumber, name }: PlayerIdentity,
+): Player | undefined {
+  const nameKey = getNameKey(name);
+  const candidates = squad.filter(
+    (player) => player.deleted && getNameKey(player.name) === nameKey,
+  );
+  return candidates.find((player) => player.shirtNumber === shirtNumber) ?? candidates.at(-1);
 }
 
 export function formatPlayer(player: PlayerIdentity): string {

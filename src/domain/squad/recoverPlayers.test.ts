@@ -22,7 +22,8 @@ describe('recoverPlayers', () => {
     expect(recoverPlayers([], matches)).toEqual([KIM, { ...ADA, deleted: true }]);
   });
 
-  it('treats a number as taken only if an active player has it', () => {
+  it('treats a number as taken only if an active teammate has it', () => {
+    expect(recoverPlayers([{ ...KIM, teamId: 't2' }], [OLDER_MATCH])).toEqual([ADA]);
     expect(recoverPlayers([KIM], [OLDER_MATCH])).toEqual([{ ...ADA, deleted: true }]);
     expect(recoverPlayers([{ ...KIM, deleted: true }], [OLDER_MATCH])).toEqual([ADA]);
   });

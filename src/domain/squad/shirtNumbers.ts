@@ -24,3 +24,10 @@ export function findFreeShirtNumber(
     (shirtNumber) => !takenNumbers.has(shirtNumber),
   );
 }
+
+/** players are the active players of one squad. */
+export function getDuplicateShirtNumbers(players: readonly NumberedPlayer[]): number[] {
+  return players.flatMap((player) =>
+    findPlayerByShirtNumber(players, player.shirtNumber) === player ? [] : player.shirtNumber,
+  );
+}

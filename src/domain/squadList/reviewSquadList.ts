@@ -1,14 +1,8 @@
-import {
-  getNameKey,
-  MAX_NAME_LENGTH,
-  MAX_SHIRT_NUMBER,
-  normalizeName,
-  parseShirtNumber,
-} from '../squad/player';
-import type { Player } from '../squad/player';
+import { getNameKey, MAX_NAME_LENGTH, normalizeName, parseShirtNumber } from '../squad/player';
+import type { Player, PlayerIdentity } from '../squad/player';
+import { findFreeShirtNumber, findPlayerByShirtNumber } from '../squad/shirtNumbers';
 import type { RowEdit } from './draft';
 import type { SquadListRow } from './parseSquadList';
-import { removeInvisible } from './splitLines';
 
 export interface ReviewedRow extends SquadListRow {
   edit: RowEdit;
@@ -75,17 +69,16 @@ function matchPlayers(rows: ReviewedRow[], players: readonly Player[]): void {
 }
 
 function assignNumbers(rows: ReviewedRow[], players: readonly Player[]): void {
-  const holderNames = new Map<number, string>();
-  for (const player of players) {
-    const isReleased = player.deleted || rows.some((row) => row.player === player);
-    if (!isReleased) holderNames.set(player.shirtNumber, player.name);
-  }
+  const assignedPlayers: PlayerIdentity[] = players.filter(
+    (player) => !player.deleted && !rows.some((row) => row.player === player),
+  );
   // Listed numbers are assigned first, so that no proposal takes the number of a later row.
   for (const row of rows.filter(({ numberText }) => numberText)) {
     const number = parseShirtNumber(row.numberText);
-    row.holderName = holderNames.get(number ?? 0);
+    row.holderName = findPlayerByShirtNumber(assignedPlayers, number)?.name;
     if (number === null) row.error = 'numberOutOfRange';
-    else if (row.holderName === undefined) holderNames.set(number, row.name);
+    else if (row.holderName === undefined)
+      assignedPlayers.push({ shirtNumber: number, name: row.name });
     else if (row.isCounted) row.numberText = '';
     else row.error = 'numberTaken';
     if (!row.error && row.numberText && !row.edit.numberText && new Set(row.numbers).size > 1) {
@@ -94,12 +87,10 @@ function assignNumbers(rows: ReviewedRow[], players: readonly Player[]): void {
   }
   const conflicts = rows.filter(({ error }) => error?.startsWith('number'));
   for (const row of [...rows.filter(({ numberText }) => !numberText), ...conflicts]) {
-    const previousNumber = row.player?.shirtNumber ?? 1;
-    let number = holderNames.has(previousNumber) ? 1 : previousNumber;
-    while (holderNames.has(number)) number += 1;
-    holderNames.set(number, row.name);
-    if (number > MAX_SHIRT_NUMBER) row.error ??= 'numberOutOfRange';
-    else row.proposedNumber = number;
+    const number = findFreeShirtNumber(assignedPlayers, row.player?.shirtNumber);
+    if (number) assignedPlayers.push({ shirtNumber: number, name: row.name });
+    else row.error ??= 'numberOutOfRange';
+    row.proposedNumber = number;
     if (!row.error) row.numberText = `${number}`;
   }
 }
@@ -112,7 +103,7 @@ export function reviewSquadList(
 ) {
   const rows = sourceRows.map((row): ReviewedRow => {
     const edit = edits[row.key] ?? {};
-    const name = normalizeName(removeInvisible(edit.name ?? row.name));
+    const name = normalizeName(edit.name ?? row.name);
     const numberText = (edit.numberText ?? row.numbers[0] ?? '').trim();
     const action = (edit.isIncluded ?? (!row.skipReason || edit.numberText)) ? 'add' : 'excluded';
     const isCounted = row.isCounted && !edit.numberText;

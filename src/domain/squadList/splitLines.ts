@@ -1,12 +1,11 @@
 import Papa from 'papaparse';
 
+import { removeInvisible } from '../squad/player';
 import { isCollapsedHeader } from './vocabulary';
 
 /** Longer lines are truncated, which bounds the work per line. */
 const MAX_LINE_LENGTH = 3000;
 const DELIMITERS = ['\t', ';', '|', '  ', ','];
-// Includes the Hangul fillers, and the keycap mark, so that keycap emoji become plain digits.
-const INVISIBLE_PATTERN = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\ufe0f|\u20e3/gu;
 const EMOJI_PATTERN = /[\u2190-\u2bff\u{1f000}-\u{1faff}]+ ?/gu;
 // The timestamp and sender of a copied chat message: "[12/03/2027, 18:22] Per: ".
 const CHAT_PREFIX_PATTERN =
@@ -20,8 +19,6 @@ export interface Line {
   delimiter: string;
   cells: string[];
 }
-
-export const removeInvisible = (text: string) => text.replace(INVISIBLE_PATTERN, '');
 
 const normalizeLine = (text: string) =>
   text

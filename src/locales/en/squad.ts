@@ -9,4 +9,17 @@ export const squad = {
   added: 'Added: {{player}}',
   deleteTitle: 'Delete {{player}}?',
   deleteMessage: 'The player leaves the squad, but stays in played matches and in Stats.',
+  saved: 'Saved: {{player}}',
+  exchangeNumbers: 'Swap numbers: {{name}} gets {{number}}',
+  correctPastMatches: 'Correct the name in played matches too',
+  duplicateNumber: 'Same number as another player. Tap the pencil to change it.',
+  formerPlayers: 'Former players',
+  formerCaption: 'Their matches and stats come back with them.',
+  getsNumber: 'Old number taken: gets number {{number}}',
+  noFreeNumber: 'Every shirt number is taken.',
+  bringBack: 'Bring back',
+  bringBackTitle: 'Bring back {{name}}?',
+  bringBackMessage:
+    'A former player with this name had number {{number}}. Bring them back to keep all their matches and stats together.',
+  addAsNew: 'Add as new',
 } as const;

@@ -9,9 +9,10 @@ export const teams = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
     'The squad, former players, matches and stats of this team are deleted with it. This cannot be undone. Your other teams and your formations stay.',
-  deleteRunning: 'One of its matches is still in progress.',
+  deleteRunning: 'A match is in progress',
   deleted: 'Deleted: {{name}}',
   historyFailed: 'Some matches could not be read. Try again.',
+  season: 'Season',
   newSeason: 'New season',
   newSeasonCaption: 'Choose who continues. Stats counts from today.',
   newSeasonMessage:
