@@ -43,10 +43,21 @@ export function fitChangeTimes(problem: BlockProblem, blocks: Block[], owedSec: 
     const incoming = next.candidateIndices.filter(
       (index) => !block.candidateIndices.includes(index),
     );
-    return { block, next, outgoing, incoming, segment: problem.segments[block.segmentIndex]! };
+    const segment = problem.segments[block.segmentIndex]!;
+    const locksSec = [...outgoing, ...incoming].map(
+      (index) => problem.candidates[index]!.lockedUntilSec,
+    );
+    return {
+      block,
+      next,
+      outgoing,
+      incoming,
+      segment,
+      earliestSec: Math.max(segment.earliestSec, ...locksSec),
+    };
   });
   for (let pass = 1; pass <= FIT_PASS_COUNT; pass += 1) {
-    for (const { block, next, outgoing, incoming, segment } of changes) {
+    for (const { block, next, outgoing, incoming, segment, earliestSec } of changes) {
       let gradient = 0;
       let weight = 1e-9;
       for (let pairIndex = 0; pairIndex < outgoing.length; pairIndex += 1) {
@@ -61,7 +72,10 @@ export function fitChangeTimes(problem: BlockProblem, blocks: Block[], owedSec: 
       const remainingSec = segment.endSec - block.endSec - ((isLast ? 1 : 1.5) * gradient) / weight;
       const endSec = clamp(
         segment.endSec - Math.round(remainingSec / stepSec) * stepSec,
-        block.startSec > segment.startSec ? block.startSec + MIN_BLOCK_SEC : segment.earliestSec,
+        Math.max(
+          earliestSec,
+          block.startSec > segment.startSec ? block.startSec + MIN_BLOCK_SEC : 0,
+        ),
         next.endSec - MIN_BLOCK_SEC,
       );
       for (let pairIndex = 0; pairIndex < outgoing.length; pairIndex += 1) {
