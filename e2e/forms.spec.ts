@@ -20,3 +20,13 @@ for (const [inputTestId, saveTestId, ...taps] of [
     await expect(app.getElement(saveTestId)).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('an error below the visible area scrolls into view', async ({ app, page }) => {
+  await app.launchApp({ data: {} });
+  await app.tap('tab-squad', 'add-player');
+  await page.setViewportSize(ABOVE_KEYBOARD);
+  await expect(app.getElement('close-sheet')).toHaveCount(0);
+  await app.fillPlayer(7, 'Ingrid');
+  await page.keyboard.press('Enter');
+  await expect(app.getElement('form-error')).toBeInViewport({ ratio: 1 });
+});

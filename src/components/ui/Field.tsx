@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { FormScrollContext } from './FormScrollView';
 import { type IconComponent, TriangleAlertIcon } from './icons';
 import { layout } from './layout';
 
@@ -48,12 +49,15 @@ export function FieldValue({ text, icon: Icon, isPressed }: FieldValueProps) {
 }
 
 export function FormError({ message }: { message: string | undefined }) {
+  const formScroll = useContext(FormScrollContext);
+  const view = useRef<View>(null);
+  useEffect(() => formScroll?.scrollIntoView(view.current), [formScroll, message]);
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   if (!message) return null;
   return (
-    <View role="alert" style={layout.row}>
+    <View ref={view} role="alert" style={layout.row}>
       <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />
       <AppText testID="form-error" color="errorText" style={layout.fill}>
         {message}

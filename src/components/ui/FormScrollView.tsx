@@ -3,8 +3,11 @@ import { ScrollView, type ScrollViewProps, type TextInput, View } from 'react-na
 
 import { spacing } from '@/theme';
 
-/** An Input reports itself on focus, and null on blur. */
-export const FocusedInputContext = createContext<(input: TextInput | null) => void>(() => {});
+export const FormScrollContext = createContext<{
+  /** input is null after a blur. */
+  setFocusedInput(input: TextInput | null): void;
+  scrollIntoView(view: View | TextInput | null): void;
+} | null>(null);
 
 /** Keeps the focused Input in view when the keyboard or a rotation reduces the height. */
 export function FormScrollView({ children, contentContainerStyle, ...props }: ScrollViewProps) {
@@ -13,19 +16,23 @@ export function FormScrollView({ children, contentContainerStyle, ...props }: Sc
   const focusedInput = useRef<TextInput>(null);
   const viewport = useRef({ top: 0, height: Infinity });
 
-  function revealInput(input: TextInput | null): void {
-    focusedInput.current = input;
-    if (!input || !content.current) return;
-    input.measureLayout(content.current, (_left, inputTop, _width, inputHeight) => {
+  function scrollIntoView(view: View | TextInput | null): void {
+    if (!view || !content.current) return;
+    view.measureLayout(content.current, (_left, viewTop, _width, viewHeight) => {
       const { top, height } = viewport.current;
-      // The top edge has priority when the input is taller than the viewport.
-      const y = Math.min(inputTop, Math.max(top, inputTop + inputHeight + spacing.small - height));
+      // The top edge has priority when the view is taller than the viewport.
+      const y = Math.min(viewTop, Math.max(top, viewTop + viewHeight + spacing.small - height));
       if (y !== top) scrollView.current?.scrollTo({ y, animated: false });
     });
   }
 
+  function setFocusedInput(input: TextInput | null): void {
+    focusedInput.current = input;
+    scrollIntoView(input);
+  }
+
   return (
-    <FocusedInputContext value={revealInput}>
+    <FormScrollContext value={{ setFocusedInput, scrollIntoView }}>
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
@@ -35,7 +42,7 @@ export function FormScrollView({ children, contentContainerStyle, ...props }: Sc
         }}
         onLayout={({ nativeEvent }) => {
           viewport.current.height = nativeEvent.layout.height;
-          revealInput(focusedInput.current);
+          scrollIntoView(focusedInput.current);
         }}
         {...props}
       >
@@ -43,6 +50,6 @@ export function FormScrollView({ children, contentContainerStyle, ...props }: Sc
           {children}
         </View>
       </ScrollView>
-    </FocusedInputContext>
+    </FormScrollContext>
   );
 }

@@ -11,7 +11,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { colors, fontScaleLimits, textVariants } from '@/theme';
 
 import { Field, type FieldProps, fieldStyles } from './Field';
-import { FocusedInputContext } from './FormScrollView';
+import { FormScrollContext } from './FormScrollView';
 
 // React Native's selectTextOnFocus is skipped on iOS when a tap focuses the input, and runs at the
 // next layout on Android, which can follow the first typed character. setSelection replaces it.
@@ -27,7 +27,7 @@ interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 /** A number is selected on focus by default, so that typing replaces it. */
 export function Input({ label, isInvalid, selectTextOnFocus, style, ref, ...props }: InputProps) {
   const { t } = useLocale();
-  const reportFocusedInput = useContext(FocusedInputContext);
+  const formScroll = useContext(FormScrollContext);
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => input.current!, []);
@@ -36,13 +36,13 @@ export function Input({ label, isInvalid, selectTextOnFocus, style, ref, ...prop
 
   function handleFocus(): void {
     setIsFocused(true);
-    reportFocusedInput(input.current);
+    formScroll?.setFocusedInput(input.current);
     if (selectsText && USES_SET_SELECTION) input.current?.setSelection(0, textLength);
   }
 
   function handleBlur(): void {
     setIsFocused(false);
-    reportFocusedInput(null);
+    formScroll?.setFocusedInput(null);
   }
 
   return (
