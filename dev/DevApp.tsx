@@ -10,13 +10,10 @@ import { colors, spacing } from '@/theme';
 
 import App from '../App';
 import { browserServices } from './browserServices';
-import { createSampleSeason } from './sampleSeason';
+import { createSampleData } from './sampleSeason';
 
 async function loadSampleSeason(): Promise<void> {
-  await restoreDataset(
-    browserServices.storage,
-    createSampleSeason({ nowMs: Date.now(), matchCount: 9 }),
-  );
+  await restoreDataset(browserServices.storage, createSampleData(Date.now()));
   location.reload();
 }
 
