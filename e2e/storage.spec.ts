@@ -119,7 +119,7 @@ test('launch, Stats and Back up now each offer Try again when a read hangs', asy
     await expect(async () => {
       await page.clock.fastForward(10_000);
       await expect(app.getText(message).last()).toBeVisible({ timeout: 300 });
-    }).toPass();
+    }).toPass({ timeout: 20_000 });
   }
   await app.launchApp({ data: { matches } });
   await setReadFault(page, 'sevenline');

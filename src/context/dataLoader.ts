@@ -4,7 +4,7 @@ import { summarizeMatch } from '@/domain/stats/matchSummary';
 import { createTeam } from '@/domain/teams/team';
 import { type Dataset, RECENT_MATCH_COUNT } from '@/services/storage/dataset';
 import type { Head } from '@/services/storage/keys';
-import { applyTimeout, STORAGE_TIMEOUT_MS } from '@/services/storage/timeout';
+import { applyTimeout, STORAGE_TIMEOUT_MS, TimeoutError } from '@/services/storage/timeout';
 
 import { type DataState, indexMatches } from './dataState';
 
@@ -120,7 +120,7 @@ export function createDataLoader(
       historyPromise = loadHistory(dataset, 0);
     }
     await historyPromise;
-    if (!getState().isHistoryLoaded) throw new Error('isHistoryLoaded is false');
+    if (!getState().isHistoryLoaded) throw new TimeoutError('isHistoryLoaded is false');
   }
 
   function retryFailedReads(source = dataset): Promise<void> {

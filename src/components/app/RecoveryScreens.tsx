@@ -11,7 +11,7 @@ import { colors } from '@/theme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FormError } from '../ui/Field';
-import { ShareIcon, TriangleAlertIcon, UploadIcon } from '../ui/icons';
+import { FileTextIcon, TriangleAlertIcon, UploadIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { RetryButton } from './RetryButton';
 
@@ -91,7 +91,7 @@ function RenderFailure({ details, onReset }: { details: string; onReset(): void 
         />
         <Button
           testID="share-error"
-          icon={ShareIcon}
+          icon={FileTextIcon}
           label={t('storage.shareDetails')}
           disabled={isSharing}
           onPress={() => runShare(() => shareText(details), t('storage.shareDetailsFailed'))}

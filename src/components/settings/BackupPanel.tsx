@@ -9,11 +9,17 @@ import { getActivePlayers } from '@/domain/squad/player';
 import { formatLocalDate } from '@/domain/time';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { RestoreError } from '@/services/storage/activation';
+import { TimeoutError } from '@/services/storage/timeout';
 
 import { Dialog, ProgressDialog } from '../ui/Dialog';
 import { DownloadIcon, HistoryIcon, UploadIcon } from '../ui/icons';
 import { ListRow } from '../ui/ListRow';
 import { PanelHeader } from '../ui/Panel';
+
+function getExportFailureKey(error: unknown) {
+  if (error instanceof TimeoutError) return 'backup.readTimedOut';
+  return error instanceof RangeError ? 'backup.exportTooLarge' : 'backup.exportFailed';
+}
 
 function getRestoreFailureKey(error: unknown) {
   if (!(error instanceof RestoreError)) return 'backup.restoreFailed';
@@ -86,7 +92,7 @@ export function BackupPanel() {
           offerRetry(
             error,
             t('backup.exportFailedTitle'),
-            t(error instanceof RangeError ? 'backup.exportTooLarge' : 'backup.exportFailed'),
+            t(getExportFailureKey(error)),
             exportBackup,
           ),
       );
@@ -95,7 +101,12 @@ export function BackupPanel() {
   }
 
   async function offerRestore(): Promise<void> {
-    const result = await app.pickBackup();
+    const result = await app.pickBackup().catch((error: unknown) => {
+      if (!(error instanceof TimeoutError)) throw error;
+      offerRetry(error, t('backup.restoreFailedTitle'), t('backup.restoreTimedOut'), () =>
+        runExclusively(offerRestore, t('backup.readFailed')),
+      );
+    });
     if (!result) return;
     if (!result.ok)
       return app.showToast({

@@ -29,6 +29,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
   const runExclusively = useExclusiveAction();
   const records = useData((state) => state.unreadableRecords);
   const dismissedKeys = useData((state) => state.settings.dismissedRecordKeys);
+  const hasPlayers = useData((state) => state.players.length > 0);
   if (records.every(({ key }) => isDismissible && dismissedKeys.includes(key))) return null;
   const details = records.map(
     ({ key, reason }) =>
@@ -39,6 +40,8 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
   // Any other squad record may be intact, and newer than the rosters.
   const isSquadLost =
     squadRecords.length > 0 && squadRecords.every(({ reason }) => reason === 'damaged');
+  // Clearing ends the offer to rebuild, which an empty squad must not lose to a wrong tap.
+  const isClearable = reasons.includes('damaged') && (hasPlayers || !isSquadLost);
 
   async function recoverSquad(): Promise<void> {
     await actions.waitForHistory();
@@ -72,7 +75,7 @@ export function UnreadableNotice({ isDismissible }: { isDismissible?: boolean })
             style={layout.wrappingButton}
           />
         )}
-        {(isDismissible || reasons.includes('damaged')) && (
+        {(isDismissible || isClearable) && (
           <Button
             testID={isDismissible ? 'dismiss-notice' : 'clear-notice'}
             label={t(isDismissible ? 'common.close' : 'storage.clearNotice')}

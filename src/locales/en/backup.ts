@@ -6,6 +6,7 @@ export const backup = {
   exportFailed: 'The backup could not be made. Try again.',
   exportFailedTitle: 'No backup was made',
   exportTooLarge: 'There is too much data for one backup. Delete some old matches and try again.',
+  readTimedOut: 'The device’s storage did not answer. Nothing has been deleted.',
   exporting: 'Making the backup…',
   restore: 'Restore from a backup',
   restoreHint: 'You see what it holds before anything changes',
