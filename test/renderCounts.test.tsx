@@ -39,6 +39,7 @@ test('a clock tick re-renders only the texts that change, in one commit', async 
     ['match-clock', '00:03'],
     ['even-share', 'Fair share 0:02'],
     ...[1, 2, 3, 4, 5, 6, 7].map((shirtNumber) => [`court-time-${shirtNumber}`, '0:03']),
+    ['next-change-countdown', expect.stringMatching(/^\d:\d\d$/)],
   ]);
   expect(recordCommit).toHaveBeenCalledTimes(1);
   expect(tappableSpy).toHaveBeenCalledTimes(0);

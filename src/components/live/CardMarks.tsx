@@ -40,8 +40,7 @@ export function CardMarks({
     fontSize: Math.max(9, Math.round(fontSize * 0.8)),
   };
   const suspensions =
-    suspensionCount > 0 &&
-    `${suspensionCount > 1 ? `${suspensionCount}×` : ''}${suspensionMinutes}′`;
+    suspensionCount > 1 ? `×${suspensionCount}` : suspensionCount > 0 && `${suspensionMinutes}′`;
 
   const renderMark = (
     name: string,

@@ -5,8 +5,8 @@ import { MAX_CARD_ASPECT_RATIO, MIN_CARD_SIDE, type Rect, type Size } from './ge
 export const BENCH_HEADER_HEIGHT = 22;
 const CARD_GAP = 4;
 /** The narrowest card that shows most first names at full size. */
-const READABLE_CARD_WIDTH = 58;
-const MIN_ROW_LENGTH = 6;
+const READABLE_CARD_WIDTH = 64;
+const COMPACT_CARD_WIDTH = 54;
 
 export interface BenchLayout {
   rect: Rect;
@@ -28,12 +28,14 @@ function getCellLength(length: number, cellCount: number): number {
  * substituteCount is the number of cards while every slot is filled. Cards beyond it narrow the
  * others before they add a row, so that taking a player off rarely resizes the court.
  */
-export function getBenchRowCount(width: number, substituteCount: number, cellCount: number) {
-  return Math.max(
-    1,
-    Math.ceil(substituteCount / Math.max(MIN_ROW_LENGTH, countCells(width, READABLE_CARD_WIDTH))),
-    Math.ceil(cellCount / countCells(width, MIN_CARD_SIDE)),
-  );
+export function getBenchRowCounts(width: number, substituteCount: number, cellCount: number) {
+  const countRows = (cardWidth: number) =>
+    Math.max(
+      1,
+      Math.ceil(substituteCount / countCells(width, cardWidth)),
+      Math.ceil(cellCount / countCells(width, MIN_CARD_SIDE)),
+    );
+  return { readable: countRows(READABLE_CARD_WIDTH), compact: countRows(COMPACT_CARD_WIDTH) };
 }
 
 export function getBenchHeight(rowCount: number, cardHeight: number): number {

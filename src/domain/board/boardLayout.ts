@@ -1,5 +1,5 @@
 import { clamp } from '../math';
-import { type BenchLayout, getBenchHeight, getBenchLayout, getBenchRowCount } from './benchLayout';
+import { type BenchLayout, getBenchHeight, getBenchLayout, getBenchRowCounts } from './benchLayout';
 import { type HeightRange, splitColumn, sumHeights } from './column';
 import {
   type CourtFormation,
@@ -17,6 +17,7 @@ const NOTICE_HEIGHT = 46;
 /** The top of the court holds two strips: the court's buttons, then the notice or toast. */
 const STRIPS_HEIGHT = BUTTONS_HEIGHT + NOTICE_HEIGHT + 2 * STRIP_INSET;
 const MIN_COURT_HEIGHT = getCourtHeight(MIN_CARD_SIDE, STRIPS_HEIGHT);
+const MAX_CHANGE_BAR_GROWTH = 36;
 const MIN_SIDE_COLUMN_WIDTH = 288;
 const MIN_TWO_COLUMN_WIDTH = 560;
 const MIN_PORTRAIT_TWO_COLUMN_WIDTH = 660;
@@ -79,7 +80,14 @@ function getOneColumnRegions({ width, height }: Size, content: BoardContent): Re
       ...FOOTER_RANGES,
     }) as const;
   const substituteCount = content.playerCount - content.slots.length;
-  let rowCount = getBenchRowCount(column.width, substituteCount, content.benchCellCount);
+  const { readable, compact } = getBenchRowCounts(
+    column.width,
+    substituteCount,
+    content.benchCellCount,
+  );
+  // Wider bench cards take another row only if the other parts can still grow.
+  const remainingHeight = height - sumHeights(getRanges(readable), 0);
+  let rowCount = remainingHeight >= 2 * MIN_CARD_SIDE ? readable : compact;
   const getOverflow = () => Math.max(0, sumHeights(getRanges(rowCount), 0) - height);
   // The court gives up its notice before the bench gives up its second row.
   while (rowCount > 1 && getOverflow() > (rowCount === 2 ? NOTICE_HEIGHT : 0)) rowCount -= 1;
@@ -153,12 +161,24 @@ export function getBoardLayout(size: Size, content: BoardContent): BoardLayout {
       ? { ...courtButtons, top: top + noticeOffset, height: NOTICE_HEIGHT }
       : undefined;
   const maxBenchCardWidth = Math.min(MAX_CARD_WIDTH, width * 0.29);
+  const bench = getBenchLayout(regions.bench, content.benchCellCount, maxBenchCardWidth);
+  // The change bar takes the height that the bench's cards cannot use.
+  const gridHeight = getBenchHeight(bench.capacity / bench.columnCount, bench.cardSize.height);
+  const extraHeight = clamp(bench.rect.height - gridHeight, 0, MAX_CHANGE_BAR_GROWTH);
+  const shortenRect = (rect: Rect) => ({ ...rect, height: rect.height - extraHeight });
+  const changeBar = {
+    ...regions.changeBar,
+    top: regions.changeBar.top - extraHeight,
+    height: regions.changeBar.height + extraHeight,
+  };
   return {
     ...regions,
     court: fitCourtLayout(regions.court, content, noticeOffset + (notice?.height ?? 0)),
     courtButtons,
     notice,
-    toast: notice ?? regions.changeBar,
-    bench: getBenchLayout(regions.bench, content.benchCellCount, maxBenchCardWidth),
+    toast: notice ?? changeBar,
+    bench: { ...bench, rect: shortenRect(bench.rect) },
+    dropZone: shortenRect(regions.dropZone),
+    changeBar,
   };
 }
