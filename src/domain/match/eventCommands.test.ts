@@ -224,6 +224,11 @@ describe('proposeRedCard', () => {
     expect(proposeRedCard(match, result)).toEqual({ ...draft, type: 'red', clockSec: 400 });
   });
 
+  it("gives null when a player's only suspension is deleted", () => {
+    const suspendedMatch = createStartedMatch([[10, createLogCommand('twoMin', 'p7')]]);
+    expect(getCandidateId(suspendedMatch, { type: 'deleteEvent', eventId: 'e1' })).toBeNull();
+  });
+
   it('leaves a plain suspension when the red card is declined', () => {
     expect(getPlayerState(match, 'p6', 900)).toMatchObject({
       isSentOff: false,

@@ -20,7 +20,8 @@ export function proposeRedCard(
     suspensions.length >= RED_CARD_SUSPENSION_COUNT &&
     suspensions.length > findPlayerEvents(previousMatch, 'twoMin', playerId).length &&
     findPlayerEvents(match, 'red', playerId).length === 0;
+  if (!isProposed) return null;
   // After an edit, the player's last suspension need not be the edited one.
   const { half, clockSec } = suspensions.at(-1)!;
-  return isProposed ? { type: 'red', playerId, half, clockSec } : null;
+  return { type: 'red', playerId, half, clockSec };
 }
