@@ -1,14 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { getCourtLayout, getPreferredCourtHeight, getSlotRect } from '@/domain/board/courtLayout';
+import { getCourtPreviewLayout, getSlotRect } from '@/domain/board/courtLayout';
 import type { Formation, Slot, SlotId } from '@/domain/formations/formation';
 import { findSlotId, moveInLineup } from '@/domain/match/lineup';
 import type { Lineup } from '@/domain/match/match';
 import type { MatchPlayer } from '@/domain/match/setup';
 import { formatPlayer } from '@/domain/squad/player';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
@@ -25,7 +25,6 @@ import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 
 const GOAL_DEPTH = 10;
-const CLEAR_HEIGHT = 24;
 
 interface StartingLineupProps {
   formation: Formation;
@@ -43,16 +42,8 @@ function LineupCourt({
 }: StartingLineupProps & { width: number }) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
-  const { format, id: formationId } = formation;
-  const court = useMemo(() => {
-    const height = Math.ceil(getPreferredCourtHeight(width, format, CLEAR_HEIGHT));
-    return getCourtLayout(
-      { left: 0, top: 0, width, height },
-      { format, formationId },
-      CLEAR_HEIGHT,
-      0,
-    );
-  }, [width, format, formationId]);
+  const court = getCourtPreviewLayout(width, formation);
+  const shortNames = getShortNames(players);
 
   function openPicker(slotId: SlotId): void {
     const options = players.map((player) => {
@@ -92,7 +83,12 @@ function LineupCourt({
         style={[styles.card, rect]}
         {...props}
       >
-        <CardFace {...player} width={rect.width} isGoalkeeper={slot.isGoalkeeper} />
+        <CardFace
+          {...player}
+          name={shortNames.get(player.playerId)!}
+          width={rect.width}
+          isGoalkeeper={slot.isGoalkeeper}
+        />
       </Tappable>
     );
   }
