@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { formatPlayer, getFormerPlayers, type Player } from '@/domain/squad/player';
-import { findFreeShirtNumber } from '@/domain/squad/shirtNumbers';
+import { findRestoredShirtNumber } from '@/domain/squad/shirtNumbers';
 import { useSquad } from '@/hooks/useTeam';
 import { colors, sizes } from '@/theme';
 
@@ -28,7 +28,7 @@ export function FormerPlayersSheet() {
   }
 
   function renderRow(player: Player) {
-    const number = findFreeShirtNumber(squad, player.shirtNumber);
+    const number = findRestoredShirtNumber(squad, player);
     const isRenumbered = number && number !== player.shirtNumber;
     return (
       <ListRow

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions, useData } from '@/context/appContext';
@@ -14,23 +15,32 @@ import { Select } from '../ui/SelectField';
 /** Switches the current team from a tab's header. Renders nothing with one team. */
 export function TeamPicker() {
   const { t } = useLocale();
-  const { updateSettings } = useActions();
+  const { hideToast, updateSettings } = useActions();
   const teams = useData((state) => state.teams);
   const currentTeam = useTeam();
+  // Every visited tab stays mounted with its own picker.
+  const isFocused = useIsFocused();
+
+  function selectTeamId(currentTeamId: string): void {
+    // The toast's Undo would act on the previous team.
+    hideToast();
+    updateSettings({ currentTeamId });
+  }
+
   if (teams.length < 2) return null;
   return (
     <View style={styles.picker}>
       <Select
-        testID="team-picker"
+        testID={isFocused ? 'team-picker' : undefined}
         label={t('teams.team')}
         value={currentTeam.id}
         options={teams.map((team) => ({ value: team.id, label: getTeamLabel(t, team) }))}
-        onChange={(currentTeamId) => updateSettings({ currentTeamId })}
+        onChange={selectTeamId}
         renderValue={(label) => (
           <View style={[layout.box, layout.row, styles.value]}>
             <AppText
               variant="label"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={fontScaleLimits.fixed}
               style={layout.shrink}
             >
@@ -48,5 +58,10 @@ export function TeamPicker() {
 
 const styles = StyleSheet.create({
   picker: { maxWidth: '46%', marginLeft: spacing.small },
-  value: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.panel },
+  value: {
+    minHeight: sizes.touchTarget,
+    gap: spacing.tiny,
+    paddingLeft: spacing.panel,
+    paddingRight: spacing.small,
+  },
 });

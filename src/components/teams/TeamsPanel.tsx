@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { selectSquad, selectTeamMatches } from '@/context/selectors';
+import { selectTeamMatches } from '@/context/selectors';
 import { MAX_TEAM_COUNT } from '@/domain/backup/limits';
 import { getActivePlayers } from '@/domain/squad/player';
 import type { Team } from '@/domain/teams/team';
@@ -38,7 +38,7 @@ function TeamRow({ team, isDeletable }: { team: Team; isDeletable: boolean }) {
       <Dialog
         title={t('teams.deleteTitle', { name })}
         caption={joinParts(
-          t('common.playerCount', { count: selectSquad(getData(), team.id).length }),
+          t('common.playerCount', { count: playerCount }),
           t('common.matchCount', { count: matches.length }),
           isPlaying && t('teams.deleteRunning'),
         )}

@@ -31,3 +31,13 @@ export function getDuplicateShirtNumbers(players: readonly NumberedPlayer[]): nu
     findPlayerByShirtNumber(players, player.shirtNumber) === player ? [] : player.shirtNumber,
   );
 }
+
+/** Returns the number for a restored formerPlayer. Other former players' numbers are used last. */
+export function findRestoredShirtNumber(
+  squad: readonly NumberedPlayer[],
+  formerPlayer: NumberedPlayer,
+): number | undefined {
+  const freeNumber = findFreeShirtNumber(squad, formerPlayer.shirtNumber);
+  if (freeNumber === formerPlayer.shirtNumber) return freeNumber;
+  return findFreeShirtNumber(squad.map(({ shirtNumber }) => ({ shirtNumber }))) ?? freeNumber;
+}

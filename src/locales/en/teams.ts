@@ -14,7 +14,7 @@ export const teams = {
   historyFailed: 'Some matches could not be read. Try again.',
   season: 'Season',
   newSeason: 'New season',
-  newSeasonCaption: 'Choose who continues. Stats counts from today.',
+  newSeasonCaption: 'Choose who continues',
   newSeasonMessage:
     'Stats will count from today, and earlier matches stay. Anyone you untick becomes a former player and can be brought back.',
   whoContinues: 'Who continues?',
