@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MatchHeaderActions } from '@/components/match/MatchHeaderActions';
 import { UndoButton } from '@/components/match/UndoButton';
 import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
+import { useOpenNextMatch } from '@/components/matches/useOpenNextMatch';
 import { AbsentPlayerSheet } from '@/components/stats/AbsentPlayerSheet';
 import { MatchReport } from '@/components/stats/MatchReport';
 import { TimelineList } from '@/components/timeline/TimelineList';
@@ -34,6 +35,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const services = useServices();
   const runExclusively = useExclusiveAction();
   const getCommonItems = useMatchMenuItems();
+  const openNextMatch = useOpenNextMatch();
   const match = useMatch(matchId);
   const replay = useReplay(match);
 
@@ -117,7 +119,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
             testID="next-match"
             icon={CopyPlusIcon}
             label={t('summary.nextMatch')}
-            onPress={() => navigation.navigate('MatchSetup', { previousMatchId: matchId })}
+            onPress={() => openNextMatch(matchId)}
             style={layout.fill}
           />
           <Button
