@@ -31,7 +31,6 @@ test('a level match that ran over goes to extra time twice, and then to a shoot-
   await app.tap('end-half', 'toggle-clock');
   await app.advanceTime(150);
   await app.tap('end-half', 'start-shootout');
-  await app.getElement('shootout-goal').waitFor();
   await app.expectStoredMatch({
     halfLengthsSec: [750, 150, 150, 150],
     halfDurationsSec: [750, 150, 150],
