@@ -1,137 +1,143 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useActions } from '@/context/appContext';
+import { useActions, useData } from '@/context/appContext';
 import type { DataState } from '@/context/dataStore';
-import { selectMatch } from '@/context/selectors';
-import { getFormations } from '@/domain/formations/presets';
+import { useLocale } from '@/context/LocaleProvider';
+import type { StackParams } from '@/context/routes';
+import { selectSquad, selectTeam, selectTeamMatches } from '@/context/selectors';
+import {
+  type DefaultsContext,
+  getNewMatchRotation,
+  getNewMatchValues,
+  restoreDraft,
+} from '@/domain/forms/matchDefaults';
 import {
   createMatchFormSchema,
-  getDefaultMatchValues,
   getMatchValues,
-  type MatchDraft,
-  type MatchFormValues,
   normalizeTeam,
   type TeamValues,
 } from '@/domain/forms/matchForm';
-import { compareMatches, type Match } from '@/domain/match/match';
-import {
-  getMainGoalkeeperId,
-  getReusablePlayers,
-  proposeLineup,
-  proposeNextTeam,
-  sortByPreviousCourtTime,
-} from '@/domain/match/proposals';
-import { getActivePlayers } from '@/domain/squad/player';
+import { findRosterEntry, type Match } from '@/domain/match/match';
+import { findLastSquadMatch, getReusablePlayers, proposeLineup } from '@/domain/match/proposals';
+import { createMatch, type MatchSetup } from '@/domain/match/setup';
 import { formatLocalDate } from '@/domain/time';
-import type { StackParams } from '@/context/routes';
+import { createId } from '@/services/createId';
 
 import { useDescribeError } from './useDescribeError';
 
 type Params = StackParams['MatchSetup'];
 
-function getInitialValues(
-  state: DataState,
-  { matchId, previousMatchId }: Params,
-  draft: MatchDraft | null,
-): MatchFormValues {
-  const today = formatLocalDate(Date.now());
-  if (matchId) return getMatchValues(selectMatch(state, matchId));
-  if (draft && draft.previousMatchId === previousMatchId) {
-    // The squad and the date may have changed since the draft was left.
-    const { values } = draft;
-    const players = getActivePlayers(state.players).flatMap(({ id, name }) =>
-      values.players
-        .filter(({ playerId }) => playerId === id)
-        .map((player) => ({ ...player, name })),
-    );
-    return {
-      ...values,
-      ...normalizeTeam({ ...values, players }),
-      date: values.date < today ? today : values.date,
-    };
-  }
-  if (!previousMatchId) return getDefaultMatchValues(today);
-  const match = selectMatch(state, previousMatchId);
-  const values = getMatchValues(match);
-  // Slots that were dragged belong to that match alone.
-  const formation =
-    getFormations(match.format, state.formations).find(({ id }) => id === match.formationId) ??
-    values.formation;
+function selectTeamId(state: DataState, { matchId, previousMatchId }: Params): string {
+  return state.matches.get(matchId ?? previousMatchId ?? '')?.teamId ?? selectTeam(state).id;
+}
+
+function selectContext(state: DataState, params: Params): DefaultsContext {
+  const teamId = selectTeamId(state, params);
   return {
-    ...values,
-    ...proposeNextTeam(match, state.players, state.nowMs),
-    formation,
-    opponent: '',
-    date: today,
+    squad: selectSquad(state, teamId),
+    matches: selectTeamMatches(state, teamId).filter(({ id }) => id !== params.matchId),
+    formations: state.formations,
+    previousMatch: state.matches.get(params.previousMatchId ?? ''),
+    nowMs: state.nowMs,
   };
 }
 
-function findLastMatch({ matches }: DataState, excludedId: string | undefined): Match | undefined {
-  const candidates = [...matches.values()].filter(({ id }) => id !== excludedId);
-  return candidates.sort(compareMatches)[0];
-}
-
 export function useMatchForm(params: Params) {
-  const { getData, getDraft, setDraft, getMatch } = useActions();
-  const [{ defaultValues, lastMatch, isStarted }] = useState(() => ({
-    defaultValues: getInitialValues(getData(), params, getDraft('newMatch')),
-    lastMatch: findLastMatch(getData(), params.matchId),
-    isStarted: params.matchId !== undefined && getMatch(params.matchId).state !== 'setup',
-  }));
+  const { matchId, previousMatchId } = params;
+  const { today, language } = useLocale();
+  const { getData, getDraft, setDraft, getMatch, addMatch, syncTime } = useActions();
+  const teamId = useData((state) => selectTeamId(state, params));
+  const hasOtherMatch = useData(
+    (state) => selectTeamMatches(state, teamId).length > (matchId ? 1 : 0),
+  );
+  const [editedMatch] = useState(() => (matchId ? getMatch(matchId) : undefined));
+  const [defaultValues] = useState(() => {
+    if (editedMatch) return getMatchValues(editedMatch, language);
+    const context = { ...selectContext(getData(), params), language };
+    const draft = getDraft('newMatch');
+    const isDraftCurrent = draft && draft.previousMatchId === previousMatchId;
+    return isDraftCurrent ? restoreDraft(draft, context) : getNewMatchValues(context);
+  });
+  const isStarted = !!editedMatch && editedMatch.state !== 'setup';
+  const isDateAutomatic = editedMatch?.isDateAutomatic ?? true;
   const form = useForm({
     resolver: zodResolver(createMatchFormSchema(isStarted, useDescribeError())),
     defaultValues,
   });
+  const { control, subscribe, getValues, setValue } = form;
   const [formation, players, startingLineup] = useWatch({
-    control: form.control,
+    control,
     name: ['formation', 'players', 'startingLineup'],
   });
 
-  const { subscribe } = form;
   useEffect(() => {
-    if (params.matchId) return;
+    if (matchId) return;
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) =>
-        setDraft('newMatch', {
-          previousMatchId: params.previousMatchId,
-          values: { ...values },
-        }),
+      callback({ values }) {
+        const squad = selectSquad(getData(), teamId);
+        setDraft('newMatch', { previousMatchId, values: { ...values }, today, squad });
+      },
     });
-  }, [subscribe, setDraft, params]);
+  }, [subscribe, getData, setDraft, matchId, previousMatchId, teamId, today]);
+
+  const previousToday = useRef(today);
+  useEffect(() => {
+    const isOutdated =
+      previousToday.current !== today && getValues('date') === previousToday.current;
+    if (isDateAutomatic && isOutdated) setValue('date', today);
+    previousToday.current = today;
+  }, [getValues, setValue, isDateAutomatic, today]);
+
+  /** The store's date changes at a tick, so it can be up to one idle tick late after midnight. */
+  function syncSetupDate(setup: MatchSetup): MatchSetup {
+    const date = formatLocalDate(syncTime());
+    return isDateAutomatic && setup.date === today ? { ...setup, date } : setup;
+  }
+
+  function addNewMatch(setup: MatchSetup): Match {
+    const match = {
+      ...createMatch(createId(), teamId, syncSetupDate(setup), getData().nowMs),
+      rotation: getNewMatchRotation(selectContext(getData(), params)),
+    };
+    addMatch(match);
+    return match;
+  }
 
   function updateTeam(changes: Partial<TeamValues>): void {
-    const team = normalizeTeam({ ...form.getValues(), ...changes });
-    form.setValue('formation', team.formation);
-    form.setValue('players', team.players);
-    form.setValue('startingLineup', team.startingLineup);
-    if (form.formState.isSubmitted) void form.trigger();
+    const team = normalizeTeam({ ...getValues(), ...changes });
+    for (const name of ['formation', 'players', 'startingLineup'] as const) {
+      setValue(name, team[name], { shouldDirty: !!matchId });
+    }
+    if (form.getFieldState('startingLineup').invalid) void form.trigger();
   }
 
   function fillSlots(): void {
-    const { nowMs } = getData();
-    const goalkeeperId = lastMatch && getMainGoalkeeperId(lastMatch, nowMs);
-    const candidates = params.previousMatchId
-      ? sortByPreviousCourtTime(players, getMatch(params.previousMatchId), nowMs)
-      : players;
-    updateTeam({
-      startingLineup: proposeLineup(startingLineup, formation.format, candidates, goalkeeperId),
-    });
+    const context = selectContext(getData(), params);
+    const presentPlayers = players.filter(
+      ({ playerId }) => !(editedMatch && findRosterEntry(editedMatch, playerId)?.isLateArrival),
+    );
+    const values = { ...getValues(), players: presentPlayers };
+    updateTeam({ startingLineup: proposeLineup(values, context, context.previousMatch) });
   }
 
-  function reusePlayers(match: Match): void {
-    const state = getData();
-    updateTeam({ players: getReusablePlayers(match, state.players, state.nowMs) });
+  function reuseLastSquad(): void {
+    const context = selectContext(getData(), params);
+    const match = findLastSquadMatch(context.matches)!;
+    updateTeam({ players: getReusablePlayers(match, getValues('date'), context) });
   }
 
   return {
     form,
+    teamId,
     team: { formation, players, startingLineup },
     isStarted,
+    syncSetupDate,
+    addNewMatch,
     updateTeam,
     fillSlots,
-    reuseLastSquad: lastMatch && (() => reusePlayers(lastMatch)),
+    reuseLastSquad: hasOtherMatch ? reuseLastSquad : undefined,
   };
 }

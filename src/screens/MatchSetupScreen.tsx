@@ -1,75 +1,114 @@
-import { CommonActions } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { FormationPicker } from '@/components/court/FormationPicker';
-import { createMatch } from '@/domain/match/setup';
-import { useTeam } from '@/hooks/useTeam';
+import { useOpenLiveMatch } from '@/components/matches/useOpenNextMatch';
 import { DetailsFields } from '@/components/setup/DetailsFields';
+import { FormationRow } from '@/components/setup/FormationRow';
+import { MatchRules } from '@/components/setup/MatchRules';
 import { SquadChecklist } from '@/components/setup/SquadChecklist';
 import { StartingLineup } from '@/components/setup/StartingLineup';
 import { Button } from '@/components/ui/Button';
-import { Field, FormError } from '@/components/ui/Field';
+import { FormError } from '@/components/ui/Field';
+import { layout } from '@/components/ui/layout';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import type { ScreenProps } from '@/context/routes';
+import { isDeepEqual } from '@/domain/equality';
 import type { Format, Formation } from '@/domain/formations/formation';
 import { getDefaultFormation } from '@/domain/formations/presets';
+import type { MatchFormValues } from '@/domain/forms/matchForm';
+import type { MatchSetup } from '@/domain/match/setup';
+import { isDoubleTap } from '@/hooks/guards';
 import { useMatchForm } from '@/hooks/useMatchForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import type { ScreenProps } from '@/context/routes';
-import { createId } from '@/services/createId';
+import { joinParts } from '@/locales/formatters';
+import { getMatchTitle } from '@/locales/matchLabels';
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
   const { matchId, previousMatchId } = route.params;
-  const { t } = useLocale();
-  const { addMatch, syncTime, runCommand, setDraft } = useActions();
-  const teamId = useTeam().id;
-  const { form, team, isStarted, updateTeam, fillSlots, reuseLastSquad } = useMatchForm(
-    route.params,
-  );
+  const { t, formatDate } = useLocale();
+  const { runCommand, setDraft, showToast, hideToast, showUndoToast } = useActions();
+  const {
+    form,
+    teamId,
+    team,
+    isStarted,
+    syncSetupDate,
+    addNewMatch,
+    updateTeam,
+    fillSlots,
+    reuseLastSquad,
+  } = useMatchForm(route.params);
+  const { errors, isDirty } = useFormState({ control: form.control });
+  // A new match keeps its input as a draft instead.
+  const leaveScreen = useDiscardPrompt(!!matchId && isDirty);
+  const openLiveMatch = useOpenLiveMatch();
+  const lastReset = useRef<{ atMs: number; values: MatchFormValues }>(undefined);
 
   const selectFormation = useStableCallback((formation: Formation) => updateTeam({ formation }));
-  const selectFormat = useStableCallback((format: Format) =>
-    selectFormation(getDefaultFormation(format)),
-  );
+  const selectFormat = useStableCallback((format: Format) => {
+    if (format !== team.formation.format) selectFormation(getDefaultFormation(format));
+  });
 
-  const saveMatch = form.handleSubmit((setup) => {
+  function saveMatch(setup: MatchSetup): void {
     // The screen loses focus with the first save, so a double tap saves once.
     if (!navigation.isFocused()) return;
-    if (matchId) {
-      const result = runCommand(matchId, { type: 'updateSetup', setup }, (_refusal, message) => {
-        form.setError('halves', { message });
-        return true;
-      });
-      if (result) navigation.goBack();
-      return;
+    if (!matchId) {
+      const { id } = addNewMatch(setup);
+      setDraft('newMatch', null);
+      if (lastReset.current) hideToast();
+      return openLiveMatch(id);
     }
-    const params = { matchId: createId() };
-    addMatch(createMatch(params.matchId, teamId, setup, syncTime()));
+    const command = { type: 'updateSetup', setup: syncSetupDate(setup) } as const;
+    const result = runCommand(matchId, command, (_refusal, message) => {
+      form.setError('halves', { message });
+      return true;
+    });
+    if (!result) return;
+    leaveScreen();
+    showUndoToast(matchId);
+  }
+
+  function saveAndAddAnother(setup: MatchSetup): void {
+    const previous = lastReset.current;
+    if (previous && isDoubleTap(previous.atMs) && isDeepEqual(previous.values, form.getValues()))
+      return;
+    const match = addNewMatch(setup);
+    const values = { ...form.getValues(), date: match.date, opponent: '', startTime: '' };
+    lastReset.current = { atMs: match.createdAt, values };
+    form.reset(values, { keepFieldsRef: true });
+    form.setFocus('opponent');
     setDraft('newMatch', null);
-    // Back from the match leads to the tabs, also when a Summary opened this form.
-    navigation.dispatch(({ routes }) =>
-      CommonActions.reset({
-        index: 1,
-        routes: [
-          { key: routes[0]?.key, name: 'Home' },
-          { name: 'LiveMatch', params },
-        ],
-      }),
-    );
-  });
+    const description = joinParts(getMatchTitle(t, match), formatDate(match.date), match.startTime);
+    showToast({ message: t('setup.saved', { match: description }) });
+  }
 
   return (
     <Screen
       title={t(matchId ? 'match.edit' : 'matches.newMatch')}
       footer={
         <>
-          <FormError message={form.formState.errors.startingLineup?.message} />
-          <Button
-            testID="save-match"
-            variant="primary"
-            label={t('setup.saveMatch')}
-            onPress={saveMatch}
-          />
+          <FormError message={errors.startingLineup?.message} />
+          <View style={layout.columns}>
+            {!matchId && (
+              <Button
+                testID="save-and-add-match"
+                label={t('setup.saveAndAdd')}
+                onPress={() => form.handleSubmit(saveAndAddAnother)()}
+                style={layout.fill}
+              />
+            )}
+            <Button
+              testID="save-match"
+              variant="primary"
+              label={t('setup.saveMatch')}
+              onPress={() => form.handleSubmit(saveMatch)()}
+              style={layout.fill}
+            />
+          </View>
         </>
       }
     >
@@ -80,20 +119,17 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
           isOpponentFocused={previousMatchId !== undefined}
           onFormatChange={selectFormat}
         />
+        <MatchRules control={form.control} />
         {!isStarted && (
           <>
-            <Field label={t('setup.formation')}>
-              <FormationPicker
-                format={team.formation.format}
-                selectedId={team.formation.id}
-                onSelect={selectFormation}
-              />
-            </Field>
             <SquadChecklist
+              teamId={teamId}
+              slotCount={team.formation.slots.length}
               selectedPlayers={team.players}
               onChange={(players) => updateTeam({ players })}
               onReuseLastSquad={reuseLastSquad}
             />
+            <FormationRow formation={team.formation} onSelect={selectFormation} />
             <StartingLineup
               formation={team.formation}
               players={team.players}

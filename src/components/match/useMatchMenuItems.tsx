@@ -2,18 +2,20 @@ import { StackActions } from '@react-navigation/native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { selectTeam } from '@/context/selectors';
+import type { Match } from '@/domain/match/match';
 import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { Dialog } from '../ui/Dialog';
-import { PencilIcon, TrashIcon } from '../ui/icons';
+import { PencilIcon, ShareIcon, TrashIcon } from '../ui/icons';
 import type { MenuItem } from '../ui/MenuSheet';
 import { getMatchTitle } from '@/locales/matchLabels';
 
-/** Returns a function that gives the Edit and Delete items, which every match menu ends with. */
+/** Returns a function that gives the items that every match menu ends with. */
 export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
   const { t, formatDate } = useLocale();
-  const { openOverlay, getMatch, deleteMatch } = useActions();
+  const { openOverlay, getData, getMatch, deleteMatch } = useActions();
   const navigation = useAppNavigation();
 
   function confirmDeletion(matchId: string): void {
@@ -33,7 +35,15 @@ export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
     );
   }
 
+  // The Share screen reads the current team's matches.
+  function getShareDayItems({ state, teamId, date }: Match): MenuItem[] {
+    if (state !== 'finished' || teamId !== selectTeam(getData()).id) return [];
+    const onPress = () => navigation.navigate('Share', { date });
+    return [{ testID: 'share-match-day', icon: ShareIcon, title: t('matches.shareDay'), onPress }];
+  }
+
   return (matchId) => [
+    ...getShareDayItems(getMatch(matchId)),
     {
       testID: 'edit-match',
       icon: PencilIcon,

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { type Format, FORMATS, getFormatLabel } from '@/domain/formations/formation';
 import type { MatchFormValues } from '@/domain/forms/matchForm';
 import { MAX_HALVES } from '@/domain/match/limits';
+import { getPeriod } from '@/domain/match/periods';
 import type { MatchSetup } from '@/domain/match/setup';
 import { createRange } from '@/domain/math';
 
@@ -29,7 +29,7 @@ interface DetailsFieldsProps {
   onFormatChange(format: Format): void;
 }
 
-export const DetailsFields = memo(function DetailsFields({
+export function DetailsFields({
   control,
   format,
   isOpponentFocused,
@@ -39,27 +39,39 @@ export const DetailsFields = memo(function DetailsFields({
   const { errors } = useFormState({ control });
   const date = useController({ control, name: 'date' }).field;
   const halves = useController({ control, name: 'halves' }).field;
+  const hasPeriods = getPeriod({ halves: halves.value }, 1).kind === 'period';
   return (
     <>
+      <TextField
+        testID="opponent-input"
+        control={control}
+        name="opponent"
+        label={t('setup.opponent')}
+        autoCapitalize="words"
+        autoFocus={isOpponentFocused}
+        returnKeyType="done"
+      />
+      <FormError message={errors.opponent?.message} />
       <View style={layout.columns}>
-        <TextField
-          testID="opponent-input"
-          control={control}
-          name="opponent"
-          label={t('setup.opponent')}
-          autoCapitalize="words"
-          autoFocus={isOpponentFocused}
-          returnKeyType="done"
-          style={styles.wideField}
-        />
         <DateField
           label={t('common.date')}
           date={date.value}
           onChange={date.onChange}
           style={layout.fill}
         />
+        <TextField
+          testID="start-time-input"
+          control={control}
+          name="startTime"
+          label={t('setup.startTime')}
+          placeholder={t('setup.optional')}
+          inputMode="decimal"
+          returnKeyType="done"
+          selectTextOnFocus
+          style={layout.fill}
+        />
       </View>
-      <FormError message={errors.opponent?.message} />
+      <FormError message={errors.startTime?.message} />
       <View style={layout.columns}>
         {format && (
           <SelectField
@@ -73,7 +85,7 @@ export const DetailsFields = memo(function DetailsFields({
         )}
         <SelectField
           testID="halves-picker"
-          label={t('setup.halves')}
+          label={t(hasPeriods ? 'setup.periods' : 'setup.halves')}
           value={halves.value}
           options={HALVES_OPTIONS}
           onChange={halves.onChange}
@@ -83,8 +95,8 @@ export const DetailsFields = memo(function DetailsFields({
           testID="half-length-input"
           control={control}
           name="halfLengthMin"
-          label={t('setup.halfLength')}
-          inputMode="numeric"
+          label={t(hasPeriods ? 'setup.periodLength' : 'setup.halfLength')}
+          inputMode="decimal"
           returnKeyType="done"
           selectTextOnFocus
           style={styles.wideField}
@@ -94,6 +106,6 @@ export const DetailsFields = memo(function DetailsFields({
       <FormError message={errors.halfLengthMin?.message} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ wideField: { flex: 1.1 } });

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useActions, useData } from '@/context/appContext';
+import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { type MatchPlayer, toMatchPlayer } from '@/domain/match/setup';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSquad } from '@/hooks/useTeam';
 import { colors, sizes, spacing } from '@/theme';
 
 import { PlayerPicker } from '../match/PlayerPicker';
@@ -16,6 +18,7 @@ import { Button, IconButton } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Grid } from '../ui/Grid';
 import {
+  ArrowLeftRightIcon,
   ClipboardPasteIcon,
   ShirtIcon,
   SquareCheckIcon,
@@ -31,6 +34,8 @@ import { Sheet } from '../ui/Sheet';
 const MAX_NARROW_LABEL_LENGTH = 8;
 
 interface SquadChecklistProps {
+  teamId: string;
+  slotCount: number;
   selectedPlayers: MatchPlayer[];
   onChange(players: MatchPlayer[]): void;
   /** Undefined when there is no earlier match. */
@@ -38,6 +43,8 @@ interface SquadChecklistProps {
 }
 
 export function SquadChecklist({
+  teamId,
+  slotCount,
   selectedPlayers,
   onChange,
   onReuseLastSquad,
@@ -46,14 +53,17 @@ export function SquadChecklist({
   const { openOverlay } = useActions();
   const navigation = useAppNavigation();
   // A selected player's entry may carry a number for this match only.
-  const players = getActivePlayers(useData((state) => state.players)).map(
+  const players = getActivePlayers(useSquad(teamId)).map(
     (player) =>
       selectedPlayers.find(({ playerId }) => playerId === player.id) ?? toMatchPlayer(player),
   );
+  const shortNames = getShortNames(players);
+  const formatShortPlayer = ({ playerId, shirtNumber }: MatchPlayer) =>
+    formatPlayer({ shirtNumber, name: shortNames.get(playerId)! });
   const getOtherPlayers = (player: MatchPlayer) =>
-    selectedPlayers.filter((other) => other !== player);
+    selectedPlayers.filter((other) => other.playerId !== player.playerId);
   const selectNewPlayer = useStableCallback((player: Player) =>
-    onChange([...selectedPlayers, toMatchPlayer(player)]),
+    onChange([...getOtherPlayers(toMatchPlayer(player)), toMatchPlayer(player)]),
   );
 
   const openShirtNumberSheet = (player: MatchPlayer) =>
@@ -98,12 +108,13 @@ export function SquadChecklist({
           numberOfLines={1}
           style={layout.fill}
         >
-          {formatPlayer(player)}
+          {formatShortPlayer(player)}
         </AppText>
       </Choice>
     );
   }
 
+  const unselectedPlayers = players.filter((player) => !selectedPlayers.includes(player));
   const isEmpty = players.length === 0;
   return (
     <Panel
@@ -129,7 +140,7 @@ export function SquadChecklist({
             icon={UserPlusIcon}
             color="accent"
             label={t('squad.addPlayer')}
-            onPress={() => openOverlay(<PlayerSheet onAdded={selectNewPlayer} />)}
+            onPress={() => openOverlay(<PlayerSheet teamId={teamId} onAdded={selectNewPlayer} />)}
           />
         </>
       }
@@ -172,13 +183,22 @@ export function SquadChecklist({
           </View>
           <Grid
             columnCount={
-              players.some((player) => formatPlayer(player).length > MAX_NARROW_LABEL_LENGTH)
+              players.some((player) => formatShortPlayer(player).length > MAX_NARROW_LABEL_LENGTH)
                 ? 2
                 : 3
             }
           >
             {players.map(renderCheckbox)}
           </Grid>
+          {selectedPlayers.length >= slotCount && unselectedPlayers.length >= slotCount && (
+            <Button
+              testID="select-other-players"
+              icon={ArrowLeftRightIcon}
+              label={t('setup.selectOthers')}
+              isCompact
+              onPress={() => onChange(unselectedPlayers)}
+            />
+          )}
         </>
       )}
     </Panel>

@@ -87,6 +87,7 @@ function LineupCourt({
           {...player}
           name={shortNames.get(player.playerId)!}
           width={rect.width}
+          height={rect.height}
           isGoalkeeper={slot.isGoalkeeper}
         />
       </Tappable>

@@ -1,27 +1,35 @@
 import { z } from 'zod';
 
 import { type Formation, getSlotIds } from '../formations/formation';
-import { getDefaultFormation } from '../formations/presets';
 import { filterLineup } from '../match/lineup';
-import { MAX_HALF_LENGTH_MIN, MAX_HALVES } from '../match/limits';
+import { MAX_HALVES } from '../match/limits';
 import { type Lineup, type Match, SUSPENSION_LENGTHS_SEC } from '../match/match';
 import {
   findShirtNumberConflict,
+  getMatchDetails,
   getMatchFormation,
   type MatchPlayer,
   type MatchSetup,
 } from '../match/setup';
-import { MAX_NAME_LENGTH, parseInteger, sortByShirtNumber } from '../squad/player';
-import { createNumberField, createOptionalNameField, type DescribeError } from './fields';
+import { MAX_NAME_LENGTH, type Player, sortByShirtNumber } from '../squad/player';
+import {
+  createHalfLengthField,
+  createOptionalNameField,
+  type DescribeError,
+  formatHalfLength,
+} from './fields';
 
-export interface MatchFormValues extends Omit<MatchSetup, 'halfLengthSec'> {
+export interface MatchFormValues extends Omit<MatchSetup, 'halfLengthSec' | 'startTime'> {
+  startTime: string;
   halfLengthMin: string;
 }
 
-/** The input of a New match form that was left unsaved. */
+/** The input of a New match form that was left unsaved, with the date and squad of that time. */
 export interface MatchDraft {
   previousMatchId: string | undefined;
   values: MatchFormValues;
+  today: string;
+  squad: readonly Player[];
 }
 
 export type TeamValues = Pick<MatchSetup, 'formation' | 'players' | 'startingLineup'>;
@@ -52,6 +60,17 @@ function findTeamError(
   return slotIds.every((slotId) => startingLineup[slotId]) ? null : describeError('slotsEmpty');
 }
 
+/** Returns the HH:mm of "9", "930", "9.30", "09:30" or "2:15 pm"; null for any other text. */
+export function parseStartTime(text: string): string | null {
+  const parts = /^(\d{1,2}?)[.,:h ]?([0-5]\d)?\s*(?:([ap])m)?$/.exec(text.trim().toLowerCase());
+  if (!parts) return null;
+  const [, hourText, minutes = '00', meridiem] = parts;
+  const hour = Number(hourText);
+  if (hour > (meridiem ? 12 : 23)) return null;
+  const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour;
+  return `${String(hourOfDay).padStart(2, '0')}:${minutes}`;
+}
+
 /** The team of a started match is not editable, and so is not validated. */
 export function createMatchFormSchema(
   isStarted: boolean,
@@ -61,14 +80,17 @@ export function createMatchFormSchema(
     .object({
       opponent: createOptionalNameField(MAX_NAME_LENGTH, describeError),
       date: z.iso.date(),
-      startTime: z.string().nullable(),
+      startTime: z
+        .string()
+        .refine(
+          (text) => text.trim() === '' || parseStartTime(text),
+          describeError('startTimeInvalid'),
+        )
+        .transform(parseStartTime),
       suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
       isScoreKept: z.boolean(),
       halves: z.int().min(1).max(MAX_HALVES),
-      halfLengthMin: createNumberField(
-        (text: string) => parseInteger(text, 1, MAX_HALF_LENGTH_MIN),
-        describeError('halfLengthOutOfRange', { limit: MAX_HALF_LENGTH_MIN }),
-      ),
+      halfLengthMin: createHalfLengthField(describeError),
       formation: z.custom<Formation>(),
       players: z.custom<MatchPlayer[]>(),
       startingLineup: z.custom<Lineup>(),
@@ -77,35 +99,24 @@ export function createMatchFormSchema(
       const message = isStarted ? null : findTeamError(values, describeError);
       if (message) context.addIssue({ code: 'custom', path: ['startingLineup'], message });
     })
-    .transform(({ halfLengthMin, ...setup }) => ({ ...setup, halfLengthSec: halfLengthMin * 60 }));
+    .transform(({ halfLengthMin, ...setup }) => ({ ...setup, halfLengthSec: halfLengthMin }));
 }
 
-export function getDefaultMatchValues(date: string): MatchFormValues {
+/** language selects the decimal separator of the half length. */
+export function getMatchValues(match: Match, language?: string): MatchFormValues {
+  const { halfLengthSec, startTime, ...details } = getMatchDetails(match);
   return {
-    opponent: '',
-    date,
-    startTime: null,
-    suspensionSec: 120,
-    isScoreKept: true,
-    halves: 2,
-    halfLengthMin: '20',
-    formation: getDefaultFormation(6),
-    players: [],
-    startingLineup: {},
-  };
-}
-
-export function getMatchValues(match: Match): MatchFormValues {
-  return {
-    opponent: match.opponent,
-    date: match.date,
-    startTime: match.startTime,
-    suspensionSec: match.suspensionSec,
-    isScoreKept: match.isScoreKept,
-    halves: match.halves,
-    halfLengthMin: String(match.halfLengthSec / 60),
-    formation: getMatchFormation(match),
-    players: match.roster,
-    startingLineup: match.startingLineup,
+    ...details,
+    startTime: startTime ?? '',
+    halfLengthMin: formatHalfLength(halfLengthSec, language),
+    ...normalizeTeam({
+      formation: getMatchFormation(match),
+      players: match.roster.map(({ playerId, shirtNumber, name }) => ({
+        playerId,
+        shirtNumber,
+        name,
+      })),
+      startingLineup: match.startingLineup,
+    }),
   };
 }

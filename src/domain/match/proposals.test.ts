@@ -1,93 +1,86 @@
 import {
   BASE_MS,
-  createArrivalCommand,
   createMatchFixture,
+  createMatchInState,
   createMoveCommand,
   createPlayerFixtures,
+  createSetupFixture,
   createStartedMatch,
 } from '@test/matchFixtures';
 
 import { formatPlayer } from '../squad/player';
 import {
+  findLastSquadMatch,
   getMainGoalkeeperId,
   getReusablePlayers,
   proposeLineup,
-  proposeNextTeam,
 } from './proposals';
-import { toMatchPlayer } from './setup';
 
-// courtSec: p1 600 (in goal), p2 100, p3 50 (departed), p4 600, p5 500, p6 550, p7 0 (arrived).
+const TODAY = '2025-03-15';
+const NEXT_WEEK = '2025-03-22';
+// p3 goes home and p6 never comes.
 const MATCH = createStartedMatch(
   [
+    [10, { type: 'markAbsent', playerId: 'p6' }],
     [50, { type: 'logDeparture', playerId: 'p3' }],
-    [50, createMoveCommand('p6', 'field2')],
-    [100, createMoveCommand('p5', 'field1')],
-    [200, createArrivalCommand(7)],
     [600, { type: 'endMatch' }],
   ],
   { format: 3, playerCount: 6 },
 );
 
-test('getReusablePlayers omits deleted players and takes the current numbers', () => {
+test.each([
+  [TODAY, '1 Ada, 5 Emil, 6 Finn, 22 Ben'],
+  [NEXT_WEEK, '1 Ada, 3 Cleo, 5 Emil, 6 Finn, 22 Ben'],
+])('getReusablePlayers for %s, with p4 deleted and p2 renumbered, is %s', (date, expectedText) => {
   const squad = createPlayerFixtures().map((player) => ({
     ...player,
     deleted: player.id === 'p4',
     shirtNumber: player.id === 'p2' ? 22 : player.shirtNumber,
   }));
-  expect(getReusablePlayers(MATCH, squad, BASE_MS).map(formatPlayer).join(', ')).toBe(
-    '1 Ada, 3 Cleo, 5 Emil, 6 Finn, 7 Sam, 22 Ben',
-  );
+  const players = getReusablePlayers(MATCH, date, { squad, matches: [MATCH], nowMs: BASE_MS });
+  expect(players.map(formatPlayer).join(', ')).toBe(expectedText);
 });
 
-describe('getMainGoalkeeperId with p5 starting in goal', () => {
-  const options = { startingLineup: { goalkeeper: 'p5' } };
+test("a player left out of the day's last match is back next week", () => {
+  const squad = createPlayerFixtures(5);
+  const players = squad.filter(({ id }) => id !== 'p3');
+  const lastMatch = createMatchInState('finished', { id: 'm2', format: 3, players });
+  const history = { squad, matches: [lastMatch, MATCH], nowMs: BASE_MS };
+  expect(getReusablePlayers(lastMatch, TODAY, history)).toHaveLength(4);
+  expect(getReusablePlayers(lastMatch, NEXT_WEEK, history)).toHaveLength(5);
+});
 
-  it.each([
-    [299, 'p1'],
-    [300, 'p5'],
-  ])('after a change to p1 at %i s of 600 is %s', (offsetSec, expectedId) => {
+test('the last squad is the last played one, or else the last prepared one', () => {
+  const preparedMatch = createMatchFixture({ id: 'm2', date: NEXT_WEEK });
+  expect(findLastSquadMatch([preparedMatch, MATCH])).toBe(MATCH);
+  expect(findLastSquadMatch([preparedMatch])).toBe(preparedMatch);
+});
+
+test.each([
+  [299, ['p1', 'p5'], 'p1'],
+  [300, ['p1', 'p5'], 'p5'],
+  [500, ['p1', 'p2'], 'p1'],
+  [500, ['p2'], undefined],
+])(
+  'with p1 in goal for p5 from %i s of 600, the main goalkeeper of %j is %s',
+  (offsetSec, candidateIds, expectedId) => {
     const match = createStartedMatch(
       [
         [offsetSec, createMoveCommand('p1', 'goalkeeper')],
         [600, { type: 'endMatch' }],
       ],
-      options,
+      { startingLineup: { goalkeeper: 'p5' } },
     );
-    expect(getMainGoalkeeperId(match, BASE_MS)).toBe(expectedId);
-  });
-
-  it('is p5 before Start', () => {
-    expect(getMainGoalkeeperId(createMatchFixture(options), BASE_MS)).toBe('p5');
-  });
-});
-
-test.each([
-  [{}, 'p3', ['p3', 'p1', 'p2', 'p4']],
-  [{}, 'p9', ['p1', 'p2', 'p3', 'p4']],
-  [{ goalkeeper: 'p2' }, 'p3', ['p2', 'p1', 'p3', 'p4']],
-  [{ field3: 'p3' }, 'p3', ['p1', 'p2', 'p4', 'p3']],
-])('proposeLineup fills %j, with goalkeeperId %s, to %j', (lineup, goalkeeperId, expectedIds) => {
-  const players = createPlayerFixtures(5).map(toMatchPlayer);
-  const [goalkeeper, field1, field2, field3] = expectedIds;
-  expect(proposeLineup(lineup, 3, players, goalkeeperId)).toEqual({
-    goalkeeper,
-    field1,
-    field2,
-    field3,
-  });
-});
-
-test.each([
-  ['p10', 7, { goalkeeper: 'p1', field1: 'p7', field2: 'p2', field3: 'p5' }],
-  ['p1', 6, { goalkeeper: 'p7', field1: 'p2', field2: 'p5', field3: 'p6' }],
-])(
-  'proposeNextTeam with %s deleted starts those who stayed and played least',
-  (deletedId, expectedCount, expectedLineup) => {
-    const squad = createPlayerFixtures().map((player) => ({
-      ...player,
-      deleted: player.id === deletedId,
-    }));
-    const { players, startingLineup } = proposeNextTeam(MATCH, squad, BASE_MS);
-    expect([players.length, startingLineup]).toEqual([expectedCount, expectedLineup]);
+    expect(getMainGoalkeeperId(match, BASE_MS, candidateIds)).toBe(expectedId);
   },
 );
+
+test.each([
+  [{}, ['p1', 'p5', 'p2', 'p4']],
+  [{ goalkeeper: 'p5' }, ['p5', 'p1', 'p2', 'p4']],
+  [{ field3: 'p3' }, ['p1', 'p5', 'p2', 'p3']],
+])('proposeLineup fills %j to %j', (startingLineup, [goalkeeper, field1, field2, field3]) => {
+  const setup = createSetupFixture({ format: 3, playerCount: 5, startingLineup });
+  const lineup = proposeLineup(setup, { squad: [], matches: [MATCH], nowMs: BASE_MS });
+  expect(lineup).toEqual({ goalkeeper, field1, field2, field3 });
+});

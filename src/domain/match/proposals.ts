@@ -1,72 +1,97 @@
-import { type Format, getSlotIds } from '../formations/formation';
+import { getSlotIds } from '../formations/formation';
+import { sortByOwed } from '../rotation/dayFairness';
+import { getDayDepartures } from '../schedule/schedule';
 import { getActivePlayers, type Player } from '../squad/player';
 import { summarizeMatch } from '../stats/matchSummary';
 import { fillLineup } from './lineup';
-import type { Lineup, Match } from './match';
+import { findRosterEntry, type Lineup, type Match } from './match';
 import { findPlayerState, type MatchReplay } from './replay';
 import { type MatchPlayer, type MatchSetup, toMatchPlayer } from './setup';
 
-/** Returns the players of match who are still in the squad, with their current numbers. */
+/** One team's data. matches are newest first, and exclude a match that is being edited. */
+export interface TeamHistory {
+  squad: readonly Player[];
+  matches: readonly Match[];
+  nowMs: number;
+}
+
+/** Returns the match that was started or prepared last, from which a new one takes its settings. */
+export function findLastUsedMatch(matches: readonly Match[]): Match | undefined {
+  const getUsedAtMs = (match: Match) => match.startedAt ?? match.createdAt;
+  return matches.reduce<Match | undefined>((last, match) => {
+    const deltaMs = last ? getUsedAtMs(match) - getUsedAtMs(last) : 1;
+    return deltaMs > 0 || (deltaMs === 0 && match.date === last?.date) ? match : last;
+  }, undefined);
+}
+
+/** Returns the last played match, or else the last prepared one. */
+export function findLastSquadMatch(matches: readonly Match[]): Match | undefined {
+  return matches.find((match) => match.state !== 'setup') ?? findLastUsedMatch(matches);
+}
+
+/**
+ * Returns the roster of match for a match on date, with current numbers. It omits deleted players
+ * and those who went home on date, and keeps one who never came.
+ */
 export function getReusablePlayers(
   match: Match,
-  squad: readonly Player[],
-  nowMs: number,
+  date: string,
+  history: TeamHistory,
 ): MatchPlayer[] {
-  const summary = summarizeMatch(match, nowMs);
-  return getActivePlayers(squad)
-    .filter((player) => findPlayerState(summary, player.id))
+  const departures = getDayDepartures(history.matches, date);
+  // One who went home earlier on the day of match was left out of it for that day alone.
+  const earlierDepartures = getDayDepartures(history.matches, match.date);
+  const wasLeftOut = (playerId: string) =>
+    earlierDepartures.get(playerId)?.roster.some((entry) => findRosterEntry(match, entry.playerId));
+  return getActivePlayers(history.squad)
+    .filter(({ id }) => (findRosterEntry(match, id) || wasLeftOut(id)) && !departures.has(id))
     .map(toMatchPlayer);
 }
 
-/** Returns the player with the most time in goal; the starting goalkeeper wins a tie. */
-export function getMainGoalkeeperId(match: Match, nowMs: number): string | undefined {
-  const summary = summarizeMatch(match, nowMs);
-  return summary.players.reduce(
+/** Returns which of candidateIds had the most time in goal; the starting goalkeeper wins a tie. */
+export function getMainGoalkeeperId(
+  match: Match,
+  nowMs: number,
+  candidateIds: readonly string[],
+): string | undefined {
+  const players = summarizeMatch(match, nowMs).players.filter(({ playerId }) =>
+    candidateIds.includes(playerId),
+  );
+  return players.reduce(
     (main, player) => (player.goalkeeperSec > (main?.goalkeeperSec ?? 0) ? player : main),
-    findPlayerState(summary, match.startingLineup.goalkeeper),
+    findPlayerState({ players }, match.startingLineup.goalkeeper) ??
+      players.find((player) => player.slotId === 'goalkeeper'),
   )?.playerId;
 }
 
-/** Fills the empty slots from players, in order. goalkeeperId gets an empty goal if unassigned. */
+/** The number of recent matches that are searched for a goalkeeper among the selected players. */
+const GOALKEEPER_SEARCH_DEPTH = 6;
+
+/**
+ * Fills the empty slots: the goal with the latest goalkeeper among players, and the rest with the
+ * most owed. Those who went home on date come last.
+ */
 export function proposeLineup(
-  lineup: Lineup,
-  format: Format,
-  players: readonly MatchPlayer[],
-  goalkeeperId: string | undefined,
+  {
+    date,
+    formation,
+    players,
+    startingLineup,
+  }: Pick<MatchSetup, 'date' | 'formation' | 'players' | 'startingLineup'>,
+  { matches, nowMs }: TeamHistory,
+  previousMatch = findLastSquadMatch(matches),
 ): Lineup {
-  const playerIds = players.map((player) => player.playerId);
-  const goalkeeperIds = playerIds.filter((id) => id === goalkeeperId);
+  const departures = getDayDepartures(matches, date);
+  const playerIds = sortByOwed(players, matches, date, nowMs).map((player) => player.playerId);
+  const presentIds = playerIds.filter((playerId) => !departures.has(playerId));
+  const goalkeeperIds = [previousMatch, ...matches.filter((match) => match.state !== 'setup')]
+    .slice(0, GOALKEEPER_SEARCH_DEPTH)
+    .flatMap((match) => (match && getMainGoalkeeperId(match, nowMs, presentIds)) ?? []);
   return fillLineup(
-    fillLineup(lineup, ['goalkeeper'], goalkeeperIds),
-    getSlotIds(format),
-    playerIds,
+    fillLineup(startingLineup, ['goalkeeper'], goalkeeperIds),
+    getSlotIds(formation.format),
+    [...new Set([...presentIds, ...playerIds])],
   );
-}
-
-/** Sorts players by their court time in match, ascending, with those who left it last. */
-export function sortByPreviousCourtTime(
-  players: readonly MatchPlayer[],
-  match: Match,
-  nowMs: number,
-): MatchPlayer[] {
-  const summary = summarizeMatch(match, nowMs);
-  function getRank({ playerId }: MatchPlayer): number {
-    const { isAvailable = true, courtSec = 0 } = findPlayerState(summary, playerId) ?? {};
-    return isAvailable ? courtSec : Number.MAX_SAFE_INTEGER;
-  }
-  return [...players].sort((left, right) => getRank(left) - getRank(right));
-}
-
-/** Keeps the squad and goalkeeper of match. Those who played least start. */
-export function proposeNextTeam(
-  match: Match,
-  squad: readonly Player[],
-  nowMs: number,
-): Pick<MatchSetup, 'players' | 'startingLineup'> {
-  const players = getReusablePlayers(match, squad, nowMs);
-  const candidates = sortByPreviousCourtTime(players, match, nowMs);
-  const goalkeeperId = getMainGoalkeeperId(match, nowMs);
-  return { players, startingLineup: proposeLineup({}, match.format, candidates, goalkeeperId) };
 }
 
 /** Returns the active squad players who take no part in the replayed match. */

@@ -11,4 +11,12 @@ export const matches = {
   drawnShort: 'D',
   lostShort: 'L',
   noScore: 'No score',
+  emptySquadMessage:
+    'Start with your players. Paste the list you already have, or add them one by one.',
+  shareDay: 'Share the day',
+  playedLeast: 'Played least today: {{names}}',
+  length: '{{halves}} × {{minutes}} min',
+  periodRecord: '{{period}}: {{record}}',
+  notPlayed: 'Not played',
+  clockLeftRunning: 'The clock ran far past the end. Open the match to correct it.',
 } as const;
