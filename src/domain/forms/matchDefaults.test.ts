@@ -41,7 +41,7 @@ test('a new match takes the settings of the last one, but not its date, time or 
     date: '2025-03-22',
     startTime: '09:30',
   });
-  match.rotation = { interval: 180, excludedIds: ['p2'], goalkeeperIds: ['p3'] };
+  match.rotation = { ...match.rotation, interval: 180, excludedIds: ['p2'], goalkeeperIds: ['p3'] };
   const context = { ...CONTEXT, matches: [match], formations: [CUSTOM_FORMATION] };
   expect(getNewMatchValues(context)).toMatchObject({
     ...settings,
