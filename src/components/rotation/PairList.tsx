@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { Pair } from '@/domain/rotation/rotationSettings';
+import type { RotationView } from '@/domain/rotation/rotationView';
 import { getShortNames } from '@/domain/squad/shortNames';
 import { useMatchValue } from '@/hooks/useMatch';
 import { useRotationValue } from '@/hooks/useRotation';
@@ -18,12 +19,18 @@ interface PairNames {
   text: string;
 }
 
-/** Returns the pairs that Change would make, in words. */
+/** A change that cannot be made yet, as before Start, is still listed. */
+function getListedPairs({ match, pairs, proposal, nextChange }: RotationView): Pair[] {
+  const isPending = proposal?.match === match && nextChange?.half === match.currentHalf;
+  return pairs.length === 0 && isPending ? nextChange.pairs : pairs;
+}
+
+/** Returns the pairs of the next change, in words. */
 export function usePairNames(matchId: string): PairNames[] {
   const { t } = useLocale();
   const names = getShortNames(useMatchValue(matchId, (match) => match.roster));
   // Every tick makes new pair objects, whereas their JSON changes only with their contents.
-  const pairsJson = useRotationValue(matchId, (view) => JSON.stringify(view.pairs));
+  const pairsJson = useRotationValue(matchId, (view) => JSON.stringify(getListedPairs(view)));
   return (JSON.parse(pairsJson) as Pair[]).map(({ inId, outId, slotId }) => {
     const name = names.get(inId)!;
     if (slotId === 'goalkeeper') return { name, text: t('rotation.pairInGoal', { name }) };

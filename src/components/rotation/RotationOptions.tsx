@@ -102,9 +102,10 @@ export function GoalkeeperFields({ match, replay }: { match: Match; replay: Matc
     );
   }
 
+  const halves = getRemainingHalves(match, replay);
   return (
-    <Grid columnCount={2}>
-      {getRemainingHalves(match, replay).map(({ half, goalkeeperId }) => {
+    <Grid columnCount={Math.min(halves.length, 2)}>
+      {halves.map(({ half, goalkeeperId }) => {
         const label = t('rotation.goalkeeperOf', { half: getHalfLabel(t, match, half) });
         const name = names.get(goalkeeperId ?? '') ?? t('match.emptySlot');
         return (

@@ -31,8 +31,9 @@ function getMaxBlockCount(match: Match, { half, startSec, endSec }: RemainingHal
   const groupIds = match.events.flatMap(
     (event) => (event.half === half && event.clockSec > 0 && event.groupId) || [],
   );
-  const halfCount =
-    Math.round(match.halfLengthsSec[half - 1]! / interval) + (interval > 300 ? 1 : 2);
+  // A match of one half has no break, which is a free change.
+  const extraCount = interval > 300 ? 1 : 2 + Number(match.halves === 1);
+  const halfCount = Math.round(match.halfLengthsSec[half - 1]! / interval) + extraCount;
   return Math.max(halfCount - new Set(groupIds).size, Math.round((endSec - startSec) / interval));
 }
 

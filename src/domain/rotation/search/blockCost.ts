@@ -14,7 +14,7 @@ const COSTS = {
 
 /** Plans whose spread is within this are about as even. */
 export function getToleranceSec({ intervalSec }: BlockProblem): number {
-  return intervalSec / 8;
+  return intervalSec / 6;
 }
 
 /** Rises with each block, and with its difference from intervalSec. */

@@ -8,6 +8,8 @@ import { createBlocks, fitChangeTimes } from './blockTimes';
 const MAX_SEARCHED_BLOCK_COUNT = 240;
 const MAX_VARIANT_COUNT = 20;
 const MAX_EXCHANGE_COUNT = 2;
+/** An exchange breaks the order in which the most owed come on. */
+const EXCHANGE_COST = 25;
 /** Unequal variants are tried only while they could lower the cost by this much. */
 const MIN_VARIANT_GAIN = 20;
 
@@ -58,16 +60,14 @@ export function searchBlocks(problem: BlockProblem): Block[] {
       const blocks = createBlocks(problem, counts, variant);
       const owedSec = assignBlocks(problem, blocks);
       fitChangeTimes(problem, blocks, owedSec);
-      for (
-        let count = 0;
-        count < MAX_EXCHANGE_COUNT && getSpreadSec(problem, owedSec) > getToleranceSec(problem);
-        count += 1
-      ) {
-        if (exchangeBlocks(problem, blocks, owedSec, (-1) ** count))
+      for (let exchangeCount = 0; ; exchangeCount += 1) {
+        const cost = getPlanCost(problem, blocks, owedSec) + exchangeCount * EXCHANGE_COST;
+        if (cost < best.cost) best = { cost, blocks: blocks.map((block) => ({ ...block })) };
+        const isEven = getSpreadSec(problem, owedSec) <= getToleranceSec(problem);
+        if (isEven || exchangeCount === MAX_EXCHANGE_COUNT) break;
+        if (exchangeBlocks(problem, blocks, owedSec, (-1) ** exchangeCount))
           fitChangeTimes(problem, blocks, owedSec);
       }
-      const cost = getPlanCost(problem, blocks, owedSec);
-      if (cost < best.cost) best = { cost, blocks };
       searchedCount += blocks.length;
     }
   }
