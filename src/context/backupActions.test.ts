@@ -1,6 +1,7 @@
 import { serializeBackup } from '@/domain/backup/backup';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import { createRange } from '@/domain/math';
+import { DEFAULT_CHOICES } from '@/domain/merge/mergeTypes';
 import { serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { getSeasonStats } from '@/domain/stats/seasonStats';
@@ -25,6 +26,7 @@ import { createDataStore } from './dataStore';
 import { selectMatch } from './selectors';
 
 const STORAGE_ERROR = new Error('storage call rejected');
+const MERGE_OPTIONS = { ...DEFAULT_CHOICES, defaultTeamName: 'My team' };
 const OLD_DATA = {
   matches: [createMatchInState('running'), createMatchInState('finished', { id: 'm2' })],
 };
@@ -84,7 +86,7 @@ async function restoreText(app: App, text: string): Promise<void> {
   app.pickFile.mockResolvedValue({ sizeBytes: text.length, readText: async () => text });
   const result = await app.pickBackup();
   if (!result?.ok) throw new Error(`pickBackup returned ${JSON.stringify(result)}`);
-  await app.restoreBackup(result.value);
+  await app.mergeBackup(result.value, MERGE_OPTIONS);
   await jest.runAllTimersAsync();
 }
 
@@ -136,6 +138,10 @@ describe('exportBackup', () => {
     const app = await launchApp({});
     app.shareFile.mockRejectedValueOnce(new Error('shareFile rejected'));
     await expect(app.exportBackup()).rejects.toThrow('shareFile rejected');
+    for (const shareResult of ['cancelled', 'unknown'] as const) {
+      app.shareFile.mockResolvedValueOnce(shareResult);
+      expect(await app.exportBackup()).toMatchObject({ shareResult });
+    }
     expect(app.data.getState().settings.lastBackupAt).toBeNull();
     await app.exportBackup();
     expect(app.data.getState().settings.lastBackupAt).toBe('2025-03-15T10:00:00.000Z');
@@ -332,5 +338,84 @@ describe('restoreBackup', () => {
     getAllKeys.mockRestore();
     await app.data.loadData();
     expect([app.data.getState().status, getContents(app)]).toEqual(['ready', NEW_CONTENTS]);
+  });
+});
+
+describe('mergeBackup', () => {
+  const FILE = { ...BACKUP, matches: [createMatchInState('finished', { id: 'sent' })] };
+
+  async function mergeFile(app: App): Promise<boolean> {
+    const [hasChanges] = await Promise.all([
+      app.mergeBackup(FILE, MERGE_OPTIONS),
+      jest.runAllTimersAsync(),
+    ]);
+    await jest.runAllTimersAsync();
+    return hasChanges;
+  }
+
+  it('keeps the history that was not loaded yet', async () => {
+    const matches = createRange(41).map((index) =>
+      createMatchInState('finished', { id: `m${index}` }),
+    );
+    const app = await launchApp(await createStorageEntries({ matches }));
+    expect(app.data.getState().isHistoryLoaded).toBe(false);
+    await mergeFile(app);
+    expect(app.data.getState().matches.size).toBe(42);
+  });
+
+  it('keeps the language, and can be undone after the same file was merged again', async () => {
+    const app = await launchApp(await createStorageEntries(OLD_DATA));
+    expect([await mergeFile(app), await mergeFile(app)]).toEqual([true, false]);
+    expect(getContents(app)).toEqual({
+      ...NEW_CONTENTS,
+      language: 'device',
+      matchStates: { ...OLD_CONTENTS.matchStates, sent: 'finished' },
+    });
+    await app.toggleRestore();
+    expect(getContents(app)).toEqual(OLD_CONTENTS);
+  });
+
+  it('keeps the changes made after the preview and during the write', async () => {
+    const entries = await createStorageEntries(OLD_DATA);
+    const app = await launchApp(entries);
+    await app.loadRestoreSnapshot();
+    app.data.setMatch('m4', createMatchInState('setup', { id: 'm4' }));
+    await jest.runAllTimersAsync();
+    const { setItem } = app.storage;
+    jest.spyOn(app.storage, 'setItem').mockImplementationOnce((key, value) => {
+      app.data.setMatch('m1', createMatchInState('paused'));
+      return setItem(key, value);
+    });
+    await mergeFile(app);
+    expect(getContents(await launchApp(entries)).matchStates).toEqual({
+      m1: 'paused',
+      m2: 'finished',
+      m4: 'setup',
+      sent: 'finished',
+    });
+  });
+
+  it('is refused while a record cannot be read', async () => {
+    const entries = await createStorageEntries(OLD_DATA);
+    const app = createApp(entries);
+    jest.spyOn(app.storage, 'getItem').mockImplementation(async (key) => {
+      if (key.endsWith('match:m2')) throw STORAGE_ERROR;
+      return entries[key] ?? null;
+    });
+    await app.data.loadData();
+    await expect(mergeFile(app)).rejects.toThrow('failed read');
+    expect(entries).toEqual(await createStorageEntries(OLD_DATA));
+  });
+
+  it('times out with nothing changed if a write hangs, and succeeds when repeated', async () => {
+    const entries = await createStorageEntries(OLD_DATA);
+    const app = await launchApp(entries);
+    jest.spyOn(app.storage, 'setItem').mockReturnValueOnce(new Promise(() => {}));
+    await expect(mergeFile(app)).rejects.toMatchObject({
+      hasTimedOut: true,
+      mayHaveChanged: false,
+    });
+    expect(getContents(await launchApp(entries))).toEqual(OLD_CONTENTS);
+    expect(await mergeFile(app)).toBe(true);
   });
 });
