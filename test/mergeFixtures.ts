@@ -53,7 +53,7 @@ export function createOtherDevice(
   teamName = '',
 ): Backup {
   return createBackupFixture({
-    teams: [createTeam('t2', teamName)],
-    players: players.map((player) => ({ ...player, id: `other-${player.id}`, teamId: 't2' })),
+    teams: [createTeam('other', teamName)],
+    players: players.map((player) => ({ ...player, id: `other-${player.id}`, teamId: 'other' })),
   });
 }

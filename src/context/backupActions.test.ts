@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { serializeBackup } from '@/domain/backup/backup';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import { createRange } from '@/domain/math';
@@ -393,6 +395,18 @@ describe('mergeBackup', () => {
       m4: 'setup',
       sent: 'finished',
     });
+  });
+
+  it('finds nothing to add in the version 1 backup of a version 1 installation', async () => {
+    const readFixture = (name: string) =>
+      readFileSync(`test/fixtures/schema-1/${name}.json`, 'utf8');
+    const app = await launchApp(JSON.parse(readFixture('storage')));
+    await jest.runAllTimersAsync();
+    const { matches, players, teams } = app.data.getState();
+    await restoreText(app, readFixture('backup'));
+    expect(matches.size).toBeGreaterThan(0);
+    expect(app.data.getState()).toMatchObject({ players, teams });
+    expect(app.data.getState().matches).toBe(matches);
   });
 
   it('is refused while a record cannot be read', async () => {

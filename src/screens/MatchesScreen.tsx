@@ -2,6 +2,8 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HistoryStatus } from '@/components/app/HistoryStatus';
+import { BackupReminder } from '@/components/backup/BackupReminder';
+import { OpenFileButton } from '@/components/backup/OpenFileButton';
 import { useMatchMenuItems } from '@/components/match/useMatchMenuItems';
 import { LiveMatchCard, PlayedMatchRow, PreparedMatchRow } from '@/components/matches/MatchRows';
 import { NoMatches } from '@/components/matches/NoMatches';
@@ -100,7 +102,12 @@ export function MatchesScreen() {
     <Screen
       isTab
       title={t('tabs.matches')}
-      actions={<TeamPicker />}
+      actions={
+        <>
+          <OpenFileButton />
+          <TeamPicker />
+        </>
+      }
       footer={
         <Button
           testID="new-match"
@@ -125,6 +132,7 @@ export function MatchesScreen() {
               {liveMatches.map((match) => (
                 <LiveMatchCard key={match.id} {...getRowProps(match)} />
               ))}
+              <BackupReminder />
               {/* Gives a gap above the rows only if the header has content. */}
               <View />
             </View>

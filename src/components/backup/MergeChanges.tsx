@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useLocale } from '@/context/LocaleProvider';
 import { getFormatLabel } from '@/domain/formations/formation';
 import type { MergeResult } from '@/domain/merge/mergeBackup';
@@ -7,6 +9,7 @@ import { joinParts } from '@/locales/formatters';
 import { getTeamLabel } from '@/locales/matchLabels';
 
 import { Badge } from '../ui/Badge';
+import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { SelectField } from '../ui/SelectField';
 import { ChangeList } from './ChangeList';
@@ -56,19 +59,21 @@ export function MergeChanges({ result, deviceTeams, choices, nowMs, onChange }: 
         ))}
       {conflicts.length > 0 && (
         <Panel title={t('backup.conflicts')} caption={String(conflicts.length)}>
-          {conflicts.map((conflict) => (
-            <ConflictChoice
-              key={conflict.file.id}
-              conflict={conflict}
-              nowMs={nowMs}
-              onSelect={(source) =>
-                onChange({
-                  ...choices,
-                  copySources: { ...choices.copySources, [conflict.file.id]: source },
-                })
-              }
-            />
-          ))}
+          <View style={layout.sections}>
+            {conflicts.map((conflict) => (
+              <ConflictChoice
+                key={conflict.file.id}
+                conflict={conflict}
+                nowMs={nowMs}
+                onSelect={(source) =>
+                  onChange({
+                    ...choices,
+                    copySources: { ...choices.copySources, [conflict.file.id]: source },
+                  })
+                }
+              />
+            ))}
+          </View>
         </Panel>
       )}
       <MatchList

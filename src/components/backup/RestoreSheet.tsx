@@ -11,7 +11,7 @@ import { hasFailedRead } from '@/domain/merge/mergeUnreadable';
 import { Button } from '../ui/Button';
 import { useOpenPicker } from '../ui/OverlayHost';
 import { ContentsComparison } from './ContentsComparison';
-import { DroppedMatchList } from './MatchList';
+import { DroppedMatchList, MatchList } from './MatchList';
 import { MergeChanges } from './MergeChanges';
 import { ReplaceSheet } from './ReplaceSheet';
 import { ReviewSheet } from './ReviewSheet';
@@ -53,6 +53,7 @@ export function RestoreSheet({ file, snapshot, onMerge, onReplace, onRetry }: Re
         confirmLabel={t('common.tryAgain')}
         onConfirm={onRetry}
       >
+        <ContentsComparison file={file} device={device} />
         {replaceButton}
       </ReviewSheet>
     );
@@ -65,6 +66,12 @@ export function RestoreSheet({ file, snapshot, onMerge, onReplace, onRetry }: Re
     ? findDroppedMatches(keptMatches, [...device.matches, ...result.data.matches])
     : [];
   const hasOtherCopies = result.conflicts.length + result.skippedMatches.length > 0;
+  const { addedMatches, addedPlayers } = result;
+  // The lists can be scrolled out of view, so the button repeats their main count.
+  const addLabel =
+    addedMatches.length > 0
+      ? t('backup.addMatches', { count: addedMatches.length })
+      : t(addedPlayers.length > 0 ? 'backup.confirmMerge' : 'backup.confirmUpdate');
   const changeKey = droppedMatches.length > 0 ? 'backup.discardsKeptData' : 'backup.mergeHint';
   const noChangeKey = hasOtherCopies ? 'backup.keepsDeviceCopies' : 'backup.nothingNew';
   return (
@@ -72,12 +79,20 @@ export function RestoreSheet({ file, snapshot, onMerge, onReplace, onRetry }: Re
       file={file}
       title={title}
       message={t(hasChanges ? changeKey : noChangeKey)}
-      confirmLabel={t(hasChanges ? 'backup.confirmMerge' : 'common.done')}
+      confirmLabel={hasChanges ? addLabel : t('common.done')}
       isDestructive={droppedMatches.length > 0}
       onConfirm={() => onMerge(options)}
     >
       <DroppedMatchList items={droppedMatches} nowMs={nowMs} />
       {isBackup && <ContentsComparison file={file} device={device} />}
+      {!isBackup && !hasOtherCopies && addedMatches.length + result.updatedMatches.length === 0 && (
+        <MatchList
+          testID="known-matches"
+          title={t('backup.deviceCopy')}
+          items={file.matches}
+          nowMs={nowMs}
+        />
+      )}
       <MergeChanges
         result={result}
         deviceTeams={device.teams}

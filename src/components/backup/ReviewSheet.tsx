@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { Backup } from '@/domain/backup/backup';
 import { formatLocalDate } from '@/domain/time';
+import { colors, sizes, spacing } from '@/theme';
 
 import { Confirmation, type ConfirmationProps } from '../ui/Confirmation';
 import { layout } from '../ui/layout';
@@ -34,8 +35,11 @@ export function ReviewSheet({ title, file, children, onConfirm, ...props }: Revi
         nestedScrollEnabled
         persistentScrollbar
         alwaysBounceVertical={false}
-        style={{ maxHeight: Math.max(MIN_DETAILS_HEIGHT, height - top - bottom - RESERVED_HEIGHT) }}
-        contentContainerStyle={layout.sections}
+        style={[
+          styles.details,
+          { maxHeight: Math.max(MIN_DETAILS_HEIGHT, height - top - bottom - RESERVED_HEIGHT) },
+        ]}
+        contentContainerStyle={[layout.sections, layout.pagePadding]}
       >
         {children}
       </ScrollView>
@@ -43,3 +47,13 @@ export function ReviewSheet({ title, file, children, onConfirm, ...props }: Revi
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {
+    margin: -spacing.page,
+    marginBottom: 0,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

@@ -7,6 +7,7 @@ import type { Match } from '@/domain/match/match';
 import { joinParts } from '@/locales/formatters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+import { useSendMatchItem } from '../backup/useSendMatchItem';
 import { Dialog } from '../ui/Dialog';
 import { PencilIcon, ShareIcon, TrashIcon } from '../ui/icons';
 import type { MenuItem } from '../ui/MenuSheet';
@@ -17,6 +18,7 @@ export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
   const { t, formatDate } = useLocale();
   const { openOverlay, getData, getMatch, deleteMatch } = useActions();
   const navigation = useAppNavigation();
+  const getSendItem = useSendMatchItem();
 
   function confirmDeletion(matchId: string): void {
     const match = getMatch(matchId);
@@ -50,6 +52,7 @@ export function useMatchMenuItems(): (matchId: string) => MenuItem[] {
       title: t('match.edit'),
       onPress: () => navigation.navigate('MatchSetup', { matchId }),
     },
+    getSendItem(matchId),
     {
       testID: 'delete-match',
       icon: TrashIcon,

@@ -27,7 +27,7 @@ function getComparedFields(match: Match) {
     clockCuts: null,
     date: match.isDateAutomatic ? null : match.date,
     rotation: isStarted(match) ? null : match.rotation,
-    roster: match.roster.map(({ playerId, isLateArrival }) => [playerId, isLateArrival]),
+    roster: match.roster.map((entry) => ({ ...entry, name: null })),
   };
 }
 

@@ -205,13 +205,13 @@ describe('teams', () => {
 
   it('adds a team that shares one first name as a new team with a distinct label', () => {
     const { data } = mergeFile(createOtherDevice(strangers), { matches: [FINISHED] });
-    expect(data.teams).toEqual([createTeam('t2'), createTeam('t1', 'My team 2')]);
+    expect(data.teams).toEqual([createTeam('other'), createTeam('t1', 'My team 2')]);
     expect([data.matches, data.settings]).toEqual([[FINISHED], DEFAULT_SETTINGS]);
   });
 
   it('follows the chosen team, and makes the team of a sent match current', () => {
     const file = createSentFile(createDevice(), FINISHED);
-    const joined = mergeFile(createOtherDevice(strangers), file, { teamIds: { t1: 't2' } }).data;
+    const joined = mergeFile(createOtherDevice(strangers), file, { teamIds: { t1: 'other' } }).data;
     expect([joined.teams.length, joined.players.length]).toEqual([1, 19]);
     const separate = mergeFile(createOtherDevice(), file, { teamIds: { t1: 't1' } }).data;
     expect([separate.players.length, separate.settings]).toEqual([
@@ -222,7 +222,7 @@ describe('teams', () => {
 
   it('leaves a known match in its team, with the players of that team', () => {
     const file = mergeFile(createOtherDevice(), { matches: [FINISHED] }).data;
-    const { data } = mergeFile(createDevice(PREPARED), file, { teamIds: { t2: 't2' } });
+    const { data } = mergeFile(createDevice(PREPARED), file, { teamIds: { other: 'other' } });
     expect([data.teams.length, data.matches]).toEqual([2, [FINISHED]]);
   });
 });

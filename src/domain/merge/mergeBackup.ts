@@ -62,7 +62,8 @@ export function mergeBackup(device: DeviceData, file: Backup, options: MergeOpti
       isDeviceEmpty,
     ),
   };
-  const hasChanges = !isDeepEqual({ ...device, ...data }, device);
+  // A change of settings alone is no reason to give up the previous restore's kept data.
+  const hasChanges = !isDeepEqual({ ...device, ...data, settings: device.settings }, device);
   return { data, hasChanges, assignments, addedFormations, ...changes };
 }
 
