@@ -9,6 +9,7 @@ import { createAlertHandler } from './alertHandler';
 import { createBackupActions } from './backupActions';
 import { createDataStore, type DataState } from './dataStore';
 import { createFormationActions } from './formationActions';
+import { startDaySync } from './daySync';
 import { createMatchActions } from './matchActions';
 import { createOverlayStore } from './overlayStore';
 import { createRotationStore } from './rotationStore';
@@ -33,6 +34,7 @@ export function createAppContextValue(services: Services) {
   const overlays = createOverlayStore();
   const ticker = createTicker(data, createAlertHandler(toasts, i18n));
   const rotation = createRotationStore(data);
+  startDaySync(data);
   const drafts = new Map<string, unknown>();
   const getDraftKey = (name: keyof Drafts) => `${selectTeam(data.getState()).id}:${name}`;
   const actions = {

@@ -27,6 +27,15 @@ export function describeEvents(
     .map((entry) => describeEntry(t, match, entry));
 }
 
+function describeLastThrow(t: TFunction, match: Match): string {
+  const attempt = match.shootout?.throws.at(-1);
+  if (!attempt) return t('live.shootout');
+  return joinParts(
+    t(attempt.isGoal ? 'events.goal' : 'events.miss'),
+    getPlayerLabel(match, attempt.playerId) || t(attempt.side === 'own' ? 'live.us' : 'live.them'),
+  );
+}
+
 /** Names one step of the undo log. */
 export function describeTransaction(t: TFunction, transaction: Transaction): string {
   const { command, before, after, events, appliedAtMs } = transaction;
@@ -64,13 +73,8 @@ export function describeTransaction(t: TFunction, transaction: Transaction): str
     case 'addExtraTime':
       return t('live.extraTime');
     case 'logThrow':
-      return joinParts(
-        t(command.isGoal ? 'events.goal' : 'events.miss'),
-        getPlayerLabel(after, command.playerId) ||
-          t(after.shootout!.throws.at(-1)!.side === 'own' ? 'live.us' : 'live.them'),
-      );
     case 'startShootout':
-      return t('live.shootout');
+      return describeLastThrow(t, after);
     case 'editThrow':
     case 'deleteThrow':
     case 'setFirstSide':
@@ -105,6 +109,7 @@ export function describeTransaction(t: TFunction, transaction: Transaction): str
       return joinParts(...new Set(labels));
     }
     default:
+      if (after.shootout !== before.shootout) return describeLastThrow(t, after);
       return describeGroup(after) || t('setup.startingLineup');
   }
 }

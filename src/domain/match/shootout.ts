@@ -36,3 +36,8 @@ export function getShootoutScore(shootout: Shootout): Score {
     getSideThrows(shootout, side).filter((attempt) => attempt.isGoal).length;
   return { ownScore: countGoals('own'), oppScore: countGoals('opponent') };
 }
+
+/** The order is chosen before the first throw, and changes after five throws each. */
+export function canChangeFirstSide({ throws }: Shootout): boolean {
+  return throws.length % 10 === 0;
+}

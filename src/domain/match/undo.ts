@@ -37,8 +37,19 @@ export function recordTransaction(log: UndoLog, transaction: Transaction): UndoL
   return { applied: [...log.applied, transaction].slice(-MAX_LOG_LENGTH), undone: [] };
 }
 
-/** Returns the transaction that logged the latest event and its group. */
+/** Returns the transaction that logged the latest shoot-out throw, or event and its group. */
 function reconstructTransaction(match: Match, nowMs: number): Transaction | null {
+  if (match.shootout) {
+    const { throws } = match.shootout;
+    const shootout = throws.length > 0 ? { ...match.shootout, throws: throws.slice(0, -1) } : null;
+    return {
+      command: null,
+      before: { ...match, shootout },
+      after: match,
+      events: [],
+      appliedAtMs: nowMs,
+    };
+  }
   const latest = match.events.reduce<MatchEvent | undefined>(
     (result, event) => (result && result.sequence > event.sequence ? result : event),
     undefined,
