@@ -1,1 +1,19 @@
-export const share = {} as const;
+export const share = {
+  title: 'Share',
+  score: 'Score',
+  names: 'First names',
+  goals: 'Goals per player',
+  asText: 'As text',
+  picture: 'Share picture',
+  failed: 'It could not be shared. Try again.',
+  opponent: 'Opponents',
+  allPlayed_one: '{{count}} played',
+  allPlayed_other: 'All {{count}} played',
+  squadSize_one: '{{count}} in the squad',
+  squadSize_other: '{{count}} in the squad',
+  scorerCount_one: '{{count}} scorer',
+  scorerCount_other: '{{count}} different scorers',
+  goalsNote: 'Goals in brackets',
+  latestMatches_one: 'The latest {{count}} match is shown',
+  latestMatches_other: 'The latest {{count}} matches are shown',
+} as const;
