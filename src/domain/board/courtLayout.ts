@@ -102,18 +102,3 @@ export function getCourtPreviewLayout(width: number, formation: CourtFormation):
   const height = getCourtHeight(getMaxCardSize(width, formation.format).height, 12);
   return fitCourtLayout({ left: 0, top: 0, width, height }, formation, 0);
 }
-
-/** @deprecated Use getCourtPreviewLayout. */
-export function getPreferredCourtHeight(width: number, format: Format, clearHeight: number) {
-  return getCourtHeight(getMaxCardSize(width, format).height, clearHeight);
-}
-
-/** @deprecated Use getCourtPreviewLayout. */
-export function getCourtLayout(
-  rect: Rect,
-  { format }: { format: Format; formationId: string },
-  _clearHeight: number,
-  topInset: number,
-) {
-  return fitCourtLayout(rect, { format, slots: [] }, topInset);
-}
