@@ -335,7 +335,8 @@ describe('a toast', () => {
     app.ticker.syncTime();
     const expectedText = 'The minute is up: 3 Cleo\nThe team may refill for 4 Dina';
     expect(app.getToast()).toMatchObject({
-      message: `${expectedText}\nGoal · 7 Sam`,
+      message: 'Goal · 7 Sam',
+      announcement: expectedText,
       onUndo: expect.any(Function),
     });
     app.runCommand('m1', { type: 'stop' });

@@ -19,6 +19,8 @@ export interface Toast {
   matchId?: string;
   action?: ToastAction;
   onUndo?(): void;
+  /** Set by the store: the announcements shown below message. */
+  announcement?: string;
 }
 
 type Announcement = Pick<Toast, 'message' | 'isError'>;
@@ -27,7 +29,7 @@ export type ToastStore = ReturnType<typeof createToastStore>;
 
 /**
  * Holds the one visible toast. A new toast replaces the previous one, whereas an announcement is
- * shown for its whole duration, above the text of whichever toast is current.
+ * shown for its whole duration, below whichever toast is current.
  */
 export function createToastStore() {
   const store = createStore<Toast | null>(null);
@@ -38,12 +40,11 @@ export function createToastStore() {
 
   function publishToast(): void {
     if (announcements.length === 0) return store.setState(currentToast);
-    const parts = announcements.concat(currentToast ?? []);
-    store.setState({
-      ...currentToast,
-      message: parts.map((part) => part.message).join('\n'),
-      isError: parts.some((part) => part.isError),
-    });
+    const text = announcements.map(({ message }) => message).join('\n');
+    const isError = announcements.concat(currentToast ?? []).some((part) => part.isError);
+    store.setState(
+      currentToast ? { ...currentToast, isError, announcement: text } : { message: text, isError },
+    );
   }
 
   function hideToast(): void {
@@ -73,7 +74,9 @@ export function createToastStore() {
       }, LONG_DURATION_MS);
       announcements.push(announcement);
       publishToast();
-      AccessibilityInfo.announceForAccessibility(store.getState()!.message);
+      AccessibilityInfo.announceForAccessibility(
+        announcements.map(({ message }) => message).join('\n'),
+      );
     },
     /** The toast whose button was pressed last. */
     pressedToast,

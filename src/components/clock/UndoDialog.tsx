@@ -2,6 +2,7 @@ import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { Transaction } from '@/domain/match/undo';
 import { formatClock } from '@/domain/time';
+import { joinParts } from '@/locales/formatters';
 import { getHalfLabel } from '@/locales/matchLabels';
 import { describeClockResult, describeEvents, describeTransaction } from '@/locales/stepLabels';
 
@@ -13,12 +14,13 @@ export function UndoDialog({ transaction }: { transaction: Transaction }) {
   const { undoStep } = useActions();
   const { command, before, after, events, appliedAtMs } = transaction;
   const clockLine = useData((state) => describeClockResult(t, before, state.nowMs));
-  const eventLines = command
-    ? []
+  const [event] = events;
+  const eventLines = !event
+    ? [joinParts(t('live.shootout'), before.shootout && describeTransaction(t, transaction))]
     : [
         t('live.lastLogged', {
-          time: formatClock(events[0]!.clockSec),
-          half: getHalfLabel(t, after, events[0]!.half),
+          time: formatClock(event.clockSec),
+          half: getHalfLabel(t, after, event.half),
         }),
         ...describeEvents(t, after, events, appliedAtMs),
       ];
@@ -30,7 +32,7 @@ export function UndoDialog({ transaction }: { transaction: Transaction }) {
           ? t('live.undoTitle', { action: describeTransaction(t, transaction) })
           : t('live.undoLastTitle')
       }
-      message={eventLines.concat(isClockChanged ? clockLine : []).join('\n\n')}
+      message={(command ? [] : eventLines).concat(isClockChanged ? clockLine : []).join('\n\n')}
       confirmLabel={t('common.undo')}
       onConfirm={() => undoStep(after.id, true)}
     />

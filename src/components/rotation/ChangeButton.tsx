@@ -72,6 +72,6 @@ export function ChangeButton({ matchId, height }: MatchProps & { height: number 
 }
 
 const styles = StyleSheet.create({
-  button: { width: BUTTON_WIDTH, flexDirection: 'column', margin: -sizes.border },
+  button: { width: BUTTON_WIDTH, flexDirection: 'column', margin: -sizes.border, marginLeft: 0 },
   inset: { width: BUTTON_WIDTH - spacing.tiny, margin: spacing.tiny, marginLeft: 0 },
 });

@@ -22,7 +22,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   const toast = useStoreState(toasts);
   const isFocused = useIsFocused();
   if (!toast || !isFocused) return null;
-  const { message, isError, action, onUndo } = toast;
+  const { message, isError, action, onUndo, announcement } = toast;
 
   const closeAndRun = (callback: () => void) =>
     runIfCurrent(toasts, toast, () => {
@@ -37,45 +37,61 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
   };
   return (
     <View testID="toast" role="alert" style={[styles.toast, isError && styles.error, style]}>
-      <View style={[layout.row, layout.fill, layout.pointerEventsNone, styles.message]}>
-        {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
-        <AppText
-          variant={message.length > MAX_LARGE_TEXT_LENGTH ? 'smallLabel' : 'label'}
-          numberOfLines={isError ? undefined : 2 * message.split('\n').length}
-          maxFontSizeMultiplier={fontScaleLimits.fixed}
-          style={layout.fill}
-        >
-          {message}
-        </AppText>
+      <View style={styles.row}>
+        {' '}
+        <View style={[layout.row, layout.fill, layout.pointerEventsNone, styles.message]}>
+          {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
+          <AppText
+            variant={message.length > MAX_LARGE_TEXT_LENGTH ? 'smallLabel' : 'label'}
+            numberOfLines={action || onUndo ? 2 : undefined}
+            maxFontSizeMultiplier={fontScaleLimits.fixed}
+            style={layout.fill}
+          >
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <Button
+            testID="toast-action"
+            variant="link"
+            isCompact
+            label={action.label}
+            onPress={() => closeAndRun(action.onPress)}
+            style={styles.button}
+          />
+        )}
+        {undoProps &&
+          (action ? (
+            <IconButton icon={UndoIcon} color="accent" {...undoProps} />
+          ) : (
+            <Button variant="link" isCompact style={styles.button} {...undoProps} />
+          ))}
       </View>
-      {action && (
-        <Button
-          testID="toast-action"
-          variant="link"
-          isCompact
-          label={action.label}
-          onPress={() => closeAndRun(action.onPress)}
-          style={styles.button}
-        />
+      {!!announcement && (
+        <AppText
+          variant="smallLabel"
+          color="warning"
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
+          style={[layout.pointerEventsNone, styles.message]}
+        >
+          {announcement}
+        </AppText>
       )}
-      {undoProps &&
-        (action ? (
-          <IconButton icon={UndoIcon} color="accent" {...undoProps} />
-        ) : (
-          <Button variant="link" isCompact style={styles.button} {...undoProps} />
-        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    minHeight: sizes.touchTarget + 2 * sizes.border,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderWidth: sizes.border,
     borderColor: colors.inputBorder,
     backgroundColor: colors.headerSurface,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   error: { borderColor: colors.errorText, backgroundColor: colors.errorSurface },
