@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { findClippedTexts } from './support/clipping';
 import { saveScreenshot } from './support/screenshots';
 import { expect, test } from './support/test';
-import { VIEW_TRAVERSALS } from './support/tour';
+import { VIEW_TRAVERSALS } from './support/views';
 
 const FONT_SCALE = 1.3;
 

@@ -70,7 +70,10 @@ async function launchStore(entries: StorageEntries, initialFailingNames: string[
   return { data, storage, getItem, failingNames };
 }
 
-beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
 beforeEach(() => jest.useFakeTimers({ now: BASE_MS }));
 afterEach(() => jest.useRealTimers());
 

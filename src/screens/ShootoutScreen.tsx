@@ -101,7 +101,10 @@ export function ShootoutScreen({ route, navigation }: ScreenProps<'Shootout'>) {
               testID="end-shootout"
               icon={FlagIcon}
               label={t('live.endMatch')}
-              onPress={() => runCommand(matchId, { type: 'endMatch' }) && showUndoToast(matchId)}
+              onPress={() =>
+                runCommand(matchId, { type: 'endMatch' }) &&
+                showUndoToast(matchId, { message: t('phases.finished') })
+              }
             />
           )}
         </>

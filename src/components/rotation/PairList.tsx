@@ -11,6 +11,7 @@ import { colors, fonts } from '@/theme';
 import { AppText } from '../ui/AppText';
 
 const ROW_HEIGHT = 18;
+const NAME_ROW_HEIGHT = 14;
 /** The mean advance of a character of Inter at the list's size. */
 const CHARACTER_WIDTH = 6.9;
 
@@ -65,7 +66,8 @@ export function PairList({
         testID="next-change-names"
         variant="smallLabel"
         color="accent"
-        numberOfLines={rowCount}
+        numberOfLines={Math.max(1, Math.floor(height / NAME_ROW_HEIGHT))}
+        style={styles.names}
         allowFontScaling={false}
       >
         {pairs.map((pair) => pair.name).join(', ')}
@@ -90,6 +92,7 @@ export function PairList({
 }
 
 const styles = StyleSheet.create({
+  names: { lineHeight: NAME_ROW_HEIGHT },
   columns: { flexDirection: 'row', gap: CHARACTER_WIDTH },
   column: { flexGrow: 1, fontSize: 13, lineHeight: ROW_HEIGHT },
   incoming: { fontFamily: fonts.semiBold, color: colors.accent },

@@ -26,7 +26,7 @@ const BACKUP: Backup = {
   unreadableRecords: [{ key: 'match:m9', reason: 'damaged', rawText: '{"id":' }],
 };
 
-const logError = jest.spyOn(console, 'error').mockImplementation();
+const logError = jest.spyOn(console, 'warn').mockImplementation();
 beforeEach(() => logError.mockClear());
 
 describe('parseBackup', () => {

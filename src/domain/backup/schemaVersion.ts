@@ -24,7 +24,7 @@ export function parseVersionedJson<T>(
     if (hasTooManyItems(json)) return { ok: false, reason: 'tooManyItems' };
     return { ok: true, value: parseJson(json, sourceVersion), sourceVersion };
   } catch (error) {
-    console.error(error);
+    console.warn(error);
     return { ok: false, reason: 'damaged' };
   }
 }

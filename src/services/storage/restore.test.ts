@@ -35,7 +35,10 @@ async function startHungRestore(keyPart: string, hangCount = 1) {
   return { entries, storage, releaseWrites, error: onRejected.mock.lastCall?.[0] };
 }
 
-beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
