@@ -11,6 +11,7 @@ import { MatchSetupScreen } from '@/screens/MatchSetupScreen';
 import { NewSeasonScreen } from '@/screens/NewSeasonScreen';
 import { PlayerCardScreen } from '@/screens/PlayerCardScreen';
 import { RotationScreen } from '@/screens/RotationScreen';
+import { ShareScreen } from '@/screens/ShareScreen';
 import { ShootoutScreen } from '@/screens/ShootoutScreen';
 import { SummaryScreen } from '@/screens/SummaryScreen';
 import { TimelineScreen } from '@/screens/TimelineScreen';
@@ -51,6 +52,7 @@ export function RootNavigator() {
             <Stack.Screen name="EventEditor" component={EventEditorScreen} />
             <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="PlayerCard" component={PlayerCardScreen} />
+            <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="NewSeason" component={NewSeasonScreen} />
             <Stack.Screen name="ImportSquad" component={ImportSquadScreen} />
           </Stack.Navigator>
