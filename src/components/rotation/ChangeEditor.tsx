@@ -87,7 +87,7 @@ export function ChangeEditor({ match, change }: { match: Match; change: Change }
     );
   }
 
-  const startTitle = t(match.state === 'setup' ? 'rotation.otherStarters' : 'rotation.nextLineup');
+  const startTitle = t(match.state === 'setup' ? 'rotation.starters' : 'rotation.nextLineup');
   return (
     <View>
       <PanelHeader

@@ -36,7 +36,7 @@ function getHeadline(t: TFunction, view: RotationView): string {
     return t(countdownSec < 0 ? 'rotation.overdue' : 'rotation.nextChangeIn');
   if (!nextChange) return t(proposal ? 'rotation.noChanges' : 'rotation.title');
   if (nextChange.half > match.currentHalf) return t('rotation.noChangeBeforeBreak');
-  return t(match.state === 'setup' ? 'rotation.otherStarters' : 'rotation.nextLineup');
+  return t(match.state === 'setup' ? 'rotation.starters' : 'rotation.nextLineup');
 }
 
 function Countdown({ matchId }: MatchProps) {

@@ -3,7 +3,7 @@ import { findSlotId } from '../match/lineup';
 import type { Lineup, Match } from '../match/match';
 import type { MatchReplay } from '../match/replay';
 import type { PlayerState } from '../match/replayState';
-import { sumValues } from '../math';
+import { clamp, sumValues } from '../math';
 import { type Candidate, MIN_BLOCK_SEC, type Segment } from './search/blocks';
 import type { PlayingTime } from './fairShare';
 import { getFieldTargets, hasGoalkeeperTime } from './fieldTargets';
@@ -25,7 +25,7 @@ export interface SearchStart {
 }
 
 /** A half may have a few more changes than the interval gives, where that evens out the time. */
-function getMaxBlockCount(match: Match, { half, startSec, endSec }: RemainingHalf): number {
+function getMaxBlockCount(match: Match, half: number, lengthSec: number): number {
   const { interval } = match.rotation;
   if (typeof interval !== 'number') return 1;
   const groupIds = match.events.flatMap(
@@ -34,28 +34,44 @@ function getMaxBlockCount(match: Match, { half, startSec, endSec }: RemainingHal
   // A match of one half has no break, which is a free change.
   const extraCount = interval > 300 ? 1 : 2 + Number(match.halves === 1);
   const halfCount = Math.round(match.halfLengthsSec[half - 1]! / interval) + extraCount;
-  return Math.max(halfCount - new Set(groupIds).size, Math.round((endSec - startSec) / interval));
+  return Math.max(halfCount - new Set(groupIds).size, Math.round(lengthSec / interval));
+}
+
+/** Returns when the latest change was made: by Change, or by hand for half of the substitutes. */
+function getLastChangeSec(match: Match, { entries, players }: MatchReplay): number {
+  const substitutions = entries.filter(
+    ({ event, playerId, outId }) => event.type === 'sub' && playerId && outId,
+  );
+  const benchCount = players.filter((player) => player.isAvailable && !player.slotId).length;
+  return Math.max(
+    substitutions.filter(({ event }) => event.groupId).at(-1)?.matchSec ?? 0,
+    substitutions.at(-Math.ceil(clamp(benchCount, 1, match.format) / 2))?.matchSec ?? 0,
+  );
 }
 
 /** fixedSec is the match time of a change that is fixed or skipped. */
 export function getSegments(
   { match, replay, halves, startSec, refills }: SearchStart,
+  intervalSec: number,
   fixedSec = 0,
 ): Segment[] {
-  const lastChangeSec = Math.max(
-    fixedSec,
-    replay.entries.filter(({ event }) => event.type === 'sub').at(-1)?.matchSec ?? 0,
-    ...refills.map(({ delaySec }) => replay.matchSec + delaySec),
-  );
-  return halves.map((half) => ({
-    startSec: Math.max(half.startSec, startSec),
-    endSec: half.endSec,
-    earliestSec: Math.max(
-      Math.max(half.originSec, lastChangeSec) + MIN_BLOCK_SEC,
-      startSec + NOTICE_SEC,
-    ),
-    maxBlockCount: getMaxBlockCount(match, half),
-  }));
+  const refillsSec = refills.map(({ delaySec }) => replay.matchSec + delaySec);
+  const lastChangeSec = Math.max(fixedSec, getLastChangeSec(match, replay));
+  return halves.map(({ half, originSec, endSec }) => {
+    const blockStartSec = Math.max(originSec, lastChangeSec);
+    const leadSec = clamp(startSec - blockStartSec, 0, intervalSec);
+    const segmentStartSec = Math.max(originSec, startSec);
+    return {
+      startSec: segmentStartSec,
+      endSec,
+      leadSec,
+      earliestSec: Math.max(
+        Math.max(blockStartSec, ...refillsSec) + MIN_BLOCK_SEC,
+        startSec + NOTICE_SEC,
+      ),
+      maxBlockCount: getMaxBlockCount(match, half, leadSec + endSec - segmentStartSec),
+    };
+  });
 }
 
 export function getCandidates(
@@ -68,7 +84,7 @@ export function getCandidates(
   const starts = players.map((player) => {
     const slotId = findSlotId(lineup, player.playerId);
     const isOnCourt = slotIds.includes(slotId!);
-    const refill = refills.find(({ pair }) => pair.inId === player.playerId);
+    const refill = refills.filter(({ pair }) => pair.inId === player.playerId).at(-1);
     const delaySec = refill?.delaySec ?? player.suspensionRemainingSec;
     const sinceChangeSec = player.slotId ? player.turnSec : player.waitSec;
     return {

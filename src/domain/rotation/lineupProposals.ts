@@ -1,9 +1,9 @@
-import { getSlotIds } from '../formations/formation';
+import { getSlotIds, type SlotId } from '../formations/formation';
 import { findSlotId } from '../match/lineup';
 import type { Lineup, Match } from '../match/match';
-import type { MatchReplay } from '../match/replay';
+import { findPlayerState, type MatchReplay } from '../match/replay';
 import type { PlayerState } from '../match/replayState';
-import { getVacancySec } from './pairs';
+import { applyPairs, getVacancySec } from './pairs';
 import type { Pair } from './rotationSettings';
 
 /** A substitute is offered a starter's slot when owed this much more. */
@@ -28,25 +28,74 @@ export function proposeStarters(
   });
 }
 
-/** Gives each empty slot of lineup to the most owed substitute, from the time it may be filled. */
+/** Returns the suspended substitute who was taken off from the goal. */
+function findSuspendedGoalkeeper({ entries }: MatchReplay, players: readonly PlayerState[]) {
+  return players.find(({ playerId, slotId, suspensionRemainingSec }) => {
+    if (slotId || suspensionRemainingSec === 0) return false;
+    const event = entries.filter((entry) => entry.outId === playerId).at(-1)?.event;
+    return event?.type === 'sub' && event.slotId === 'goalkeeper';
+  });
+}
+
+/**
+ * Gives each empty slot of lineup to the most owed substitute, from the time it may be filled. While
+ * the goal may not be filled a field player keeps it, and a suspended goalkeeper then takes it back.
+ */
 export function proposeRefills(
   match: Match,
   replay: MatchReplay,
-  lineup: Lineup,
+  initialLineup: Lineup,
   players: readonly PlayerState[],
 ): Refill[] {
-  const substitutes = players
-    .filter(({ playerId, slotId }) => !slotId && !findSlotId(lineup, playerId))
-    .sort((left, right) => left.suspensionRemainingSec - right.suspensionRemainingSec);
-  return getSlotIds(match.format).flatMap((slotId) => {
-    const goalkeeperIndex = substitutes.findIndex(
-      ({ playerId, goalkeeperSec }) =>
+  const refills: Refill[] = [];
+  let lineup = initialLineup;
+  function addRefill(inId: string, slotId: SlotId, delaySec: number): void {
+    const pair = { inId, outId: lineup[slotId] ?? null, slotId };
+    refills.push({ pair, delaySec });
+    lineup = applyPairs(lineup, [pair]);
+  }
+
+  /** Prefers a player who is not suspended, and for the goal one who is a goalkeeper. */
+  function findPlayer(slotId: SlotId, isOnCourt: boolean): PlayerState | undefined {
+    const getRank = ({ playerId, goalkeeperSec, suspensionRemainingSec }: PlayerState) =>
+      suspensionRemainingSec -
+      Number(
         slotId === 'goalkeeper' &&
-        (goalkeeperSec > 0 || match.rotation.goalkeeperIds.includes(playerId)),
-    );
-    const [player] = lineup[slotId] ? [] : substitutes.splice(Math.max(0, goalkeeperIndex), 1);
-    if (!player) return [];
-    const delaySec = Math.max(getVacancySec(replay, slotId), player.suspensionRemainingSec);
-    return { pair: { inId: player.playerId, outId: null, slotId }, delaySec };
-  });
+          (goalkeeperSec > 0 || match.rotation.goalkeeperIds.includes(playerId)),
+      ) /
+        2;
+    return players
+      .filter(
+        (player) =>
+          !!player.slotId === isOnCourt && !!findSlotId(lineup, player.playerId) === isOnCourt,
+      )
+      .sort((left, right) => getRank(left) - getRank(right))[0];
+  }
+
+  const goalVacancySec = lineup.goalkeeper ? 0 : getVacancySec(replay, 'goalkeeper');
+  const isLineupReal = lineup === replay.lineup && match.state !== 'halftime';
+  const fieldPlayer =
+    isLineupReal && goalVacancySec > 0 ? findPlayer('goalkeeper', true) : undefined;
+  if (fieldPlayer?.suspensionRemainingSec === 0) addRefill(fieldPlayer.playerId, 'goalkeeper', 0);
+  const goalkeeper = isLineupReal && findSuspendedGoalkeeper(replay, players);
+  const returnSec = goalkeeper
+    ? Math.max(
+        goalVacancySec,
+        goalkeeper.suspensionRemainingSec,
+        findPlayerState(replay, lineup.goalkeeper)?.suspensionRemainingSec ?? 0,
+      )
+    : 0;
+  let relievedId = goalkeeper && lineup.goalkeeper;
+  if (goalkeeper) addRefill(goalkeeper.playerId, 'goalkeeper', returnSec);
+  for (const slotId of getSlotIds(match.format)) {
+    if (lineup[slotId]) continue;
+    const vacancySec =
+      slotId === fieldPlayer?.slotId ? goalVacancySec : getVacancySec(replay, slotId);
+    const player = findPlayer(slotId, false);
+    if (relievedId) addRefill(relievedId, slotId, Math.max(vacancySec, returnSec));
+    else if (player)
+      addRefill(player.playerId, slotId, Math.max(vacancySec, player.suspensionRemainingSec));
+    relievedId = undefined;
+  }
+  return refills;
 }

@@ -40,3 +40,14 @@ export function getOwedOrder(
         findDeficitSec(seasonTimes, right.playerId) - findDeficitSec(seasonTimes, left.playerId),
     );
 }
+
+/** Returns the players whom a plan may move, most owed first. */
+export function getRotationPlayers(
+  match: Match,
+  replay: MatchReplay,
+  context: RotationContext,
+): PlayerState[] {
+  return getOwedOrder(match, replay, context).filter(
+    ({ playerId, isSentOff }) => !isSentOff && !match.rotation.excludedIds.includes(playerId),
+  );
+}

@@ -39,7 +39,9 @@ export function resolvePairs(replay: MatchReplay, pairs: readonly Pair[], delayS
       // Only a new goalkeeper may come from another slot.
       (isGoal || !findSlotId(lineup, inId)) &&
       canMove(inId) &&
-      (outId === null ? getVacancySec(replay, slotId) <= delaySec : canMove(outId));
+      (outId === null
+        ? findSlotId(lineup, inId) || getVacancySec(replay, slotId) <= delaySec
+        : canMove(outId));
     if (!isPossible) return [];
     lineup = moveInLineup(lineup, inId, slotId);
     return { inId, outId, slotId };

@@ -4,7 +4,7 @@ import type { MatchReplay } from '../match/replay';
 import { clamp } from '../math';
 import { getCandidates, getSegments } from './blockProblem';
 import { proposeRefills, proposeStarters } from './lineupProposals';
-import { getLiveDeficitsSec, getOwedOrder } from './liveFairness';
+import { getLiveDeficitsSec, getRotationPlayers } from './liveFairness';
 import { applyPairs, getPairs } from './pairs';
 import { getRemainingHalves, isBreakUnchanged, type RemainingHalf } from './remainingHalves';
 import type { RotationContext } from './rotationContext';
@@ -25,9 +25,7 @@ export function planRotation(
   if (interval === 'off') return [];
   const halves = getRemainingHalves(match, replay);
   const currentHalf = halves[0]!;
-  const players = getOwedOrder(match, replay, context).filter(
-    ({ playerId, isSentOff }) => !isSentOff && !excludedIds.includes(playerId),
-  );
+  const players = getRotationPlayers(match, replay, context);
 
   const changes: Change[] = [];
   let { lineup } = replay;
@@ -53,18 +51,21 @@ export function planRotation(
     if (half) addPairs(half, matchSec, [pair]);
     return half;
   });
-  for (const half of halves) half.goalkeeperId ??= lineup.goalkeeper;
+  for (const half of halves) {
+    if (half.goalkeeperId === replay.lineup.goalkeeper) half.goalkeeperId = lineup.goalkeeper;
+  }
 
   const slotIds = getSlotIds(match.format).filter(
     (slotId) => slotId !== 'goalkeeper' && lineup[slotId] && !excludedIds.includes(lineup[slotId]),
   );
   const startSec = clamp(fixedSec ?? 0, replay.matchSec, currentHalf.endSec);
   const start = { match, replay, halves, startSec, lineup, refills };
+  const intervalSec = interval === 'breaks' ? match.halfLengthSec : interval;
   const blocks = searchBlocks({
-    segments: getSegments(start, fixedSec),
+    segments: getSegments(start, intervalSec, fixedSec),
     candidates: getCandidates(start, players, slotIds, context.dayTimes),
     slotCount: slotIds.length,
-    intervalSec: interval === 'breaks' ? match.halfLengthSec : interval,
+    intervalSec,
     isAtBreak: !fixedChange && isBreakUnchanged(match),
   });
   for (const block of blocks) {

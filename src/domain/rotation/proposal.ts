@@ -4,7 +4,10 @@ import { type EventType, getEventPlayerIds, type MatchEvent } from '../match/eve
 import type { Match } from '../match/match';
 import { type MatchReplay, replayMatch } from '../match/replay';
 import { getCachedReplay } from '../match/replayCache';
+import type { PlayerState } from '../match/replayState';
 import { NOTICE_SEC } from './blockProblem';
+import { proposeRefills } from './lineupProposals';
+import { getRotationPlayers } from './liveFairness';
 import { resolvePairs } from './pairs';
 import { planRotation } from './planRotation';
 import { isBreakUnchanged } from './remainingHalves';
@@ -84,6 +87,23 @@ function replayToLastChange(match: Match, nowMs: number): MatchReplay {
   return replayMatch(setClock({ ...match, events }, 'paused', clockSec * 1000, nowMs), nowMs);
 }
 
+/** Fills the slots that can be filled now, with a substitute of pairs if there is no other. */
+function getRefillPairs(
+  match: Match,
+  replay: MatchReplay,
+  context: RotationContext,
+  pairs: Pair[],
+): Pair[] {
+  const isPaired = ({ playerId }: PlayerState) =>
+    Number(pairs.some((pair) => pair.inId === playerId));
+  const players = getRotationPlayers(match, replay, context).sort(
+    (left, right) => isPaired(left) - isPaired(right),
+  );
+  return proposeRefills(match, replay, replay.lineup, players).flatMap(({ pair, delaySec }) =>
+    delaySec === 0 && pairs.every(({ slotId }) => slotId !== pair.slotId) ? pair : [],
+  );
+}
+
 /** Plans from the real lineup. The coach's edit, or a change of previous that is due, stays. */
 export function proposeRotation(
   match: Match,
@@ -98,8 +118,12 @@ export function proposeRotation(
     previous && findFrozenChange(previous, match, clockSec),
   ]) {
     if (change?.half !== match.currentHalf) continue;
-    const pairs = getOpenPairs(match, replay, change, Math.max(0, change.clockSec - clockSec));
-    if (pairs.length > 0)
+    const delaySec = Math.max(0, change.clockSec - clockSec);
+    const openPairs = getOpenPairs(match, replay, change, delaySec);
+    const refillPairs =
+      delaySec <= NOTICE_SEC ? getRefillPairs(match, replay, context, openPairs) : [];
+    const pairs = resolvePairs(replay, [...refillPairs, ...openPairs], delaySec);
+    if (openPairs.length > 0)
       return { match, changes: planRotation(match, replay, context, { ...change, pairs }) };
   }
   const { editedChange } = match.rotation;
@@ -107,10 +131,10 @@ export function proposeRotation(
     editedChange?.half === match.currentHalf && editedChange.pairs.length === 0
       ? editedChange
       : undefined;
-  const changes = planRotation(match, replayToLastChange(match, nowMs), context, skippedChange);
-  const isOutdated =
-    changes[0]?.half === match.currentHalf && changes[0].clockSec + GRACE_SEC < clockSec;
-  return { match, changes: isOutdated ? planRotation(match, replay, context) : changes };
+  return {
+    match,
+    changes: planRotation(match, replayToLastChange(match, nowMs), context, skippedChange),
+  };
 }
 
 /** Returns the pairs that Change would make now. Off the clock, only a change at 0:00 is offered. */

@@ -19,6 +19,4 @@ export const common = {
   matchCount_other: '{{count}} matches',
   goalCount_one: '{{count}} goal',
   goalCount_other: '{{count}} goals',
-  formationCount_one: '{{count}} formation',
-  formationCount_other: '{{count}} formations',
 } as const;

@@ -10,8 +10,6 @@ export const match = {
   goalkeeperShort: 'GK',
   position: 'Position {{number}}',
   emptySlot: 'Empty',
-  evenShare: 'Even share {{time}}',
-  belowShare: 'Well below the even share',
   chooseScorer: 'Choose scorer',
   playerOn: 'On: {{player}}',
   playerOff: 'Off: {{player}}',

@@ -6,8 +6,6 @@ export const paste = {
   preview: 'Preview',
   line: 'Line {{number}}',
   include: 'Include',
-  existing: 'Already in the squad or in this list',
-  skippedTitle: 'Left out: looks like a title',
   skippedHeader: 'Left out: looks like column headings',
   skippedByUser: 'Left out',
   proposedNumber: 'Free number proposed',

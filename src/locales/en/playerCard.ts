@@ -1,6 +1,5 @@
 export const playerCard = {
   title: 'Player card',
-  courtShare: '{{percent}} of match time on court',
   startCount_one: '{{count}} start',
   startCount_other: '{{count}} starts',
   goalkeeperTurnCount_one: '{{count}} turn in goal',
@@ -12,16 +11,10 @@ export const playerCard = {
   goalsPerMatch: 'Per match',
   courtTime: 'Court time',
   timeInGoal: 'In goal',
-  shots: 'Shots',
   shootingRatio: 'Shooting',
-  sevenConversion: '7m conversion',
   ratio: '{{part}} of {{total}}',
   form: 'Form',
   formCaption: 'goals, last 5 matches',
-  courtTimePerMatch: 'Court time per match',
-  average: 'average {{time}}',
-  markerHint: 'Newest first. The line marks the even share.',
   showMore: 'Show more',
   totals: 'Totals',
-  noMatches: 'Charts appear here after this player’s first match.',
 } as const;

@@ -6,7 +6,8 @@ const EXPECTED_DELAY_SEC = 30;
 const COSTS = {
   spread: 0.1,
   excessSpread: 3,
-  longWait: 0.1,
+  longBlock: 1,
+  longWait: 0.15,
   lostDelay: 10,
   goalkeeperError: 2,
   belowMinimum: 50,
@@ -19,7 +20,8 @@ export function getToleranceSec({ intervalSec }: BlockProblem): number {
 
 /** Rises with each block, and with its difference from intervalSec. */
 export function getLengthCost(lengthSec: number, intervalSec: number): number {
-  return 1 + 20 * (lengthSec / intervalSec - 1) ** 2;
+  const excessSec = Math.max(0, lengthSec - 1.4 * intervalSec);
+  return 1 + 20 * (lengthSec / intervalSec - 1) ** 2 + COSTS.longBlock * excessSec;
 }
 
 /** Returns the most minus the least of the field players' owedSec. */
@@ -39,7 +41,10 @@ export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: num
   let longestWaitSec = 1.5 * intervalSec;
   for (const block of blocks) {
     const segment = segments[block.segmentIndex]!;
-    cost += getLengthCost(getBlockSec(block), intervalSec);
+    cost += getLengthCost(
+      getBlockSec(block) + (block.startSec > segment.startSec ? 0 : segment.leadSec),
+      intervalSec,
+    );
     if (block.startSec > segment.startSec) {
       const laterCount = blocks.filter(
         ({ startSec }) => startSec > block.startSec && startSec < segment.endSec,

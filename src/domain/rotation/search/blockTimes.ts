@@ -22,8 +22,9 @@ export function createBlocks(
         startSec + (startSec > segment.startSec ? MIN_BLOCK_SEC : 0),
       );
       const maxEndSec = segment.endSec - (count - 1) * MIN_BLOCK_SEC;
-      const lengthSec = Math.round((factor * (segment.endSec - startSec)) / count);
-      const endSec = count === 1 ? maxEndSec : clamp(startSec + lengthSec, minEndSec, maxEndSec);
+      const fromSec = startSec - (startSec > segment.startSec ? 0 : segment.leadSec);
+      const lengthSec = Math.round((factor * (segment.endSec - fromSec)) / count);
+      const endSec = count === 1 ? maxEndSec : clamp(fromSec + lengthSec, minEndSec, maxEndSec);
       blocks.push({ segmentIndex, startSec, endSec, candidateIndices: [] });
       startSec = endSec;
     }

@@ -22,6 +22,8 @@ export interface Candidate {
 export interface Segment {
   startSec: number;
   endSec: number;
+  /** How long the first block has run before startSec. */
+  leadSec: number;
   /** The earliest time of a change during play. */
   earliestSec: number;
   maxBlockCount: number;

@@ -15,13 +15,17 @@ const MIN_VARIANT_GAIN = 20;
 
 /** Returns the block counts to try, one count a segment, with the cost of their equal blocks. */
 function listBlockCounts({ segments, intervalSec }: BlockProblem) {
-  const ranges = segments.map(({ startSec, endSec, earliestSec, maxBlockCount }) => {
+  const ranges = segments.map(({ startSec, endSec, leadSec, earliestSec, maxBlockCount }) => {
     const maxCount = clamp(
       Math.floor((endSec - earliestSec) / MIN_BLOCK_SEC) + 1,
       1,
       maxBlockCount,
     );
-    const minCount = clamp(Math.ceil((endSec - startSec) / (1.5 * intervalSec)), 1, maxCount);
+    const minCount = clamp(
+      Math.ceil((leadSec + endSec - startSec) / (1.5 * intervalSec)),
+      1,
+      maxCount,
+    );
     return createRange(maxCount).slice(minCount - 1);
   });
   return ranges
@@ -40,8 +44,9 @@ function listBlockCounts({ segments, intervalSec }: BlockProblem) {
       counts,
       minCost: sumValues(
         segments.map(
-          ({ startSec, endSec }, index) =>
-            counts[index]! * getLengthCost((endSec - startSec) / counts[index]!, intervalSec),
+          ({ startSec, endSec, leadSec }, index) =>
+            counts[index]! *
+            getLengthCost((leadSec + endSec - startSec) / counts[index]!, intervalSec),
         ),
       ),
     }))
