@@ -1,7 +1,8 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../scripts/createMetroConfig.cjs');
+
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;

@@ -18,11 +18,10 @@ function memoizeTranslations(translate: TFunction): TFunction {
 
 export function createFormatters(translate: TFunction, language: string, today: string) {
   const t = memoizeTranslations(translate);
-  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
-  const decimalFormat = new Intl.NumberFormat(language, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  });
+  // The Intl constructors are slow, and launch needs none of them.
+  let percentFormat: Intl.NumberFormat | undefined;
+  let decimalFormat: Intl.NumberFormat | undefined;
+  let collator: Intl.Collator | undefined;
   const formatDay = (date: string, pattern: 'date' | 'shortDate' | 'dateWithYear') =>
     dayjs(date)
       .locale(language)
@@ -34,12 +33,20 @@ export function createFormatters(translate: TFunction, language: string, today: 
     language,
     /** The local YYYY-MM-DD date. */
     today,
-    compareText: new Intl.Collator(language).compare,
+    compareText: (left: string, right: string) =>
+      (collator ??= new Intl.Collator(language)).compare(left, right),
     // Values are rounded first, because Intl rounds halves to even on Hermes.
-    formatPercent: (ratio: number | null) =>
-      ratio === null ? NO_VALUE : percentFormat.format(Math.round(ratio * 100) / 100),
-    formatDecimal: (value: number | null) =>
-      value === null ? NO_VALUE : decimalFormat.format(Math.round(value * 10) / 10),
+    formatPercent(ratio: number | null): string {
+      percentFormat ??= new Intl.NumberFormat(language, { style: 'percent' });
+      return ratio === null ? NO_VALUE : percentFormat.format(Math.round(ratio * 100) / 100);
+    },
+    formatDecimal(value: number | null): string {
+      decimalFormat ??= new Intl.NumberFormat(language, {
+        minimumFractionDigits: 1,
+        maximumFractionDigits: 1,
+      });
+      return value === null ? NO_VALUE : decimalFormat.format(Math.round(value * 10) / 10);
+    },
     /** maxSec is the longest of the times shown together, and selects the unit for all of them. */
     formatTotalTime(totalSec: number, maxSec = totalSec): string {
       if (maxSec < MIN_HOURS_FORMAT_SEC) return formatDuration(totalSec);

@@ -18,10 +18,10 @@ import { renderScreenScope } from './ScreenScope';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const TABS = [
-  { name: 'Matches', key: 'matches', Icon: CalendarDaysIcon, component: MatchesScreen },
-  { name: 'Squad', key: 'squad', Icon: UsersIcon, component: SquadScreen },
-  { name: 'Stats', key: 'stats', Icon: ChartColumnIcon, component: StatsScreen },
-  { name: 'Settings', key: 'settings', Icon: SettingsIcon, component: SettingsScreen },
+  { name: 'Matches', key: 'matches', Icon: CalendarDaysIcon, getComponent: () => MatchesScreen },
+  { name: 'Squad', key: 'squad', Icon: UsersIcon, getComponent: () => SquadScreen },
+  { name: 'Stats', key: 'stats', Icon: ChartColumnIcon, getComponent: () => StatsScreen },
+  { name: 'Settings', key: 'settings', Icon: SettingsIcon, getComponent: () => SettingsScreen },
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -72,8 +72,8 @@ export function HomeTabs() {
       screenLayout={renderScreenScope}
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TABS.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
