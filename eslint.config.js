@@ -10,9 +10,14 @@ const PACKAGE_ROOT_IMPORTS = ['lucide-react-native', '@expo-google-fonts/inter']
   message: 'Import the single icon or font weight; the package root bundles all of them.',
 }));
 
+const ZOD_PATTERN = {
+  regex: '^zod(?!/v3$)(/|$)',
+  message: 'Import zod/v3; Metro bundles every zod locale with the other entry points.',
+};
+
 function restrictImports(files, patterns) {
   const devPattern = { regex: '(^|/|@)(dev|test)/', message: 'Source must not import tooling.' };
-  const options = { paths: PACKAGE_ROOT_IMPORTS, patterns: [devPattern, ...patterns] };
+  const options = { paths: PACKAGE_ROOT_IMPORTS, patterns: [devPattern, ZOD_PATTERN, ...patterns] };
   return {
     files,
     ignores: ['**/*.test.*'],

@@ -8,8 +8,8 @@ import { applyTimeout, STORAGE_TIMEOUT_MS, TimeoutError } from '@/services/stora
 
 import { type DataState, indexMatches } from './dataState';
 
-/** The characters of history that are parsed in one turn of the event loop: two or three matches. */
-const HISTORY_TASK_LENGTH = 30_000;
+/** The characters of history that are parsed in one turn of the event loop: one long match. */
+const HISTORY_TASK_LENGTH = 10_000;
 /** With an unfinished match, history waits this long so that opening the match is not slowed. */
 const HISTORY_DELAY_MS = 500;
 /** Above one call's timeout, so that the data opens without a single record that hangs. */

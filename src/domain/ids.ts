@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** An id is part of a storage key and indexes plain objects, so it is short printable ASCII. */
 export const idSchema = z

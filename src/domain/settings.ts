@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from './ids';
 import { timestampSchema } from './match/limits';
@@ -10,7 +10,8 @@ export const LANGUAGES = [
 
 export type Language = (typeof LANGUAGES)[number];
 
-export const isoTimestampSchema = z.iso
+export const isoTimestampSchema = z
+  .string()
   .datetime()
   .refine((text) => timestampSchema.safeParse(Date.parse(text)).success);
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { createHalfLengthField, formatHalfLength } from '@/domain/forms/fields';

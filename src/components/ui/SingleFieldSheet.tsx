@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useLocale } from '@/context/LocaleProvider';
 
@@ -16,7 +16,7 @@ interface SingleFieldSheetProps<Value> extends Pick<TextInputProps, 'inputMode'>
   caption?: string;
   label: string;
   initialText: string;
-  schema: z.ZodType<Value, string>;
+  schema: z.ZodType<Value, z.ZodTypeDef, string>;
   onSave(value: Value): void;
 }
 
@@ -30,15 +30,11 @@ export function SingleFieldSheet<Value>({
 }: SingleFieldSheetProps<Value>) {
   const { t } = useLocale();
   const closeAndRun = useCloseAndRun();
-  const { control, handleSubmit, formState } = useForm<
-    { value: string },
-    unknown,
-    { value: Value }
-  >({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: initialText },
   });
-  const submitForm = handleSubmit(({ value }) => closeAndRun(() => onSave(value)));
+  const submitForm = handleSubmit(({ value }) => closeAndRun(() => onSave(value as Value)));
   return (
     <Sheet title={title} caption={caption} hasUnsavedInput={formState.isDirty}>
       <TextField

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formationSchema, MAX_FORMATION_NAME_LENGTH } from '../formations/formation';
 import { hasUniqueIds } from '../ids';
@@ -25,7 +25,9 @@ const unreadableRecordSchema = z.object({
 });
 
 /** Throws at the first invalid item, where z.array would collect the issues of them all. */
-function createListSchema<Item extends { id: string }>(itemSchema: z.ZodType<Item>) {
+function createListSchema<Item extends { id: string }>(
+  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
+) {
   return z
     .array(z.unknown())
     .transform((items) => items.map((item) => itemSchema.parse(item)))

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { hasTooManyItems } from './limits';
 
@@ -10,7 +10,7 @@ export type ParseResult<T> =
   | { ok: true; value: T; sourceVersion: number }
   | { ok: false; reason: 'damaged' | 'newerVersion' | 'tooManyItems' };
 
-const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+const versionSchema = z.object({ schemaVersion: z.number().int().safe().min(1) });
 
 /** Checks the version and limits of JSON text. parseJson then migrates and validates it, or throws. */
 export function parseVersionedJson<T>(

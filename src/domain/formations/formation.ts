@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../ids';
+import { createLiteralSchema } from '../literalSchema';
 
 export const FORMATS = [6, 5, 4, 3] as const;
 export const MAX_FORMATION_NAME_LENGTH = 24;
@@ -12,7 +13,7 @@ const SLOT_IDS = ['goalkeeper', 'field1', 'field2', 'field3', 'field4', 'field5'
 export type Format = (typeof FORMATS)[number];
 export type SlotId = (typeof SLOT_IDS)[number];
 
-export const formatSchema = z.literal(FORMATS);
+export const formatSchema = createLiteralSchema(FORMATS);
 export const slotIdSchema = z.enum(SLOT_IDS);
 
 // x runs from the left to the right sideline, y from the centre line to the goal line.

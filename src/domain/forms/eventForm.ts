@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type SlotId, slotIdSchema } from '../formations/formation';
 import { getHalfDurationSec } from '../match/clock';
@@ -125,12 +125,12 @@ export function createEventFormSchema(
   context: EventFormContext,
   editedEvent: MatchEvent | undefined,
   absentPlayers: readonly MatchPlayer[],
-): z.ZodType<Command, EventFormValues> {
+): z.ZodType<Command, z.ZodTypeDef, EventFormValues> {
   const { match } = context;
   return z
     .object({
       type: z.enum(EVENT_TYPES),
-      half: z.int(),
+      half: z.number().int().safe(),
       time: createTimeField(context.describeError),
       playerId: z.string(),
       selection: selectionSchema,

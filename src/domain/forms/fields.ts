@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_HALF_LENGTH_MIN } from '../match/limits';
 import { normalizeName, parseInteger } from '../squad/player';
@@ -29,15 +29,20 @@ export type DescribeError = (
 
 /** Turns the input into the result of parse, or reports message when that is null. */
 export function createNumberField<Input>(parse: (input: Input) => number | null, message: string) {
-  return z.custom<Input>().transform(parse).pipe(z.number(message));
+  return z.custom<Input>().transform(parse).pipe(z.number({ message }));
 }
 
 export function createOptionalNameField(limit: number, describeError: DescribeError) {
-  return z.string().overwrite(normalizeName).max(limit, describeError('nameTooLong', { limit }));
+  return z
+    .string()
+    .transform(normalizeName)
+    .pipe(z.string().max(limit, describeError('nameTooLong', { limit })));
 }
 
 export function createNameField(limit: number, describeError: DescribeError) {
-  return createOptionalNameField(limit, describeError).min(1, describeError('nameEmpty'));
+  return createOptionalNameField(limit, describeError).pipe(
+    z.string().min(1, describeError('nameEmpty')),
+  );
 }
 
 /** A time is typed in two inputs, because a number pad has no colon. */

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type Formation, getSlotIds } from '../formations/formation';
+import { createLiteralSchema } from '../literalSchema';
 import { filterLineup } from '../match/lineup';
 import { MAX_HALVES } from '../match/limits';
 import { type Lineup, type Match, SUSPENSION_LENGTHS_SEC } from '../match/match';
@@ -75,11 +76,11 @@ export function parseStartTime(text: string): string | null {
 export function createMatchFormSchema(
   isStarted: boolean,
   describeError: DescribeError,
-): z.ZodType<MatchSetup, MatchFormValues> {
+): z.ZodType<MatchSetup, z.ZodTypeDef, MatchFormValues> {
   return z
     .object({
       opponent: createOptionalNameField(MAX_NAME_LENGTH, describeError),
-      date: z.iso.date(),
+      date: z.string().date(),
       startTime: z
         .string()
         .refine(
@@ -87,9 +88,9 @@ export function createMatchFormSchema(
           describeError('startTimeInvalid'),
         )
         .transform(parseStartTime),
-      suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
+      suspensionSec: createLiteralSchema(SUSPENSION_LENGTHS_SEC),
       isScoreKept: z.boolean(),
-      halves: z.int().min(1).max(MAX_HALVES),
+      halves: z.number().int().min(1).max(MAX_HALVES),
       halfLengthMin: createHalfLengthField(describeError),
       formation: z.custom<Formation>(),
       players: z.custom<MatchPlayer[]>(),

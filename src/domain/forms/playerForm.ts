@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   MAX_NAME_LENGTH,
@@ -17,7 +17,9 @@ export function createShirtNumberField(
   return createNumberField(parseShirtNumber, describeError('numberOutOfRange')).superRefine(
     (number, context) => {
       const player = findPlayerByShirtNumber(otherPlayers, number);
-      if (player) context.addIssue(describeError('numberTaken', { number, name: player.name }));
+      if (!player) return;
+      const message = describeError('numberTaken', { number, name: player.name });
+      context.addIssue({ code: 'custom', message });
     },
   );
 }

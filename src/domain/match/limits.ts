@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const MAX_HALVES = 4;
 /** The regular halves and every period of extra time. */
@@ -8,13 +8,14 @@ export const MAX_EVENT_COUNT = 5000;
 export const MAX_ROSTER_SIZE = 200;
 export const MAX_THROW_COUNT = 400;
 
-export const halfSchema = z.int().min(1).max(MAX_PERIOD_COUNT);
+export const halfSchema = z.number().int().min(1).max(MAX_PERIOD_COUNT);
 export const halfLengthSchema = z
+  .number()
   .int()
   .min(60)
   .max(MAX_HALF_LENGTH_MIN * 60);
 // A clock that is left running, or whose device time jumps, can show years.
-export const clockSecSchema = z.int().min(0).max(1e10);
-export const sequenceSchema = z.int().min(1).max(1e9);
+export const clockSecSchema = z.number().int().min(0).max(1e10);
+export const sequenceSchema = z.number().int().min(1).max(1e9);
 /** Epoch milliseconds up to the year 2286. */
 export const timestampSchema = z.number().min(0).max(1e13);

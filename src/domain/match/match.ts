@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   formatSchema,
@@ -8,6 +8,7 @@ import {
   slotIdSchema,
   slotSchema,
 } from '../formations/formation';
+import { createLiteralSchema } from '../literalSchema';
 import { rotationSchema } from '../rotation/rotationSettings';
 import { idSchema } from '../ids';
 import { MAX_NAME_LENGTH, nameSchema, shirtNumberSchema } from '../squad/player';
@@ -43,13 +44,13 @@ export const rosterEntrySchema = z.object({
   isLateArrival: z.boolean(),
 });
 
-const lineupSchema = z.partialRecord(slotIdSchema, idSchema);
+const lineupSchema = z.record(slotIdSchema, idSchema);
 
 // A correction that shortened half to clockSec. laterDeltaSec is the sum of the corrections since.
 const clockCutSchema = z.object({
   half: halfSchema,
   clockSec: clockSecSchema,
-  laterDeltaSec: z.int(),
+  laterDeltaSec: z.number().int().safe(),
   updatedAt: timestampSchema,
 });
 
@@ -57,22 +58,25 @@ const matchFieldsSchema = z.object({
   id: idSchema,
   teamId: idSchema,
   opponent: z.string().max(MAX_NAME_LENGTH),
-  date: z.iso.date(),
+  date: z.string().date(),
   // True while date follows today, which it does until Start unless the coach chose it.
   isDateAutomatic: z.boolean(),
   // A local HH:mm.
-  startTime: z.iso.time({ precision: -1 }).nullable(),
+  startTime: z
+    .string()
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+    .nullable(),
   createdAt: timestampSchema,
   startedAt: timestampSchema.nullable(),
   format: formatSchema,
   // halves and halfLengthSec are the setup's, without extra time.
-  halves: z.int().min(1).max(MAX_HALVES),
+  halves: z.number().int().min(1).max(MAX_HALVES),
   halfLengthSec: halfLengthSchema,
   // One length per half, followed by one per period of extra time.
   halfLengthsSec: z.array(halfLengthSchema).max(MAX_PERIOD_COUNT),
   // The half with which each added extra time begins.
   extraTimeStarts: z.array(halfSchema).max(MAX_PERIOD_COUNT).optional(),
-  suspensionSec: z.literal(SUSPENSION_LENGTHS_SEC),
+  suspensionSec: createLiteralSchema(SUSPENSION_LENGTHS_SEC),
   isScoreKept: z.boolean(),
   rotation: rotationSchema,
   formationId: idSchema,
@@ -99,7 +103,7 @@ const matchFieldsSchema = z.object({
   halfDurationsSec: z.array(clockSecSchema),
   clockCuts: z.array(clockCutSchema),
   // Always sorted by (half, clockSec, sequence).
-  events: z.array(eventSchema).max(MAX_EVENT_COUNT).overwrite(sortEvents),
+  events: z.array(eventSchema).max(MAX_EVENT_COUNT).transform(sortEvents),
   // The events of the break in which a finished match was ended; otherwise null.
   breakEvents: z.array(eventSchema).max(MAX_EVENT_COUNT).nullable(),
   nextSequence: sequenceSchema,

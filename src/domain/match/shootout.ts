@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../ids';
 import { MAX_THROW_COUNT } from './limits';

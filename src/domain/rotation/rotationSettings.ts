@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../ids';
 import { slotIdSchema } from '../formations/formation';
+import { createLiteralSchema } from '../literalSchema';
 import { clockSecSchema, halfSchema, sequenceSchema } from '../match/limits';
 
 /** A number is the approximate time between changes, in seconds. */
@@ -19,7 +20,7 @@ const fixedChangeSchema = z.object({
 });
 
 export const rotationSchema = z.object({
-  interval: z.literal(ROTATION_INTERVALS),
+  interval: createLiteralSchema(ROTATION_INTERVALS),
   // Players whom the plan neither brings on nor takes off.
   excludedIds: z.array(idSchema),
   // The named goalkeeper of each half; null or a missing entry keeps the previous one.

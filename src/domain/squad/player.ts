@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../ids';
 
@@ -6,7 +6,7 @@ export const MIN_SHIRT_NUMBER = 1;
 export const MAX_SHIRT_NUMBER = 99;
 export const MAX_NAME_LENGTH = 40;
 
-export const shirtNumberSchema = z.int().min(MIN_SHIRT_NUMBER).max(MAX_SHIRT_NUMBER);
+export const shirtNumberSchema = z.number().int().min(MIN_SHIRT_NUMBER).max(MAX_SHIRT_NUMBER);
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 export const playerSchema = z.object({
@@ -15,7 +15,7 @@ export const playerSchema = z.object({
   shirtNumber: shirtNumberSchema,
   name: nameSchema,
   deleted: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
 });
 
 export type Player = z.infer<typeof playerSchema>;

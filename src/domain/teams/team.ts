@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../ids';
 import { MAX_NAME_LENGTH } from '../squad/player';
@@ -11,7 +11,7 @@ export const teamSchema = z.object({
   name: z.string().max(MAX_NAME_LENGTH),
   statsPeriod: z.enum(STATS_PERIODS),
   // The first day of the "fromDate" period; null selects the latest 1 August.
-  statsFromDate: z.iso.date().nullable(),
+  statsFromDate: z.string().date().nullable(),
   // True once the coach has used Change or chosen an interval.
   isChangeSignalEnabled: z.boolean(),
 });

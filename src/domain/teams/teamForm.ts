@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createNameField, type DescribeError } from '../forms/fields';
 import { getNameKey, MAX_NAME_LENGTH } from '../squad/player';
