@@ -61,12 +61,25 @@ export function createDataStore(storage: KeyValueStorage) {
     getDataset().writeUnfinishedIds(getState().unfinishedIds);
   }
 
-  /** Applies a change that is no undo step. transform returns its argument if nothing changes. */
-  function transformMatch(matchId: string, transform: (match: Match) => Match): void {
-    const loggedMatch = selectLoggedMatch(getState(), matchId);
-    if (transform(loggedMatch.match) === loggedMatch.match) return;
-    const { match, log } = transformLoggedMatch(loggedMatch, transform);
-    setMatch(matchId, match, log);
+  /**
+   * Applies a change that is no undo step, in one state update. transform returns its argument if
+   * nothing changes, and neither finishes nor reopens a match.
+   */
+  function transformMatches(matchIds: Iterable<string>, transform: (match: Match) => Match): void {
+    const state = getState();
+    const changedMatches = [...matchIds]
+      .map((matchId) => selectLoggedMatch(state, matchId))
+      .filter(({ match }) => transform(match) !== match);
+    if (changedMatches.length === 0) return;
+    const matches = new Map(state.matches);
+    const undoLogs = { ...state.undoLogs };
+    for (const loggedMatch of changedMatches) {
+      const { match, log } = transformLoggedMatch(loggedMatch, transform);
+      getDataset().writeMatch(match.id, match);
+      matches.set(match.id, match);
+      if (match.id in undoLogs) undoLogs[match.id] = log;
+    }
+    updateState({ matches, undoLogs });
   }
 
   /** Moves the text of the damaged ones among records to an archive key, which ends their report. */
@@ -85,7 +98,7 @@ export function createDataStore(storage: KeyValueStorage) {
     setCollection,
     setMatch,
     deleteMatches,
-    transformMatch,
+    transformMatches,
     archiveDamagedRecords,
     setNowMs: (nowMs: number) => updateState({ nowMs }),
     updateSettings: (changes: Partial<Settings>) =>

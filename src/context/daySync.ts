@@ -14,7 +14,7 @@ export function startDaySync(data: DataStore): () => void {
     for (const { id, teamId, state: matchState } of selectUnfinishedMatches(state)) {
       if (matchState !== 'setup') continue;
       const teamMatches = selectTeamMatches(state, teamId);
-      data.transformMatch(id, (match) => syncDayDepartures(match, teamMatches, state.nowMs));
+      data.transformMatches([id], (match) => syncDayDepartures(match, teamMatches, state.nowMs));
     }
   });
 }

@@ -78,7 +78,7 @@ test('undo keeps later changes, and reclaims neither a number nor a slot', async
   );
   const { undo } = applySquadChanges({ updates: [{ id: 'p7', deleted: true }] });
   applySquadChanges({ updates: [{ id: 'p8', shirtNumber: 7, name: 'Hugh' }] });
-  data.transformMatch('setup', (match) => ({
+  data.transformMatches(['setup'], (match) => ({
     ...match,
     startingLineup: { ...match.startingLineup, field6: 'p8' },
   }));
@@ -110,6 +110,16 @@ test('renameInPastMatches stores the name in every match, and is undone', async 
   expect(getRosterLabels(await loadState(entries), 'p7')).toEqual(Array(3).fill('7 Samuel'));
   undo();
   expect(getRosterLabels(await loadState(entries), 'p7')).toEqual(Array(3).fill('7 Sam'));
+});
+
+test('renameInPastMatches updates the state once', async () => {
+  const { data, renameInPastMatches } = await loadActions(
+    await createStorageEntries({ matches: MATCHES }),
+  );
+  const listener = jest.fn();
+  data.subscribe(listener);
+  await renameInPastMatches('p7', 'Samuel');
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('rebuildSquad recovers the players once', async () => {

@@ -2,7 +2,8 @@ import { findRosterEntry, type Match } from '@/domain/match/match';
 import type { Player, PlayerIdentity, PlayerUpdate } from '@/domain/squad/player';
 import { recoverPlayers } from '@/domain/squad/recoverPlayers';
 import { revertPlayers, revertRoster } from '@/domain/squad/revertSquad';
-import { getPlayerChanges, renameInRoster, syncRoster } from '@/domain/squad/syncRoster';
+import { getPlayerChanges, syncRoster } from '@/domain/squad/syncRoster';
+import { renameInMatch } from '@/domain/stats/matchSummary';
 import { createId } from '@/services/createId';
 
 import type { DataStore } from './dataStore';
@@ -20,13 +21,11 @@ export function createSquadActions(data: DataStore) {
     const state = data.getState();
     const changes = getPlayerChanges(state.players, players);
     data.setCollection('players', players);
-    for (const matchId of state.unfinishedIds) {
-      data.transformMatch(matchId, (match) => updateRoster(match, changes));
-    }
+    data.transformMatches(state.unfinishedIds, (match) => updateRoster(match, changes));
   }
 
   function transformMatches(transform: (match: Match) => Match): void {
-    for (const matchId of data.getState().matches.keys()) data.transformMatch(matchId, transform);
+    data.transformMatches(data.getState().matches.keys(), transform);
   }
 
   /** Applies all changes in one write. undo reverts them, and keeps any later change. */
@@ -66,11 +65,11 @@ export function createSquadActions(data: DataStore) {
     async renameInPastMatches(playerId: string, name: string): Promise<() => void> {
       await data.loadAllData();
       const { matches } = data.getState();
-      transformMatches((match) => renameInRoster(match, playerId, name));
+      transformMatches((match) => renameInMatch(match, playerId, name));
       return () =>
         transformMatches((match) => {
           const entry = findRosterEntry(matches.get(match.id) ?? match, playerId);
-          return entry ? renameInRoster(match, playerId, entry.name) : match;
+          return entry ? renameInMatch(match, playerId, entry.name) : match;
         });
     },
 

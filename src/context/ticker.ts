@@ -51,9 +51,7 @@ export function createTicker(
       .map((match) => ({ match, previous: sampleMatch(match, previousMs) }));
     data.setNowMs(nowMs);
     const syncMatch = (match: Match) => syncMatchDate(resyncClock(match, previousMs, nowMs), date);
-    for (const match of matches) {
-      if (syncMatch(match) !== match) data.transformMatch(match.id, syncMatch);
-    }
+    data.transformMatches(data.getState().unfinishedIds, syncMatch);
     for (const { match, previous } of samples) {
       for (const alert of getAlerts(match, previous, sampleMatch(match, nowMs))) {
         onAlert(alert, match);

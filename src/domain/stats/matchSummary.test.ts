@@ -6,9 +6,25 @@ import {
 } from '@test/matchFixtures';
 
 import type { Shootout } from '../match/shootout';
-import { countResults, formatResult, getMatchResult, summarizeMatch } from './matchSummary';
+import {
+  countResults,
+  formatResult,
+  getMatchResult,
+  renameInMatch,
+  summarizeMatch,
+} from './matchSummary';
 
 describe('summarizeMatch', () => {
+  it('equals a new replay after renameInMatch, without making one', () => {
+    const match = createMatchInState('finished');
+    const [firstPlayer] = summarizeMatch(match, 0).players;
+    const renamedMatch = renameInMatch(match, 'p7', 'Samuel');
+    const summary = summarizeMatch(renamedMatch, 0);
+    expect(summary).toEqual(summarizeMatch({ ...renamedMatch }, 0));
+    expect(summary.players.map(({ name }) => name)).toContain('Samuel');
+    expect(summary.players[0]).toBe(firstPlayer);
+  });
+
   it('follows a running clock', () => {
     const match = createMatchInState('running');
     expect(summarizeMatch(match, toEpochMs(400)).players[0]?.courtSec).toBe(400);

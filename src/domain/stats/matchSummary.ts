@@ -2,6 +2,7 @@ import { getElapsedSec, limitOvertime } from '../match/clock';
 import type { Match } from '../match/match';
 import { formatScore, type MatchReplay, replayMatch, type Score } from '../match/replay';
 import { getShootoutScore } from '../match/shootout';
+import { renameInRoster } from '../squad/syncRoster';
 
 export type MatchSummary = Score & Pick<MatchReplay, 'players'> & { hasSaves: boolean };
 export type MatchResult = 'won' | 'drawn' | 'lost';
@@ -21,6 +22,19 @@ export function summarizeMatch(match: Match, nowMs: number): MatchSummary {
   const summary = { ownScore, oppScore, players, hasSaves };
   summaryCache.set(match, { elapsedSec, summary });
   return summary;
+}
+
+/** Applies renameInRoster, and carries the memoised summary over, which saves a replay. */
+export function renameInMatch(match: Match, playerId: string, name: string): Match {
+  const renamedMatch = renameInRoster(match, playerId, name);
+  const cached = summaryCache.get(match);
+  if (cached && renamedMatch !== match) {
+    const players = cached.summary.players.map((player) =>
+      player.playerId === playerId ? { ...player, name } : player,
+    );
+    summaryCache.set(renamedMatch, { ...cached, summary: { ...cached.summary, players } });
+  }
+  return renamedMatch;
 }
 
 /** Returns the shoot-out's tally if it counts: it has a throw, and score is kept and level. */
