@@ -13,6 +13,7 @@ import {
   getNewMatchValues,
   restoreDraft,
 } from '@/domain/forms/matchDefaults';
+import { isDeepEqual } from '@/domain/equality';
 import {
   createMatchFormSchema,
   getMatchValues,
@@ -67,10 +68,7 @@ export function useMatchForm(params: Params) {
     defaultValues,
   });
   const { control, subscribe, getValues, setValue } = form;
-  const [formation, players, startingLineup] = useWatch({
-    control,
-    name: ['formation', 'players', 'startingLineup'],
-  });
+  const formation = useWatch({ control, name: 'formation' });
 
   useEffect(() => {
     if (matchId) return;
@@ -109,6 +107,7 @@ export function useMatchForm(params: Params) {
   function updateTeam(changes: Partial<TeamValues>): void {
     const team = normalizeTeam({ ...getValues(), ...changes });
     for (const name of ['formation', 'players', 'startingLineup'] as const) {
+      if (isDeepEqual(team[name], getValues(name))) continue;
       setValue(name, team[name], { shouldDirty: !!matchId });
     }
     if (form.getFieldState('startingLineup').invalid) void form.trigger();
@@ -116,7 +115,7 @@ export function useMatchForm(params: Params) {
 
   function fillSlots(): void {
     const context = selectContext(getData(), params);
-    const presentPlayers = players.filter(
+    const presentPlayers = getValues('players').filter(
       ({ playerId }) => !(editedMatch && findRosterEntry(editedMatch, playerId)?.isLateArrival),
     );
     const values = { ...getValues(), players: presentPlayers };
@@ -132,7 +131,7 @@ export function useMatchForm(params: Params) {
   return {
     form,
     teamId,
-    team: { formation, players, startingLineup },
+    formation,
     isStarted,
     syncSetupDate,
     addNewMatch,

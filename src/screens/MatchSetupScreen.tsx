@@ -4,10 +4,8 @@ import { View } from 'react-native';
 
 import { useOpenLiveMatch } from '@/components/matches/useOpenNextMatch';
 import { DetailsFields } from '@/components/setup/DetailsFields';
-import { FormationRow } from '@/components/setup/FormationRow';
 import { MatchRules } from '@/components/setup/MatchRules';
-import { SquadChecklist } from '@/components/setup/SquadChecklist';
-import { StartingLineup } from '@/components/setup/StartingLineup';
+import { TeamFields } from '@/components/setup/TeamFields';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Field';
 import { layout } from '@/components/ui/layout';
@@ -17,7 +15,7 @@ import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ScreenProps } from '@/context/routes';
 import { isDeepEqual } from '@/domain/equality';
-import type { Format, Formation } from '@/domain/formations/formation';
+import type { Format } from '@/domain/formations/formation';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import type { MatchFormValues } from '@/domain/forms/matchForm';
 import type { MatchSetup } from '@/domain/match/setup';
@@ -34,7 +32,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
   const {
     form,
     teamId,
-    team,
+    formation,
     isStarted,
     syncSetupDate,
     addNewMatch,
@@ -48,9 +46,8 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
   const openLiveMatch = useOpenLiveMatch();
   const lastReset = useRef<{ atMs: number; values: MatchFormValues }>(undefined);
 
-  const selectFormation = useStableCallback((formation: Formation) => updateTeam({ formation }));
   const selectFormat = useStableCallback((format: Format) => {
-    if (format !== team.formation.format) selectFormation(getDefaultFormation(format));
+    if (format !== formation.format) updateTeam({ formation: getDefaultFormation(format) });
   });
 
   function saveMatch(setup: MatchSetup): void {
@@ -115,29 +112,20 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
       <ScrollContent>
         <DetailsFields
           control={form.control}
-          format={isStarted ? null : team.formation.format}
+          format={isStarted ? null : formation.format}
           isOpponentFocused={previousMatchId !== undefined}
           onFormatChange={selectFormat}
         />
         <MatchRules control={form.control} />
         {!isStarted && (
-          <>
-            <SquadChecklist
-              teamId={teamId}
-              slotCount={team.formation.slots.length}
-              selectedPlayers={team.players}
-              onChange={(players) => updateTeam({ players })}
-              onReuseLastSquad={reuseLastSquad}
-            />
-            <FormationRow formation={team.formation} onSelect={selectFormation} />
-            <StartingLineup
-              formation={team.formation}
-              players={team.players}
-              lineup={team.startingLineup}
-              onChange={(startingLineup) => updateTeam({ startingLineup })}
-              onFillSlots={fillSlots}
-            />
-          </>
+          <TeamFields
+            control={form.control}
+            teamId={teamId}
+            formation={formation}
+            onChange={updateTeam}
+            onFillSlots={fillSlots}
+            onReuseLastSquad={reuseLastSquad}
+          />
         )}
       </ScrollContent>
     </Screen>

@@ -27,23 +27,80 @@ import { useMatches } from '@/hooks/useMatch';
 import { getMatchTitle } from '@/locales/matchLabels';
 import { spacing } from '@/theme';
 
-type Row = Match | ScheduleDay | 'playedLeast' | 'record';
+/** The heading of the played matches. */
+interface RecordRow {
+  recordText: string;
+  hasMatches: boolean;
+}
+
+type Row = Match | ScheduleDay | RecordRow | 'playedLeast';
 
 function getRowKey(row: Row): string {
   if (typeof row === 'string') return row;
-  return 'id' in row ? row.id : row.date;
+  return 'id' in row ? row.id : 'date' in row ? row.date : 'record';
 }
 
 function getRowType(row: Row): string {
   if (typeof row === 'string') return row;
-  return 'id' in row ? row.state : 'day';
+  return 'id' in row ? row.state : 'heading';
+}
+
+function getRows(matches: Match[], today: string, recordText: string): Row[] {
+  const { days, pastMatches } = groupSchedule(matches, today);
+  const hasMatches = pastMatches.length > 0;
+  return days
+    .flatMap((day): Row[] => [
+      day,
+      ...day.matches,
+      ...(day.date === today ? (['playedLeast'] as const) : []),
+    ])
+    .concat(hasMatches || recordText ? { recordText, hasMatches } : [], pastMatches);
+}
+
+function MatchRow({ match }: { match: Match }) {
+  const { t } = useLocale();
+  const { openOverlay } = useActions();
+  const navigation = useAppNavigation();
+  const getMenuItems = useMatchMenuItems();
+  const isFinished = match.state === 'finished';
+  const UnfinishedRow = match.state === 'setup' ? PreparedMatchRow : LiveMatchCard;
+  const StateRow = isFinished ? PlayedMatchRow : UnfinishedRow;
+  return (
+    <StateRow
+      match={match}
+      onPress={() =>
+        navigation.navigate(isFinished ? 'Summary' : 'LiveMatch', { matchId: match.id })
+      }
+      onLongPress={() =>
+        openOverlay(<MenuSheet title={getMatchTitle(t, match)} items={getMenuItems(match.id)} />)
+      }
+    />
+  );
+}
+
+function RecordHeader({ recordText, hasMatches }: RecordRow) {
+  const { t } = useLocale();
+  if (hasMatches) return <PanelHeader title={t('matches.played')} caption={recordText} />;
+  return (
+    <AppText variant="caption" style={layout.centeredText}>
+      {recordText}
+    </AppText>
+  );
+}
+
+function renderRow({ item, index }: { item: Row; index: number }) {
+  if (item === 'playedLeast') return <PlayedLeastRow />;
+  if ('id' in item) return <MatchRow match={item} />;
+  return (
+    <View style={index > 0 && styles.section}>
+      {'date' in item ? <DayHeader day={item} /> : <RecordHeader {...item} />}
+    </View>
+  );
 }
 
 export function MatchesScreen() {
   const { t, today } = useLocale();
-  const { openOverlay } = useActions();
   const navigation = useAppNavigation();
-  const getMenuItems = useMatchMenuItems();
   const matches = useMatches();
   // The matches that load after launch render in the background, so that they delay no tap.
   const deferredMatches = useDeferredValue(matches);
@@ -55,48 +112,10 @@ export function MatchesScreen() {
   );
   // A match in progress is shown whichever team is chosen.
   const liveMatches = [...matchesById.values()].filter(isInProgress).sort(compareMatches);
-  const { days, pastMatches } = groupSchedule(isHistoryShown ? matches : deferredMatches, today);
-  const rows = days
-    .flatMap((day): Row[] => [
-      day,
-      ...day.matches,
-      ...(day.date === today ? (['playedLeast'] as const) : []),
-    ])
-    .concat(pastMatches.length > 0 || recordText ? ['record'] : [], pastMatches);
+  const rows = getRows(isHistoryShown ? matches : deferredMatches, today, recordText);
 
   // At launch a match in progress is drawn before the others.
   const areRowsVisible = useDeferredValue(true, liveMatches.length === 0);
-
-  const getRowProps = (match: Match) => ({
-    match,
-    onPress: () =>
-      navigation.navigate(match.state === 'finished' ? 'Summary' : 'LiveMatch', {
-        matchId: match.id,
-      }),
-    onLongPress: () =>
-      openOverlay(<MenuSheet title={getMatchTitle(t, match)} items={getMenuItems(match.id)} />),
-  });
-
-  function renderRow({ item, index }: { item: Row; index: number }) {
-    if (item === 'playedLeast') return <PlayedLeastRow />;
-    if (item !== 'record' && 'id' in item) {
-      const MatchRow = item.state === 'setup' ? PreparedMatchRow : PlayedMatchRow;
-      return <MatchRow {...getRowProps(item)} />;
-    }
-    return (
-      <View style={index > 0 && styles.section}>
-        {item !== 'record' ? (
-          <DayHeader day={item} />
-        ) : pastMatches.length > 0 ? (
-          <PanelHeader title={t('matches.played')} caption={recordText} />
-        ) : (
-          <AppText variant="caption" style={layout.centeredText}>
-            {recordText}
-          </AppText>
-        )}
-      </View>
-    );
-  }
 
   return (
     <Screen
@@ -130,7 +149,7 @@ export function MatchesScreen() {
             <View style={layout.sections}>
               <UnreadableNotice isDismissible />
               {liveMatches.map((match) => (
-                <LiveMatchCard key={match.id} {...getRowProps(match)} />
+                <MatchRow key={match.id} match={match} />
               ))}
               <BackupReminder />
               {/* Gives a gap above the rows only if the header has content. */}

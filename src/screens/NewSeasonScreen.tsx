@@ -10,14 +10,38 @@ import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { formatPlayer, getActivePlayers } from '@/domain/squad/player';
+import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
 import { useFocusGuard } from '@/hooks/guards';
+import { useMountedRows } from '@/hooks/useIncrementalCount';
 import { useSquad } from '@/hooks/useTeam';
+import { sizes } from '@/theme';
+
+/** A lower bound for the height of everything but the rows. */
+const SURROUNDING_HEIGHT = 200;
+
+interface PlayerRowProps {
+  player: Player;
+  isChecked: boolean;
+  onToggle(playerId: string): void;
+}
+
+function PlayerRow({ player, isChecked, onToggle }: PlayerRowProps) {
+  return (
+    <CheckboxRow
+      testID={`continue-player-${player.shirtNumber}`}
+      label={formatPlayer(player)}
+      isChecked={isChecked}
+      onPress={() => onToggle(player.id)}
+      style={layout.attached}
+    />
+  );
+}
 
 export function NewSeasonScreen() {
   const { t } = useLocale();
   const { showToast, startNewSeason } = useActions();
   const players = getActivePlayers(useSquad());
+  const mountedPlayers = useMountedRows(players, SURROUNDING_HEIGHT, sizes.touchTarget);
   const [leavingIds, setLeavingIds] = useState<string[]>([]);
   const leaveScreen = useDiscardPrompt(leavingIds.length > 0);
   const runIfFocused = useFocusGuard();
@@ -54,14 +78,12 @@ export function NewSeasonScreen() {
               title={t('teams.whoContinues')}
               caption={t('teams.continuingCount', { selected: total - leavingIds.length, total })}
             />
-            {players.map((player) => (
-              <CheckboxRow
+            {mountedPlayers.map((player) => (
+              <PlayerRow
                 key={player.id}
-                testID={`continue-player-${player.shirtNumber}`}
-                label={formatPlayer(player)}
+                player={player}
                 isChecked={!leavingIds.includes(player.id)}
-                onPress={() => togglePlayer(player.id)}
-                style={layout.attached}
+                onToggle={togglePlayer}
               />
             ))}
           </View>

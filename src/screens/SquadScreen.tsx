@@ -6,6 +6,7 @@ import { SeasonPanel } from '@/components/squad/SeasonPanel';
 import { TeamPicker } from '@/components/teams/TeamPicker';
 import { Badge } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ClipboardPasteIcon, PencilIcon, PlusIcon, UsersIcon } from '@/components/ui/icons';
 import { layout } from '@/components/ui/layout';
@@ -17,9 +18,40 @@ import { useLocale } from '@/context/LocaleProvider';
 import { formatPlayer, getActivePlayers, type Player } from '@/domain/squad/player';
 import { getDuplicateShirtNumbers } from '@/domain/squad/shirtNumbers';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMountedRows } from '@/hooks/useIncrementalCount';
 import { useSquad, useTeam } from '@/hooks/useTeam';
 import { joinParts } from '@/locales/formatters';
 import { getRecordKind } from '@/services/storage/records';
+import { sizes } from '@/theme';
+
+/** A lower bound for the height of everything but the rows. */
+const SURROUNDING_HEIGHT = 230;
+
+function PlayerRow({ player, isDuplicate }: { player: Player; isDuplicate: boolean }) {
+  const { t } = useLocale();
+  const { openOverlay } = useActions();
+  const navigation = useAppNavigation();
+  const warning = isDuplicate ? t('squad.duplicateNumber') : undefined;
+  return (
+    <ListRow
+      testID={`player-row-${player.shirtNumber}`}
+      title={player.name}
+      caption={warning}
+      label={joinParts(formatPlayer(player), warning)}
+      leading={<Badge value={player.shirtNumber} color={isDuplicate ? 'warning' : 'accent'} />}
+      onPress={() => navigation.navigate('PlayerCard', { playerId: player.id })}
+      actions={
+        <IconButton
+          testID={`edit-player-${player.shirtNumber}`}
+          icon={PencilIcon}
+          color={isDuplicate ? 'warning' : 'textSecondary'}
+          label={`${t('squad.editPlayer')}: ${formatPlayer(player)}`}
+          onPress={() => openOverlay(<PlayerSheet player={player} />)}
+        />
+      }
+    />
+  );
+}
 
 export function SquadScreen() {
   const { t } = useLocale();
@@ -28,33 +60,10 @@ export function SquadScreen() {
   const teamId = useTeam().id;
   const squad = useSquad();
   const players = getActivePlayers(squad);
+  const mountedPlayers = useMountedRows(players, SURROUNDING_HEIGHT, sizes.row);
   const duplicateNumbers = getDuplicateShirtNumbers(players);
-  const isDuplicate = (player: Player) => duplicateNumbers.includes(player.shirtNumber);
   const isUnreadable = useData((state) =>
     state.unreadableRecords.some(({ key }) => getRecordKind(key) === 'players'),
-  );
-
-  const renderRow = (player: Player) => (
-    <ListRow
-      key={player.id}
-      testID={`player-row-${player.shirtNumber}`}
-      title={player.name}
-      caption={isDuplicate(player) ? t('squad.duplicateNumber') : undefined}
-      label={joinParts(formatPlayer(player), isDuplicate(player) && t('squad.duplicateNumber'))}
-      leading={
-        <Badge value={player.shirtNumber} color={isDuplicate(player) ? 'warning' : 'accent'} />
-      }
-      onPress={() => navigation.navigate('PlayerCard', { playerId: player.id })}
-      actions={
-        <IconButton
-          testID={`edit-player-${player.shirtNumber}`}
-          icon={PencilIcon}
-          color={isDuplicate(player) ? 'warning' : 'textSecondary'}
-          label={`${t('squad.editPlayer')}: ${formatPlayer(player)}`}
-          onPress={() => openOverlay(<PlayerSheet player={player} />)}
-        />
-      }
-    />
   );
 
   return (
@@ -95,10 +104,16 @@ export function SquadScreen() {
           ) : (
             <View>
               <PanelHeader title={t('common.playerCount', { count: players.length })} />
-              {players.map(renderRow)}
+              {mountedPlayers.map((player) => (
+                <PlayerRow
+                  key={player.id}
+                  player={player}
+                  isDuplicate={duplicateNumbers.includes(player.shirtNumber)}
+                />
+              ))}
             </View>
           )}
-          {squad.length > 0 && <SeasonPanel />}
+          <Deferred>{squad.length > 0 && <SeasonPanel />}</Deferred>
         </ScrollContent>
       )}
     </Screen>

@@ -5,7 +5,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { IconButton } from '../ui/Button';
 import { EllipsisVerticalIcon, ListIcon } from '../ui/icons';
 
-export function MatchHeaderActions({ matchId, onOpenMenu }: MatchProps & { onOpenMenu(): void }) {
+export function MatchHeaderActions({
+  matchId,
+  onOpenMenu,
+  onMenuTouchStart,
+}: MatchProps & { onOpenMenu(): void; onMenuTouchStart?(): void }) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   return (
@@ -21,6 +25,7 @@ export function MatchHeaderActions({ matchId, onOpenMenu }: MatchProps & { onOpe
         icon={EllipsisVerticalIcon}
         label={t('match.menu')}
         onPress={onOpenMenu}
+        onTouchStart={onMenuTouchStart}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
@@ -8,27 +8,24 @@ import { getShortNames } from '@/domain/squad/shortNames';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSquad } from '@/hooks/useTeam';
-import { colors, sizes, spacing } from '@/theme';
 
 import { PlayerPicker } from '../match/PlayerPicker';
 import { ShirtNumberSheet } from '../match/ShirtNumberSheet';
 import { PlayerSheet } from '../squad/PlayerSheet';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
-import { Choice } from '../ui/Choice';
 import { Grid } from '../ui/Grid';
 import {
   ArrowLeftRightIcon,
   ClipboardPasteIcon,
   ShirtIcon,
-  SquareCheckIcon,
-  SquareIcon,
   UserPlusIcon,
   UsersIcon,
 } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
+import { PlayerCheckbox } from './PlayerCheckbox';
 
 /** The longest label that fits a third of a small phone's width. */
 const MAX_NARROW_LABEL_LENGTH = 8;
@@ -65,6 +62,13 @@ export function SquadChecklist({
   const selectNewPlayer = useStableCallback((player: Player) =>
     onChange([...getOtherPlayers(toMatchPlayer(player)), toMatchPlayer(player)]),
   );
+  const togglePlayer = useStableCallback((playerId: string) => {
+    const player = players.find((candidate) => candidate.playerId === playerId)!;
+    onChange(
+      selectedPlayers.includes(player) ? getOtherPlayers(player) : [...selectedPlayers, player],
+    );
+  });
+  const selectAllPlayers = useStableCallback(() => onChange(players));
 
   const openShirtNumberSheet = (player: MatchPlayer) =>
     openOverlay(
@@ -75,7 +79,7 @@ export function SquadChecklist({
       />,
     );
 
-  const openShirtNumberPicker = () =>
+  const openShirtNumberPicker = useStableCallback(() =>
     openOverlay(
       <Sheet title={t('match.changeNumber')}>
         <PlayerPicker
@@ -85,34 +89,8 @@ export function SquadChecklist({
           }))}
         />
       </Sheet>,
-    );
-
-  function renderCheckbox(player: MatchPlayer) {
-    const isSelected = selectedPlayers.includes(player);
-    const Icon = isSelected ? SquareCheckIcon : SquareIcon;
-    return (
-      <Choice
-        key={player.playerId}
-        testID={`select-player-${player.shirtNumber}`}
-        role="checkbox"
-        label={formatPlayer(player)}
-        isChecked={isSelected}
-        onPress={() =>
-          onChange(isSelected ? getOtherPlayers(player) : [...selectedPlayers, player])
-        }
-        style={[layout.row, styles.checkbox]}
-      >
-        <Icon size={sizes.smallIcon} color={isSelected ? colors.accent : colors.textSecondary} />
-        <AppText
-          color={isSelected ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={1}
-          style={layout.fill}
-        >
-          {formatShortPlayer(player)}
-        </AppText>
-      </Choice>
-    );
-  }
+    ),
+  );
 
   const unselectedPlayers = players.filter((player) => !selectedPlayers.includes(player));
   const isEmpty = players.length === 0;
@@ -169,7 +147,7 @@ export function SquadChecklist({
               testID="select-all-players"
               label={t('setup.selectAll')}
               isCompact
-              onPress={() => onChange(players)}
+              onPress={selectAllPlayers}
               style={layout.fill}
             />
             <Button
@@ -188,7 +166,15 @@ export function SquadChecklist({
                 : 3
             }
           >
-            {players.map(renderCheckbox)}
+            {players.map((player) => (
+              <PlayerCheckbox
+                key={player.playerId}
+                {...player}
+                text={formatShortPlayer(player)}
+                isChecked={selectedPlayers.includes(player)}
+                onToggle={togglePlayer}
+              />
+            ))}
           </Grid>
           {selectedPlayers.length >= slotCount && unselectedPlayers.length >= slotCount && (
             <Button
@@ -204,7 +190,3 @@ export function SquadChecklist({
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: { gap: 6, paddingLeft: spacing.small, paddingRight: 2 },
-});

@@ -10,6 +10,7 @@ import type { MatchPlayer } from '@/domain/match/setup';
 import { formatPlayer } from '@/domain/squad/player';
 import { getShortNames } from '@/domain/squad/shortNames';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
 
@@ -33,6 +34,44 @@ interface StartingLineupProps {
   onChange(lineup: Lineup): void;
 }
 
+/** The player's fields are undefined for an empty slot. */
+interface LineupSlotProps extends Partial<MatchPlayer> {
+  slot: Slot;
+  court: ReturnType<typeof getCourtPreviewLayout>;
+  shortName?: string;
+  onSelect(slotId: SlotId): void;
+}
+
+function LineupSlot({
+  slot,
+  court,
+  shirtNumber,
+  name = '',
+  shortName = name,
+  onSelect,
+}: LineupSlotProps) {
+  const { t } = useLocale();
+  const { slotId } = slot;
+  const rect = getSlotRect(court, slot);
+  const props = { testID: `setup-slot-${slotId}`, onPress: () => onSelect(slotId) };
+  if (shirtNumber === undefined) return <EmptySlot slotId={slotId} rect={rect} {...props} />;
+  return (
+    <Tappable
+      label={joinParts(getSlotLabel(t, slotId), formatPlayer({ shirtNumber, name }))}
+      style={[styles.card, rect]}
+      {...props}
+    >
+      <CardFace
+        shirtNumber={shirtNumber}
+        name={shortName}
+        width={rect.width}
+        height={rect.height}
+        isGoalkeeper={slot.isGoalkeeper}
+      />
+    </Tappable>
+  );
+}
+
 function LineupCourt({
   width,
   formation,
@@ -45,7 +84,7 @@ function LineupCourt({
   const court = getCourtPreviewLayout(width, formation);
   const shortNames = getShortNames(players);
 
-  function openPicker(slotId: SlotId): void {
+  const openPicker = useStableCallback((slotId: SlotId) => {
     const options = players.map((player) => {
       const currentSlotId = findSlotId(lineup, player.playerId);
       return {
@@ -68,36 +107,24 @@ function LineupCourt({
         />
       </Sheet>,
     );
-  }
-
-  function renderSlot(slot: Slot) {
-    const { slotId } = slot;
-    const rect = getSlotRect(court, slot);
-    const player = players.find(({ playerId }) => playerId === lineup[slotId]);
-    const props = { testID: `setup-slot-${slotId}`, onPress: () => openPicker(slotId) };
-    if (!player) return <EmptySlot key={slotId} slotId={slotId} rect={rect} {...props} />;
-    return (
-      <Tappable
-        key={slotId}
-        label={joinParts(getSlotLabel(t, slotId), formatPlayer(player))}
-        style={[styles.card, rect]}
-        {...props}
-      >
-        <CardFace
-          {...player}
-          name={shortNames.get(player.playerId)!}
-          width={rect.width}
-          height={rect.height}
-          isGoalkeeper={slot.isGoalkeeper}
-        />
-      </Tappable>
-    );
-  }
+  });
 
   return (
     <View style={{ height: court.rect.height + GOAL_DEPTH }}>
       <CourtFloor rect={court.rect} goalDepth={GOAL_DEPTH} />
-      {formation.slots.map(renderSlot)}
+      {formation.slots.map((slot) => {
+        const player = players.find(({ playerId }) => playerId === lineup[slot.slotId]);
+        return (
+          <LineupSlot
+            key={slot.slotId}
+            slot={slot}
+            court={court}
+            {...player}
+            shortName={player && shortNames.get(player.playerId)}
+            onSelect={openPicker}
+          />
+        );
+      })}
     </View>
   );
 }

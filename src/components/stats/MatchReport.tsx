@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { needsReview } from '@/domain/reports/timelineRows';
@@ -8,11 +7,13 @@ import { getMatchResult } from '@/domain/stats/matchSummary';
 import { getSeasonStats } from '@/domain/stats/seasonStats';
 import { formatDuration } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMountedRows } from '@/hooks/useIncrementalCount';
 import { joinParts } from '@/locales/formatters';
 import { colors, sizes } from '@/theme';
 
 import { PlayingTimeRow } from '../charts/PlayingTimeRow';
 import { AppText } from '../ui/AppText';
+import { Deferred } from '../ui/Deferred';
 import { ChevronRightIcon, TriangleAlertIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Panel, PanelHeader } from '../ui/Panel';
@@ -61,8 +62,6 @@ function ReviewNotice({ match, replay }: ReportProps) {
 
 function PlayerTable({ match }: Pick<ReportProps, 'match'>) {
   const { t } = useLocale();
-  // The table starts outside the viewport, so it follows the screen's first frame.
-  if (!useDeferredValue(true, false)) return null;
   // The totals of a finished match do not depend on nowMs.
   const rows = getSeasonStats([], [match], 0);
   const columnKeys = match.isScoreKept ? COLUMN_KEYS : omitEmptyColumns(COLUMN_KEYS, rows);
@@ -79,18 +78,17 @@ function PlayerTable({ match }: Pick<ReportProps, 'match'>) {
 
 function PlayingTimePanel({ match, replay }: ReportProps) {
   const { t } = useLocale();
-  const { height } = useWindowDimensions();
-  // The first frame has the rows within the window.
-  const freeHeight =
-    height - SURROUNDING_HEIGHT - (getMatchResult(match, replay) ? SCORE_HEIGHT : 0);
-  const rowCount = useDeferredValue(Infinity, Math.max(0, Math.ceil(freeHeight / MIN_ROW_HEIGHT)));
-  const playersByTime = [...replay.players].sort((left, right) => right.courtSec - left.courtSec);
+  const players = useMountedRows(
+    [...replay.players].sort((left, right) => right.courtSec - left.courtSec),
+    SURROUNDING_HEIGHT + (getMatchResult(match, replay) ? SCORE_HEIGHT : 0),
+    MIN_ROW_HEIGHT,
+  );
   return (
     <Panel
       title={t('summary.playingTime')}
       caption={`| ${t('summary.fairShare', { time: formatDuration(replay.fairShareSec) })}`}
     >
-      {playersByTime.slice(0, rowCount).map((player) => (
+      {players.map((player) => (
         <PlayingTimeRow
           key={player.playerId}
           testID={`playing-time-${player.shirtNumber}`}
@@ -110,7 +108,9 @@ export function MatchReport({ match, replay }: ReportProps) {
       <ReviewNotice match={match} replay={replay} />
       <MatchResultPanel match={match} replay={replay} />
       <PlayingTimePanel match={match} replay={replay} />
-      <PlayerTable match={match} />
+      <Deferred>
+        <PlayerTable match={match} />
+      </Deferred>
     </View>
   );
 }

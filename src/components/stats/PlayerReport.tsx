@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
@@ -24,6 +23,7 @@ import { gradients } from '@/theme';
 import { FORM_MATCH_COUNT, FormChart } from '../charts/FormChart';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Deferred } from '../ui/Deferred';
 import { Grid } from '../ui/Grid';
 import { layout } from '../ui/layout';
 import { Panel } from '../ui/Panel';
@@ -115,8 +115,6 @@ function ShootingReport({ stats }: { stats: PlayerStats }) {
 function Totals({ stats, isScoreKept }: Pick<PlayerCardData, 'stats' | 'isScoreKept'>) {
   const formatters = useLocale();
   const { t } = formatters;
-  // The totals start outside the viewport, so they follow the screen's first frame.
-  if (!useDeferredValue(true, false)) return null;
   const { formatTime, formatCell } = createCellFormatters([stats], formatters);
   const isGoalkeeper = stats.goalkeeperSec > 0 || stats.concededCount !== null;
   const areZerosShown = isScoreKept && stats.appearances.length > 0;
@@ -159,7 +157,9 @@ export function PlayerReport({ teamId, stats, fairShareSec, isScoreKept }: Playe
       <PeriodSelector teamId={teamId} />
       <PlayerTimePanel stats={stats} fairShareSec={fairShareSec} />
       {(isScoreKept || countShots(stats) > 0) && <ShootingReport stats={stats} />}
-      <Totals stats={stats} isScoreKept={isScoreKept} />
+      <Deferred>
+        <Totals stats={stats} isScoreKept={isScoreKept} />
+      </Deferred>
     </>
   );
 }

@@ -10,7 +10,11 @@ import Animated, {
 import { useLocale } from '@/context/LocaleProvider';
 import type { PlayerStats } from '@/domain/stats/seasonStats';
 import { sortRows } from '@/domain/stats/sortRows';
-import { useIncrementalCount } from '@/hooks/useIncrementalCount';
+import {
+  BATCH_ROW_COUNT,
+  useIncrementalCount,
+  useVisibleRowCount,
+} from '@/hooks/useIncrementalCount';
 import { colors, fontScaleLimits, gradients, sizes } from '@/theme';
 
 import { ChevronRightIcon } from '../ui/icons';
@@ -20,7 +24,6 @@ import { getTableLayout } from './tableLayout';
 import { BodyRow, HeaderRow, type Sort } from './TableRows';
 
 const DEFAULT_SORT: Sort = { key: 'number', direction: 'ascending' };
-const BATCH_ROW_COUNT = 4;
 /** Lower bounds for what surrounds the rows in Stats, and for the average width of a column. */
 const SURROUNDING_HEIGHT = 260;
 const COLUMN_WIDTH = 58;
@@ -42,7 +45,7 @@ interface StatTableProps {
 /** A sortable table whose name column stays in place while the other columns scroll. */
 export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTableProps) {
   const formatters = useLocale();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [sort, setSort] = useState(DEFAULT_SORT);
   const bodyRef = useRef<ScrollView>(null);
   const scrollX = useSharedValue(0);
@@ -57,9 +60,8 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
   const tableWidth = tableLayout.width;
   // The first frame has the cells within the window; the others follow in batches of rows.
   const completeRowCount = useIncrementalCount(rows.length, BATCH_ROW_COUNT);
-  const initialRowCount = isScrollable
-    ? Math.ceil((height - SURROUNDING_HEIGHT) / sizes.control)
-    : 0;
+  const visibleRowCount = useVisibleRowCount(SURROUNDING_HEIGHT, sizes.control);
+  const initialRowCount = isScrollable ? visibleRowCount : 0;
   const initialCellCount = Math.floor((width - tableLayout.nameWidth) / COLUMN_WIDTH);
 
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));

@@ -7,7 +7,6 @@ import { useLocale } from '@/context/LocaleProvider';
 import { isGoalType, type MatchEvent } from '@/domain/match/events';
 import type { Match } from '@/domain/match/match';
 import { formatScore, type TimelineEntry } from '@/domain/match/replay';
-import { getShortNames } from '@/domain/squad/shortNames';
 import { formatClock } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { getEventLabel, getGroupLabel } from '@/locales/eventLabels';
@@ -27,6 +26,16 @@ import { ChangeSheet } from './ChangeSheet';
 export function describeConflict(t: TFunction, match: Match, entry: TimelineEntry): string | null {
   const { conflict: reason, conflictPlayerId: playerId } = entry;
   return reason && describeRefusal(t, match, { reason, playerId });
+}
+
+/** A long caption wraps between its parts, before it wraps within a name. */
+function renderCaption(caption: string) {
+  const parts = caption.split(/(?<= · )/).map((part, partIndex) => (
+    <AppText key={partIndex} variant="caption" style={layout.shrink}>
+      {part}
+    </AppText>
+  ));
+  return parts.length > 1 ? <View style={styles.caption}>{parts}</View> : parts;
 }
 
 interface RowFrameProps extends Omit<TappableProps, 'label' | 'children'> {
@@ -69,17 +78,7 @@ function RowFrame({
         <AppText variant="label" color={titleColor}>
           {title}
         </AppText>
-        {/* A long caption wraps between its parts, before it wraps within a name. */}
-        <View style={styles.caption}>
-          {caption.split(/(?<= · )/).map(
-            (part, partIndex) =>
-              !!part && (
-                <AppText key={partIndex} variant="caption" style={layout.shrink}>
-                  {part}
-                </AppText>
-              ),
-          )}
-        </View>
+        {!!caption && renderCaption(caption)}
         {!!warning && (
           <AppText testID="event-conflict" variant="caption" color="warning">
             {warning}
@@ -137,14 +136,20 @@ export function EventRow({ match, entry, isNested }: EventRowProps) {
 interface GroupRowProps {
   match: Match;
   entries: TimelineEntry[];
+  shortNames: ReadonlyMap<string, string>;
   isExpanded: boolean;
   onPress(): void;
 }
 
-export function SubstitutionGroupRow({ match, entries, isExpanded, onPress }: GroupRowProps) {
+export function SubstitutionGroupRow({
+  match,
+  entries,
+  shortNames,
+  isExpanded,
+  onPress,
+}: GroupRowProps) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
-  const shortNames = getShortNames(match.roster);
   const listNames = (key: 'playerId' | 'outId') =>
     entries
       .flatMap((entry) => (entry.event.type === 'sub' && shortNames.get(entry[key] ?? '')) || [])

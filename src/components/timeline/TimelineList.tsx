@@ -7,10 +7,10 @@ import type { Match } from '@/domain/match/match';
 import { getPeriod } from '@/domain/match/periods';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
 import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows';
+import { getShortNames } from '@/domain/squad/shortNames';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 import { joinParts } from '@/locales/formatters';
 import { getHalfLabel, getPhaseLabel } from '@/locales/matchLabels';
 import { colors, sizes, spacing } from '@/theme';
@@ -25,8 +25,6 @@ import { List } from '../ui/List';
 import { PanelHeader } from '../ui/Panel';
 import { Tappable } from '../ui/Tappable';
 import { EventRow, SubstitutionGroupRow } from './EventRow';
-
-const INCREMENTAL_ROW_COUNT = 24;
 
 function HalfHeader({ match, row }: { match: Match; row: Extract<TimelineRow, { kind: 'half' }> }) {
   const { t } = useLocale();
@@ -84,9 +82,7 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const navigation = useAppNavigation();
   const rows = getTimelineRows(match, replay, { order, expandedKeys, isReview });
-
-  // Below a header the rows start off screen, so they mount a few at a time.
-  const rowCount = useIncrementalCount(header ? INCREMENTAL_ROW_COUNT : 0, 2);
+  const shortNames = getShortNames(match.roster);
 
   function toggleGroup(key: string): void {
     setExpandedKeys((keys) =>
@@ -109,6 +105,7 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
           <SubstitutionGroupRow
             match={match}
             entries={row.entries}
+            shortNames={shortNames}
             isExpanded={row.isExpanded}
             onPress={() => toggleGroup(row.key)}
           />
@@ -142,7 +139,8 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
   return (
     <List
       testID="timeline"
-      data={header && rowCount < INCREMENTAL_ROW_COUNT ? rows.slice(0, rowCount) : rows}
+      data={rows}
+      startsOffscreen={!!header}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}

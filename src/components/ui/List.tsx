@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { useIncrementalCount } from '@/hooks/useIncrementalCount';
+
 import { layout } from './layout';
 
 /** Drops a layout event that arrives after its row was removed, for which FlashList throws. */
@@ -20,10 +22,26 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) 
 const CONTENT_POSITION = { disabled: true };
 // By default FlashList mounts two rows per layout pass until the screen is filled.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
+/** FlashList's default on phones. */
+const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE_STEP = 50;
+const STEP_ROW_COUNT = 2;
+/** Enough steps of STEP_ROW_COUNT to fill a phone's window and DRAW_DISTANCE. */
+const OFFSCREEN_STEP_COUNT = 12;
 
-export function List<Item>(props: FlashListProps<Item>) {
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The header fills the window, so the first frame needs no row. */
+  startsOffscreen?: boolean;
+}
+
+/** Mounts the rows outside the window in steps, where FlashList would mount all in one task. */
+export function List<Item>({ data, startsOffscreen, ...props }: ListProps<Item>) {
+  const stepCount = startsOffscreen ? OFFSCREEN_STEP_COUNT : DRAW_DISTANCE / DRAW_DISTANCE_STEP;
+  const step = useIncrementalCount(data?.length ? stepCount : 0, 1);
   return (
     <FlashList
+      data={startsOffscreen && step < stepCount ? data?.slice(0, step * STEP_ROW_COUNT) : data}
+      drawDistance={Math.min(step * DRAW_DISTANCE_STEP, DRAW_DISTANCE)}
       CellRendererComponent={ListCell}
       contentContainerStyle={layout.pagePadding}
       keyboardShouldPersistTaps="handled"
