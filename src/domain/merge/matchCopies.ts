@@ -25,14 +25,21 @@ function getComparedFields(match: Match) {
     teamId: null,
     slots: null,
     clockCuts: null,
+    dayDepartures: null,
     date: match.isDateAutomatic ? null : match.date,
     rotation: isStarted(match) ? null : match.rotation,
     roster: match.roster.map((entry) => ({ ...entry, name: null })),
   };
 }
 
+/** Event lists that were found equal, since the preview repeats the merge at every choice. */
+const equalEvents = new WeakMap<MatchEvent[], MatchEvent[]>();
+
 export function isSameCopy(left: Match, right: Match): boolean {
-  return isJsonEqual(getComparedFields(left), getComparedFields(right));
+  const events = equalEvents.get(right.events) ?? right.events;
+  const isSame = isJsonEqual(getComparedFields(left), getComparedFields({ ...right, events }));
+  if (isSame) equalEvents.set(right.events, left.events);
+  return isSame;
 }
 
 /** Further play can name the scorer of event, or move it by a clock correction. */

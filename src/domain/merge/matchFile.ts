@@ -25,7 +25,8 @@ export function createMatchFile(
     players: [...players, ...recoverPlayers(players, [match])],
     formations: [],
     settings: DEFAULT_SETTINGS,
-    matches: [match],
+    // The receiver lacks the match that a player left, and would otherwise mark them present again.
+    matches: [{ ...match, dayDepartures: null }],
     unreadableRecords: [],
   };
 }

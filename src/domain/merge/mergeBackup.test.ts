@@ -23,6 +23,7 @@ import {
 import { getDefaultFormation } from '../formations/presets';
 import type { Match } from '../match/match';
 import { createRange } from '../math';
+import { syncDayDepartures } from '../schedule/dayDepartures';
 import { DEFAULT_SETTINGS } from '../settings';
 import { formatPlayer, type Player } from '../squad/player';
 import { createTeam } from '../teams/team';
@@ -121,6 +122,24 @@ describe('two copies of a match', () => {
 });
 
 describe('players', () => {
+  it('keeps a player who left an earlier match absent from a sent match', () => {
+    const departure = {
+      type: 'playerDeparture',
+      id: 'e3',
+      sequence: 3,
+      half: 1,
+      clockSec: 500,
+      playerId: 'p7',
+    } as const;
+    const earlier = { ...FINISHED, id: 'm0', events: [...FINISHED.events, departure] };
+    const sent = syncDayDepartures(PREPARED, [earlier, PREPARED], BASE_MS);
+    const { matches } = mergeFile(EMPTY_DEVICE, createSentFile(createDevice(), sent)).data;
+    expect(syncDayDepartures(matches[0]!, matches, BASE_MS).roster[6]).toMatchObject({
+      playerId: 'p7',
+      isLateArrival: true,
+    });
+  });
+
   it('keeps the names, numbers and status of the device, and replaces a taken number', () => {
     const players = editPlayers({
       p1: { name: 'Ada Lund', shirtNumber: 11 },
