@@ -99,6 +99,7 @@ export function ChangeEditor({ match, change }: { match: Match; change: Change }
         action={
           <Button
             testID="skip-change"
+            disabled={change.pairs.every(({ outId }) => outId === null)}
             variant="link"
             ignoresDoubleTap
             label={t('rotation.skip')}
@@ -118,6 +119,7 @@ export function ChangeEditor({ match, change }: { match: Match; change: Change }
           {renderPlayer(pair, 'outId')}
           <IconButton
             testID="drop-pair"
+            disabled={pair.outId === null}
             ignoresDoubleTap
             icon={XIcon}
             label={t('rotation.dropPair', { name: names.get(pair.inId)! })}

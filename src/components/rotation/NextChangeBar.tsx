@@ -66,7 +66,7 @@ export function NextChangeBar({ matchId, rect }: MatchProps & { rect: Rect }) {
     <View testID="next-change" style={[layout.box, styles.bar, isOverdue && styles.overdue, rect]}>
       <Tappable
         testID="open-rotation"
-        label={joinParts(t('rotation.title'), headline, ...pairs.map((pair) => pair.text))}
+        label={joinParts(t('rotation.title'), headline, ...pairs.map((pair) => pair.texts[0]))}
         onPress={() => navigation.navigate('Rotation', { matchId })}
         style={styles.summary}
       >

@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { sumValues } from '@/domain/math';
 import type { Pair } from '@/domain/rotation/rotationSettings';
 import type { RotationView } from '@/domain/rotation/rotationView';
 import { getShortNames } from '@/domain/squad/shortNames';
@@ -13,30 +14,45 @@ import { AppText } from '../ui/AppText';
 const ROW_HEIGHT = 18;
 const NAME_ROW_HEIGHT = 14;
 /** The mean advance of a character of Inter at the list's size. */
-const CHARACTER_WIDTH = 6.9;
+const CHARACTER_WIDTH = 6.5;
 
 interface PairNames {
   name: string;
-  text: string;
+  /** With the outgoing player's name, with their shirt number, and without them. */
+  texts: [string, string, string];
 }
 
 /** A change that cannot be made yet, as before Start, is still listed. */
-function getListedPairs({ match, pairs, proposal, nextChange }: RotationView): Pair[] {
+function getListedPairs({ match, replay, pairs, proposal, nextChange }: RotationView): Pair[] {
   const isPending = proposal?.match === match && nextChange?.half === match.currentHalf;
-  return pairs.length === 0 && isPending ? nextChange.pairs : pairs;
+  // A pair names whom the coach now sees in its slot, also if that player moves into goal first.
+  return (pairs.length === 0 && isPending ? nextChange.pairs : pairs).map((pair) => ({
+    ...pair,
+    outId: replay.lineup[pair.slotId] ?? null,
+  }));
 }
 
 /** Returns the pairs of the next change, in words. */
 export function usePairNames(matchId: string): PairNames[] {
   const { t } = useLocale();
-  const names = getShortNames(useMatchValue(matchId, (match) => match.roster));
+  const roster = useMatchValue(matchId, (match) => match.roster);
+  const names = getShortNames(roster);
   // Every tick makes new pair objects, whereas their JSON changes only with their contents.
   const pairsJson = useRotationValue(matchId, (view) => JSON.stringify(getListedPairs(view)));
   return (JSON.parse(pairsJson) as Pair[]).map(({ inId, outId, slotId }) => {
     const name = names.get(inId)!;
-    if (slotId === 'goalkeeper') return { name, text: t('rotation.pairInGoal', { name }) };
-    if (outId === null) return { name, text: t('rotation.pairEmptySlot', { name }) };
-    return { name, text: t('rotation.pair', { name, outName: names.get(outId)! }) };
+    const outgoing = roster.find(({ playerId }) => playerId === outId);
+    if (slotId === 'goalkeeper' || !outgoing) {
+      const text = t(slotId === 'goalkeeper' ? 'rotation.pairInGoal' : 'rotation.pairEmptySlot', {
+        name,
+      });
+      return { name, texts: [text, text, slotId === 'goalkeeper' ? text : name] };
+    }
+    const describePair = (outName: string | number) => t('rotation.pair', { name, outName });
+    return {
+      name,
+      texts: [describePair(names.get(outId!)!), describePair(outgoing.shirtNumber), name],
+    };
   });
 }
 
@@ -56,21 +72,38 @@ export function PairList({
   const columns = Array.from({ length: columnCount }, (_, columnIndex) =>
     pairs.filter((_, index) => index % columnCount === columnIndex),
   );
-  const characterCount = columns.reduce(
-    (total, column) => total + 1 + Math.max(...column.map(({ text }) => text.length)),
-    -1,
-  );
-  if (characterCount * CHARACTER_WIDTH > width) {
+  const textIndex = [0, 1].find((index) => {
+    const lengths = columns.map(
+      (column) => 1 + Math.max(...column.map(({ texts }) => texts[index]!.length)),
+    );
+    return (sumValues(lengths) - 1) * CHARACTER_WIDTH <= width;
+  });
+
+  const renderTexts = (items: PairNames[], index: number, separator: string) =>
+    items.flatMap(({ name, texts }, itemIndex) => {
+      const text = texts[index]!;
+      return [
+        (itemIndex > 0 ? separator : '') + text.slice(0, text.indexOf(name)),
+        <Text key={itemIndex} style={styles.incoming}>
+          {name}
+        </Text>,
+        text.slice(text.indexOf(name) + name.length),
+      ];
+    });
+
+  if (textIndex === undefined) {
+    const lineCount = Math.max(1, Math.floor(height / NAME_ROW_HEIGHT));
+    const length = sumValues(pairs.map(({ texts }) => texts[1].length + 2));
     return (
       <AppText
         testID="next-change-names"
-        variant="smallLabel"
-        color="accent"
-        numberOfLines={Math.max(1, Math.floor(height / NAME_ROW_HEIGHT))}
-        style={styles.names}
+        variant="caption"
+        color="textPrimary"
+        numberOfLines={lineCount}
         allowFontScaling={false}
+        style={styles.names}
       >
-        {pairs.map((pair) => pair.name).join(', ')}
+        {renderTexts(pairs, length * CHARACTER_WIDTH <= lineCount * width ? 1 : 2, ', ')}
       </AppText>
     );
   }
@@ -78,13 +111,7 @@ export function PairList({
     <View testID="next-change-names" style={styles.columns}>
       {columns.map((column, columnIndex) => (
         <AppText key={columnIndex} allowFontScaling={false} style={styles.column}>
-          {column.flatMap(({ name, text }, rowIndex) => [
-            (rowIndex > 0 ? '\n' : '') + text.slice(0, text.indexOf(name)),
-            <Text key={rowIndex} style={styles.incoming}>
-              {name}
-            </Text>,
-            text.slice(text.indexOf(name) + name.length),
-          ])}
+          {renderTexts(column, textIndex, '\n')}
         </AppText>
       ))}
     </View>

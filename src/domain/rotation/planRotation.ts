@@ -6,7 +6,7 @@ import { getCandidates, getSegments } from './blockProblem';
 import { proposeRefills, proposeStarters } from './lineupProposals';
 import { getLiveDeficitsSec, getRotationPlayers } from './liveFairness';
 import { applyPairs, getPairs } from './pairs';
-import { getRemainingHalves, isBreakUnchanged, type RemainingHalf } from './remainingHalves';
+import { getRemainingHalves, isBreakChangePending, type RemainingHalf } from './remainingHalves';
 import type { RotationContext } from './rotationContext';
 import type { Change, Pair } from './rotationSettings';
 import { searchBlocks } from './search/searchBlocks';
@@ -38,12 +38,16 @@ export function planRotation(
     lineup = applyPairs(lineup, pairs);
   }
 
+  const isAtBreak =
+    !fixedChange && replay.matchSec === currentHalf.originSec && isBreakChangePending(match);
   const fixedSec = fixedChange && currentHalf.originSec + fixedChange.clockSec;
   if (fixedChange) {
     addPairs(currentHalf, fixedSec!, fixedChange.pairs);
     currentHalf.goalkeeperId = lineup.goalkeeper;
   } else if (match.state === 'setup' && context.dayTimes.length > 0) {
     addPairs(currentHalf, 0, proposeStarters(players, getLiveDeficitsSec(match, replay, context)));
+  } else if (!isAtBreak) {
+    addPairs(currentHalf, replay.matchSec, getPairs(lineup, currentHalf.goalkeeperId, [], []));
   }
   const refills = proposeRefills(match, replay, lineup, players).filter(({ pair, delaySec }) => {
     const matchSec = replay.matchSec + delaySec;
@@ -66,7 +70,7 @@ export function planRotation(
     candidates: getCandidates(start, players, slotIds, context.dayTimes),
     slotCount: slotIds.length,
     intervalSec,
-    isAtBreak: !fixedChange && isBreakUnchanged(match),
+    isAtBreak,
   });
   for (const block of blocks) {
     const half = halves[block.segmentIndex]!;

@@ -127,6 +127,22 @@ describe('the next change', () => {
     expect(getSpreadSec(simulation.playMatch().replay.players)).toBeLessThanOrEqual(60);
   });
 
+  it("plans the break's change around a keeper who is named during it", () => {
+    const simulation = startSimulation().playHalf();
+    simulation.runCommand(createGoalkeeperCommand(simulation.match, simulation.replay, 2, 'p8'));
+    expect(simulation.nextChange).toMatchObject({ half: 2, clockSec: 0 });
+    expect(simulation.applyChange().replay.lineup.goalkeeper).toBe('p8');
+  });
+
+  it('still proposes the named keeper after the half has started without them', () => {
+    const simulation = startSimulation()
+      .runCommand({ type: 'setRotation', changes: { goalkeeperIds: [null, 'p8'] } })
+      .playHalf()
+      .runCommand({ type: 'start' });
+    simulation.advanceClockTo(90).runCommand(createArrivalCommand(14));
+    expect(simulation.pairs).toEqual([{ inId: 'p8', outId: 'p1', slotId: 'goalkeeper' }]);
+  });
+
   it('can be skipped', () => {
     const simulation = startSimulation();
     simulation.runCommand(

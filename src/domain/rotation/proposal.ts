@@ -10,7 +10,7 @@ import { proposeRefills } from './lineupProposals';
 import { getRotationPlayers } from './liveFairness';
 import { resolvePairs } from './pairs';
 import { planRotation } from './planRotation';
-import { isBreakUnchanged } from './remainingHalves';
+import { isBreakChangePending } from './remainingHalves';
 import type { RotationContext } from './rotationContext';
 import type { Change, FixedChange, Pair } from './rotationSettings';
 
@@ -70,7 +70,8 @@ function findNextChange({ match, changes: [change] }: Proposal): FixedChange | u
 /** Returns the next change of previous, if the coach may be about to tap Change for it. */
 function findFrozenChange(previous: Proposal, match: Match, clockSec: number) {
   const change = findNextChange(previous);
-  if (!change || previous.match.state === 'setup' || isBreakUnchanged(match)) return undefined;
+  if (!change || previous.match.state === 'setup') return undefined;
+  if (match.state === 'halftime' && isBreakChangePending(match)) return undefined;
   const isSamePlan =
     previous.match.rotation === match.rotation && previous.match.nextSequence <= match.nextSequence;
   const isDue = clockSec >= change.clockSec - NOTICE_SEC && clockSec <= change.clockSec + GRACE_SEC;

@@ -1,7 +1,7 @@
 import { getHalfStartSec } from '../match/clock';
-import { isLineupType } from '../match/events';
+import type { MatchEvent } from '../match/events';
 import type { Match } from '../match/match';
-import { findPlayerState, getLineupAt, type MatchReplay } from '../match/replay';
+import { findPlayerState, type MatchReplay } from '../match/replay';
 import { getParticipationConflict } from '../match/replayState';
 import { getVacancySec } from './pairs';
 
@@ -15,17 +15,21 @@ export interface RemainingHalf {
   goalkeeperId: string | undefined;
 }
 
-/** True in a break in which the coach has not changed the lineup yet. */
-export function isBreakUnchanged({ state, events, currentHalf }: Match): boolean {
-  return (
-    state === 'halftime' &&
-    !events.some(({ half, type }) => half === currentHalf && isLineupType(type))
-  );
+/** True after a break until the coach makes a change; putting a player in goal by hand is none. */
+export function isBreakChangePending({ events, currentHalf }: Match): boolean {
+  const isChange = (event: MatchEvent) =>
+    event.half === currentHalf &&
+    (event.groupId || (event.type === 'sub' && event.slotId !== 'goalkeeper'));
+  return currentHalf > 1 && !events.some(isChange);
 }
 
-function isGoalkeeperUnchanged(match: Match, replay: MatchReplay): boolean {
-  const previousEnd = { half: match.currentHalf - 1, clockSec: match.halfDurationsSec.at(-1)! };
-  return getLineupAt(match, previousEnd).goalkeeper === replay.lineup.goalkeeper;
+function isGoalUnchanged({ events, currentHalf }: Match): boolean {
+  const changesGoal = (event: MatchEvent) =>
+    event.half === currentHalf &&
+    'slotId' in event &&
+    (event.slotId === 'goalkeeper' ||
+      (event.type === 'slotSwap' && event.otherSlotId === 'goalkeeper'));
+  return currentHalf > 1 && !events.some(changesGoal);
 }
 
 /** A named goalkeeper takes over at a break, if both they and the previous one may change then. */
@@ -41,8 +45,7 @@ export function getRemainingHalves(match: Match, replay: MatchReplay): Remaining
         named.suspensionRemainingSec,
         goalkeeper?.suspensionRemainingSec ?? getVacancySec(replay, 'goalkeeper'),
       );
-      const hasBreak =
-        index > 0 || (match.state === 'halftime' && isGoalkeeperUnchanged(match, replay));
+      const hasBreak = index > 0 || isGoalUnchanged(match);
       if (hasBreak && suspendedSec <= startSec - replay.matchSec) goalkeeper = named;
     }
     const endSec = Math.max(startSec, originSec + lengthSec);

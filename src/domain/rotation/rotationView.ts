@@ -1,5 +1,7 @@
+import { getHalfStartSec } from '../match/clock';
 import { findSlotId } from '../match/lineup';
 import type { Match } from '../match/match';
+import { getHalfLengthSec } from '../match/periods';
 import type { MatchReplay } from '../match/replay';
 import { getLiveDeficitsSec } from './liveFairness';
 import { applyPairs } from './pairs';
@@ -36,7 +38,10 @@ export function getRotationView(
     cachedView.proposal === proposal
   )
     return cachedView;
-  const proposedPairs = proposal ? getProposedPairs(proposal, match, replay) : [];
+  // A change that is still open when the half's time is up waits for the break.
+  const isTimeUp =
+    replay.matchSec >= getHalfStartSec(match, match.currentHalf) + getHalfLengthSec(match);
+  const proposedPairs = proposal && !isTimeUp ? getProposedPairs(proposal, match, replay) : [];
   const nextLineup = applyPairs(replay.lineup, proposedPairs);
   const directions = new Map<string, 'on' | 'off'>();
   for (const { inId, outId } of proposedPairs) {
@@ -49,7 +54,7 @@ export function getRotationView(
     context,
     proposal,
     directions,
-    nextChange: proposal?.changes[0],
+    nextChange: proposal?.changes.find(({ half }) => !isTimeUp || half > match.currentHalf),
     pairs: match.rotation.interval === 'off' ? getSwapBackPairs(replay) : proposedPairs,
     deficitsSec: getLiveDeficitsSec(match, replay, context),
   };

@@ -2,6 +2,7 @@ import { type Block, type BlockProblem, type Candidate, getBlockSec } from './bl
 
 /** A second of waiting, or of the current turn, counts as this much time owed. */
 const WAIT_WEIGHT = 0.05;
+const GOALKEEPER_PRIORITY_FACTOR = 2.5;
 const EXCHANGE_PARTNER_COUNT = 4;
 const REQUIRED_PRIORITY = 1e6;
 const LOCKED_PRIORITY = 1e9;
@@ -36,6 +37,9 @@ export function assignBlocks(problem: BlockProblem, blocks: Block[]): number[] {
       state.priority =
         (owedSec[state.index]! + sign * WAIT_WEIGHT * (startSec - state.changedAtSec)) /
         (state.availableSec + 1);
+      // A goalkeeper's one field turn should not depend on the half's last change.
+      if (state.candidate.weight < 1 && state.minSec > 0)
+        state.priority *= GOALKEEPER_PRIORITY_FACTOR;
       state.availableSec -= lengthSec;
       if (state.minSec > state.availableSec) state.priority = REQUIRED_PRIORITY;
       if (isLocked(problem, blocks, block, state.candidate))

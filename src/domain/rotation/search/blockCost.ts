@@ -6,6 +6,7 @@ const EXPECTED_DELAY_SEC = 30;
 const COSTS = {
   spread: 0.1,
   excessSpread: 3,
+  disorder: 0.3,
   longBlock: 1,
   longWait: 0.15,
   lostDelay: 10,
@@ -28,6 +29,20 @@ export function getLengthCost(lengthSec: number, intervalSec: number): number {
 export function getSpreadSec({ candidates }: BlockProblem, owedSec: number[]): number {
   const fieldOwedSec = owedSec.filter((_, index) => candidates[index]!.weight === 1);
   return Math.max(0, Math.max(...fieldOwedSec) - Math.min(...fieldOwedSec));
+}
+
+/** Returns how much more a player whom the next change benches is owed than one who plays on. */
+function getDisorderSec({ candidates, isAtBreak }: BlockProblem, blocks: Block[]): number {
+  const nextBlock = blocks[isAtBreak ? 0 : 1];
+  let benchSec = -Infinity;
+  let courtSec = Infinity;
+  candidates.forEach(({ weight, targetSec, isOnCourt }, index) => {
+    if (!nextBlock || weight < 1) return;
+    const owedSec = targetSec - (isOnCourt ? nextBlock.startSec - blocks[0]!.startSec : 0);
+    if (nextBlock.candidateIndices.includes(index)) courtSec = Math.min(courtSec, owedSec);
+    else benchSec = Math.max(benchSec, owedSec);
+  });
+  return Math.max(0, benchSec - courtSec);
 }
 
 /** Unevenness costs most. Among plans about as even, fewer changes and shorter waits cost less. */
@@ -59,6 +74,7 @@ export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: num
       turnEndsSec[index] = block.endSec;
     }
   }
+  cost += COSTS.disorder * getDisorderSec(problem, blocks);
   candidates.forEach(({ weight, targetSec, minSec }, index) => {
     if (weight < 1)
       cost += COSTS.goalkeeperError * Math.max(0, Math.abs(owedSec[index]!) - intervalSec / 2);
