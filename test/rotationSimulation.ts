@@ -1,8 +1,10 @@
 import { type Format, FORMATS } from '@/domain/formations/formation';
+import { getElapsedSec } from '@/domain/match/clock';
 import type { Command } from '@/domain/match/commands';
 import type { Match } from '@/domain/match/match';
 import { replayMatch } from '@/domain/match/replay';
 import { createRange } from '@/domain/math';
+import { sumTimes } from '@/domain/rotation/fairShare';
 import {
   createChangeCommand,
   getProposedPairs,
@@ -12,8 +14,13 @@ import {
 } from '@/domain/rotation/proposal';
 import { getRotationContext } from '@/domain/rotation/rotationContext';
 
-import { getElapsedSec } from '@/domain/match/clock';
-import { applyAcceptedCommand, BASE_MS, toEpochMs } from './matchFixtures';
+import {
+  applyAcceptedCommand,
+  BASE_MS,
+  createMatchFixture,
+  type MatchFixtureOptions,
+  toEpochMs,
+} from './matchFixtures';
 
 /** Every format with 1 to format + 1 substitutes, and up to 9 in 6+1. */
 export const SQUAD_CASES: { format: Format; playerCount: number }[] = FORMATS.flatMap((format) =>
@@ -104,4 +111,21 @@ export function getChangeTimes({ events }: Match): [number, number][] {
 export function createDelayGenerator(maxSec: number, seed = 1): () => number {
   let state = seed;
   return () => (state = (state * 48_271) % 2_147_483_647) % (maxSec + 1);
+}
+
+/** Plays four prepared matches of 1 x 15 on one day, and returns each player's totals. */
+export function playCupDay(options: MatchFixtureOptions) {
+  const matches: Match[] = [];
+  const times = createRange(4).flatMap((number) => {
+    const match = createMatchFixture({
+      ...options,
+      id: `m${number}`,
+      halves: 1,
+      halfLengthSec: 900,
+    });
+    const simulation = new RotationSimulation(match, matches).playMatch();
+    matches.push(simulation.match);
+    return simulation.replay.players;
+  });
+  return sumTimes(times).values();
 }

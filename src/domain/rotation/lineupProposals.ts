@@ -88,7 +88,8 @@ export function proposeRefills(
   let relievedId = goalkeeper && lineup.goalkeeper;
   if (goalkeeper) addRefill(goalkeeper.playerId, 'goalkeeper', returnSec);
   for (const slotId of getSlotIds(match.format)) {
-    if (lineup[slotId]) continue;
+    // A slot that a fixed change has yet to empty is planned for after that change.
+    if (lineup[slotId] || (replay.lineup[slotId] && !isLineupReal)) continue;
     const vacancySec =
       slotId === fieldPlayer?.slotId ? goalVacancySec : getVacancySec(replay, slotId);
     const player = findPlayer(slotId, false);

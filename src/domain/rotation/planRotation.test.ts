@@ -3,13 +3,12 @@ import {
   createDelayGenerator,
   getChangeTimes,
   getSpreadSec,
+  playCupDay,
   RotationSimulation,
   SQUAD_CASES,
 } from '@test/rotationSimulation';
 
-import type { Match } from '../match/match';
 import { createRange } from '../math';
-import { sumTimes } from './fairShare';
 import { planRotation } from './planRotation';
 
 const LATE_RUN_COUNT = process.env.FULL_TESTS ? 10 : 2;
@@ -56,19 +55,7 @@ it('ends four matches of 1 x 15 within 2:30 over the day', () => {
   for (const options of SQUAD_CASES.filter(
     ({ format, playerCount }) => playerCount <= 2 * format + 1,
   )) {
-    const matches: Match[] = [];
-    const times = createRange(4).flatMap((number) => {
-      const match = createMatchFixture({
-        ...options,
-        id: `m${number}`,
-        halves: 1,
-        halfLengthSec: 900,
-      });
-      const simulation = new RotationSimulation(match, matches).playMatch();
-      matches.push(simulation.match);
-      return simulation.replay.players;
-    });
-    expect(getSpreadSec(sumTimes(times).values())).toBeLessThanOrEqual(150);
+    expect(getSpreadSec(playCupDay(options))).toBeLessThanOrEqual(150);
   }
 });
 
