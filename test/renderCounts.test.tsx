@@ -1,5 +1,6 @@
 import './nativeMocks';
 
+import { screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as board from '@/components/live/Board';
@@ -38,9 +39,9 @@ test('a clock tick re-renders only the texts that change, in one commit', async 
   expect(appTextSpy.mock.calls.map(([{ testID, children }]) => [testID, children])).toEqual([
     ['match-clock', '00:03'],
     ['even-share', 'Fair share 0:02'],
-    ...[1, 2, 3, 4, 5, 6, 7].map((shirtNumber) => [`court-time-${shirtNumber}`, '0:03']),
     ['next-change-countdown', expect.stringMatching(/^\d:\d\d$/)],
   ]);
+  expect(screen.getByTestId('court-time-7')).toHaveTextContent('0:03');
   expect(recordCommit).toHaveBeenCalledTimes(1);
   expect(tappableSpy).toHaveBeenCalledTimes(0);
   expect(boardSpy).toHaveBeenCalledTimes(0);

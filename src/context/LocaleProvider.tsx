@@ -13,7 +13,8 @@ export function LocaleProvider({ children }: { children: ReactNode }) {
   const i18n = useI18n();
   const { t } = useTranslation('translation', { i18n });
   const { language } = i18n;
-  const today = useData((state) => formatLocalDate(state.nowMs));
+  const epochMinute = useData((state) => Math.floor(state.nowMs / 60_000));
+  const today = useMemo(() => formatLocalDate(epochMinute * 60_000), [epochMinute]);
   const formatters = useMemo(() => createFormatters(t, language, today), [t, language, today]);
   return <LocaleContext value={formatters}>{children}</LocaleContext>;
 }

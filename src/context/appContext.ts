@@ -11,7 +11,7 @@ import { createDataStore, type DataState } from './dataStore';
 import { createFormationActions } from './formationActions';
 import { startDaySync } from './daySync';
 import { createMatchActions } from './matchActions';
-import { createOverlayStore } from './overlayStore';
+import { createOverlayStore, type Overlay } from './overlayStore';
 import { createRotationStore } from './rotationStore';
 import { selectTeam } from './selectors';
 import { createSquadActions } from './squadActions';
@@ -52,6 +52,7 @@ export function createAppContextValue(services: Services) {
     hideToast: toasts.hideToast,
     pressToast: toasts.pressToast,
     openOverlay: overlays.openOverlay,
+    preloadOverlay: overlays.preloadOverlay,
     closeOverlay: overlays.closeOverlay,
     ...createMatchActions(data, ticker, toasts, i18n),
     ...createSquadActions(data),
@@ -86,9 +87,15 @@ type StoreName = 'data' | 'toasts' | 'overlays';
 /** Returns the stores without their setters, for the components that host the screens. */
 export function useStores(): {
   [Name in StoreName]: Pick<AppContextValue[Name], keyof ReadableStore<unknown>>;
-} & { pressedToast: ReadableStore<unknown> } {
+} & { pressedToast: ReadableStore<unknown>; preloadedOverlay: ReadableStore<Overlay | null> } {
   const { data, toasts, overlays } = useAppContext();
-  return { data, toasts, overlays, pressedToast: toasts.pressedToast };
+  return {
+    data,
+    toasts,
+    overlays,
+    pressedToast: toasts.pressedToast,
+    preloadedOverlay: overlays.preloadedOverlay,
+  };
 }
 
 export function useDataStore(): ReadableStore<DataState> {

@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
 import { getElapsedSec } from '@/domain/match/clock';
-import type { Acceptance, Refusal } from '@/domain/match/commandResult';
+import type { Acceptance, CommandResult, Refusal } from '@/domain/match/commandResult';
 import { applyCommand, type Command } from '@/domain/match/commands';
 import type { Match } from '@/domain/match/match';
 import {
@@ -59,31 +59,31 @@ export function createMatchActions(
     toasts.showToast({ message, matchId, isError: true });
   }
 
+  function commitCommand(matchId: string, command: Command): CommandResult {
+    const appliedAtMs = ticker.syncTime();
+    const { match: before, log } = getLoggedMatch(matchId);
+    const result = applyCommand(before, command, appliedAtMs);
+    latestStep = null;
+    if (!result.ok || result.match === before) return result;
+    latestStep = { command, before, after: result.match, events: result.events, appliedAtMs };
+    commitMatch({ match: result.match, log: recordTransaction(log, latestStep) });
+    return result;
+  }
+
   /** Returns null after a refusal, which is shown in a toast unless handleRefusal shows it. */
   function runCommand(
     matchId: string,
     command: Command,
     handleRefusal?: RefusalHandler,
   ): Acceptance | null {
-    const appliedAtMs = ticker.syncTime();
-    const { match: before, log } = getLoggedMatch(matchId);
-    const result = applyCommand(before, command, appliedAtMs);
-    latestStep = null;
+    const toast = toasts.getCurrentToast();
+    const result = data.batchUpdates(() => commitCommand(matchId, command));
     if (!result.ok) {
-      const message = describeRefusal(t, before, result);
+      const message = describeRefusal(t, getLoggedMatch(matchId).match, result);
       if (!handleRefusal?.(result, message) && message) reportRefusal(message, matchId);
       return null;
     }
-    if (result.match === before) return result;
-    latestStep = {
-      command,
-      before,
-      after: result.match,
-      events: result.events,
-      appliedAtMs,
-    };
-    const toast = toasts.getCurrentToast();
-    commitMatch({ match: result.match, log: recordTransaction(log, latestStep) });
+    if (!latestStep) return result;
     const isActionValid =
       toast?.matchId === matchId &&
       toast.action?.isClockIndependent &&

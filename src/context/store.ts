@@ -8,17 +8,36 @@ export interface ReadableStore<State> {
 
 export interface Store<State> extends ReadableStore<State> {
   setState(state: State): void;
+  /** Runs action, and notifies the listeners of its updates once, when it ends. */
+  batchUpdates<Result>(action: () => Result): Result;
 }
 
 export function createStore<State>(initialState: State): Store<State> {
   let state = initialState;
   const listeners = new Set<() => void>();
+  let notifiedState = state;
+  let batchDepth = 0;
+
+  function notifyListeners(): void {
+    if (batchDepth > 0 || state === notifiedState) return;
+    notifiedState = state;
+    listeners.forEach((listener) => listener());
+  }
+
   return {
     getState: () => state,
     setState(nextState) {
-      if (nextState === state) return;
       state = nextState;
-      listeners.forEach((listener) => listener());
+      notifyListeners();
+    },
+    batchUpdates(action) {
+      batchDepth += 1;
+      try {
+        return action();
+      } finally {
+        batchDepth -= 1;
+        notifyListeners();
+      }
     },
     subscribe(listener) {
       listeners.add(listener);

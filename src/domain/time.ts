@@ -5,8 +5,8 @@ dayjs.extend(duration);
 
 /** 468 gives "7:48". Minutes do not roll over into hours. */
 export function formatDuration(totalSec: number): string {
-  const value = dayjs.duration(Math.round(totalSec), 'seconds');
-  return `${Math.floor(value.asMinutes())}:${value.format('ss')}`;
+  const roundedSec = Math.round(totalSec);
+  return `${Math.floor(roundedSec / 60)}:${String(roundedSec % 60).padStart(2, '0')}`;
 }
 
 /** 468 gives "07:48". */

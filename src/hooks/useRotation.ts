@@ -1,10 +1,9 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useDataStore, useRotationStore } from '@/context/appContext';
 import { selectMatch } from '@/context/selectors';
 import { getCachedReplay } from '@/domain/match/replayCache';
 import type { PlayerState } from '@/domain/match/replayState';
-import { DEFICIT_MARK_SEC } from '@/domain/rotation/fairShare';
 import { getOwedOrder } from '@/domain/rotation/liveFairness';
 import { getRotationView, type RotationView } from '@/domain/rotation/rotationView';
 
@@ -33,6 +32,15 @@ export function useRotationPlanning(matchId: string): void {
   useEffect(() => observeMatch(matchId), [observeMatch, matchId]);
 }
 
+/** React reads a snapshot several times for each update. */
+function memoizeSelector<T>(select: (view: RotationView) => T): (view: RotationView) => T {
+  let cached: { view: RotationView; value: T } | undefined;
+  return (view) => {
+    if (cached?.view !== view) cached = { view, value: select(view) };
+    return cached.value;
+  };
+}
+
 /** Re-renders only when the value that select returns changes, by a command, a tick or a plan. */
 export function useRotationValue<T>(matchId: string, select: (view: RotationView) => T): T {
   const data = useDataStore();
@@ -42,19 +50,8 @@ export function useRotationValue<T>(matchId: string, select: (view: RotationView
     const unsubscribers = [data.subscribe(listener), rotation.subscribe(listener)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
-  return useSyncExternalStore(subscribe, () => select(getView()));
-}
-
-export function useChangeDirection(matchId: string, playerId: string): 'on' | 'off' | null {
-  return useRotationValue(matchId, (view) => view.directions.get(playerId) ?? null);
-}
-
-/** Returns the whole minutes that the amber mark shows, or 0 for no mark. */
-export function useOwedMinutes(matchId: string, playerId: string): number {
-  return useRotationValue(matchId, ({ deficitsSec }) => {
-    const deficitSec = deficitsSec.get(playerId) ?? 0;
-    return deficitSec >= DEFICIT_MARK_SEC ? Math.floor(deficitSec / 60) : 0;
-  });
+  const selectValue = useMemo(() => memoizeSelector(select), [select]);
+  return useSyncExternalStore(subscribe, () => selectValue(getView()));
 }
 
 export function useFairShareSec(matchId: string): number {

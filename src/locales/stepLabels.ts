@@ -9,7 +9,7 @@ import { getCachedReplay } from '@/domain/match/replayCache';
 import { findPlayerEvents } from '@/domain/match/sanctions';
 import type { Transaction } from '@/domain/match/undo';
 import { formatPlayer } from '@/domain/squad/player';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { formatClock } from '@/domain/time';
 
 import { joinParts } from './formatters';
@@ -120,7 +120,7 @@ export function describeAlert(t: TFunction, match: Match, alert: MatchAlert): st
   if (alert.type !== 'suspensionEnded') return '';
   const player = formatPlayer({
     ...findRosterEntry(match, alert.playerId)!,
-    name: getShortNames(match.roster).get(alert.playerId)!,
+    name: getRosterNames(match).get(alert.playerId)!,
   });
   if (findPlayerEvents(match, 'red', alert.playerId).length > 0) {
     return t('live.teamMayRefill', { player });

@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useContext, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { useStores } from '@/context/appContext';
@@ -11,14 +11,15 @@ import { layout } from '../ui/layout';
 /** A change later than this after a touch began is not attributed to that touch. */
 const MAX_TAP_AGE_MS = 700;
 
-/**
- * When a tap opens or closes an overlay or a screen, or closes a toast, absorbs further touches at
- * that point for DOUBLE_TAP_INTERVAL_MS. A second tap would hit whatever has appeared there.
- */
-export function DoubleTapGuard({ children }: { children: ReactNode }) {
+interface TouchStart {
+  left: number;
+  top: number;
+  startedAtMs: number;
+}
+
+function TouchBlocker({ lastTouch }: { lastTouch: RefObject<TouchStart> }) {
   const { overlays, pressedToast } = useStores();
   const navigation = useContext(NavigationContainerRefContext);
-  const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
 
   useEffect(() => {
@@ -39,7 +40,21 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
       unsubscribeNavigation?.();
       clearTimeout(timer);
     };
-  }, [overlays, pressedToast, navigation]);
+  }, [overlays, pressedToast, navigation, lastTouch]);
+
+  return (
+    position && (
+      <View testID="double-tap-guard" collapsable={false} style={[styles.blocker, position]} />
+    )
+  );
+}
+
+/**
+ * When a tap opens or closes an overlay or a screen, or closes a toast, absorbs further touches at
+ * that point for DOUBLE_TAP_INTERVAL_MS. A second tap would hit whatever has appeared there.
+ */
+export function DoubleTapGuard({ children }: { children: ReactNode }) {
+  const lastTouch = useRef({ left: 0, top: 0, startedAtMs: -Infinity });
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
     lastTouch.current = {
@@ -53,9 +68,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
   return (
     <View onStartShouldSetResponderCapture={recordTouch} style={[layout.fill, styles.root]}>
       {children}
-      {position && (
-        <View testID="double-tap-guard" collapsable={false} style={[styles.blocker, position]} />
-      )}
+      <TouchBlocker lastTouch={lastTouch} />
     </View>
   );
 }

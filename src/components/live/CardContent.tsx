@@ -1,18 +1,18 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { getCardFontSizes } from '@/domain/board/cardText';
 import type { Size } from '@/domain/board/geometry';
-import type { SlotId } from '@/domain/formations/formation';
 import { findPlayerState } from '@/domain/match/replay';
-import type { PlayerState } from '@/domain/match/replayState';
 import type { MatchPlayer } from '@/domain/match/setup';
+import { DEFICIT_MARK_SEC } from '@/domain/rotation/fairShare';
+import type { RotationView } from '@/domain/rotation/rotationView';
 import { formatPlayer } from '@/domain/squad/player';
 import { countGoals } from '@/domain/stats/statLine';
 import { formatDuration } from '@/domain/time';
 import { type MatchProps, useReplayValue } from '@/hooks/useMatch';
-import { useChangeDirection, useOwedMinutes } from '@/hooks/useRotation';
+import { useRotationValue } from '@/hooks/useRotation';
 import { joinParts } from '@/locales/formatters';
 import { colors } from '@/theme';
 
@@ -21,58 +21,57 @@ import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { CardMarks, type CardStatus } from './CardMarks';
 import { Countdown } from './Countdown';
-import { useReplaySelection } from './useReplaySelection';
 
 /** Every prop is a primitive or has a constant identity, so that memo skips unchanged cards. */
 export interface CardContentProps extends MatchProps, MatchPlayer, Size {
   shortName: string;
-  /** Undefined on the bench. */
-  slotId: SlotId | undefined;
+  position: 'goalkeeper' | 'onCourt' | 'bench';
+  onTouchStart(playerId: string): void;
   onPress(playerId: string): void;
 }
 
-function getCardStatus(player: PlayerState | undefined): CardStatus {
+function getCardStatus(view: RotationView, playerId: string): CardStatus {
+  const player = findPlayerState(view.replay, playerId);
   const yellowCard = player?.counts.yellow ? 'yellow' : null;
+  const deficitSec = view.deficitsSec.get(playerId) ?? 0;
   return {
     goalCount: player ? countGoals(player) : 0,
     penaltyCard: player?.isSentOff ? 'red' : yellowCard,
     suspensionCount: player?.counts.twoMin ?? 0,
+    suspensionMinutes: view.match.suspensionSec / 60,
     isSuspended: !!player?.suspensionRemainingSec,
+    direction: view.directions.get(playerId) ?? null,
+    owedMinutes: deficitSec >= DEFICIT_MARK_SEC ? Math.floor(deficitSec / 60) : 0,
   };
 }
 
-function CourtTime({
-  matchId,
-  playerId,
-  ...props
-}: MatchProps & { playerId: string; testID: string; fontSize: number }) {
+/** Renders a bare string, so that a tick re-renders no text view. */
+function CourtTime({ matchId, playerId }: MatchProps & { playerId: string }) {
   const courtSec = useReplayValue(matchId, (replay) => findPlayerState(replay, playerId)?.courtSec);
-  return <CardText {...props}>{formatDuration(courtSec ?? 0)}</CardText>;
+  return formatDuration(courtSec ?? 0);
 }
 
-export const CardContent = memo(function CardContent({
+const CardButton = memo(function CardButton({
   matchId,
   playerId,
   shirtNumber,
   name,
   shortName,
-  slotId,
+  position,
   width,
   height,
+  statusJson,
+  onTouchStart,
   onPress,
-}: CardContentProps) {
+}: CardContentProps & { statusJson: string }) {
   const { t } = useLocale();
-  const status = useReplaySelection(matchId, (replay) =>
-    getCardStatus(findPlayerState(replay, playerId)),
-  );
-  const direction = useChangeDirection(matchId, playerId);
-  const owedMinutes = useOwedMinutes(matchId, playerId);
-  const { goalCount, penaltyCard, suspensionCount, isSuspended } = status;
+  const status: CardStatus = JSON.parse(statusJson);
+  const { goalCount, penaltyCard, suspensionCount, isSuspended, direction, owedMinutes } = status;
   const fontSize = getCardFontSizes(width, height).detail;
-  const isGoalkeeper = slotId === 'goalkeeper';
+  const isGoalkeeper = position === 'goalkeeper';
   const label = joinParts(
     formatPlayer({ shirtNumber, name }),
-    t(isGoalkeeper ? 'match.goalkeeper' : `live.${slotId ? 'onCourt' : 'bench'}`),
+    t(isGoalkeeper ? 'match.goalkeeper' : `live.${position}`),
     goalCount > 0 && t('common.goalCount', { count: goalCount }),
     penaltyCard && t(`events.${penaltyCard}`),
     isSuspended && t('board.suspended'),
@@ -84,6 +83,7 @@ export const CardContent = memo(function CardContent({
     <Tappable
       testID={`lineup-card-${shirtNumber}`}
       label={label}
+      onTouchStart={() => onTouchStart(playerId)}
       onPress={() => onPress(playerId)}
       style={layout.fill}
     >
@@ -96,12 +96,9 @@ export const CardContent = memo(function CardContent({
         isGoalkeeper={isGoalkeeper}
         isHighlighted={direction === 'on'}
       >
-        <CourtTime
-          matchId={matchId}
-          playerId={playerId}
-          testID={`court-time-${shirtNumber}`}
-          fontSize={fontSize}
-        />
+        <CardText testID={`court-time-${shirtNumber}`} fontSize={fontSize}>
+          <CourtTime matchId={matchId} playerId={playerId} />
+        </CardText>
       </CardFace>
       {isSuspended && (
         <Countdown
@@ -112,16 +109,16 @@ export const CardContent = memo(function CardContent({
         />
       )}
       {penaltyCard === 'red' && <View style={[StyleSheet.absoluteFill, styles.sentOff]} />}
-      <CardMarks
-        matchId={matchId}
-        shirtNumber={shirtNumber}
-        fontSize={fontSize}
-        status={status}
-        direction={direction}
-        owedMinutes={owedMinutes}
-      />
+      <CardMarks shirtNumber={shirtNumber} fontSize={fontSize} status={status} />
     </Tappable>
   );
 });
+
+/** The marks render in the background, so that they do not delay the score and the toast. */
+export function CardContent(props: CardContentProps) {
+  const { matchId, playerId } = props;
+  const json = useRotationValue(matchId, (view) => JSON.stringify(getCardStatus(view, playerId)));
+  return <CardButton {...props} statusJson={useDeferredValue(json)} />;
+}
 
 const styles = StyleSheet.create({ sentOff: { borderWidth: 2, borderColor: colors.redCard } });

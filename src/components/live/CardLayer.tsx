@@ -3,6 +3,7 @@ import type { BoardLayout } from '@/domain/board/boardLayout';
 import { getCardFontSizes } from '@/domain/board/cardText';
 import type { DropTarget } from '@/domain/board/drop';
 import type { RosterEntry } from '@/domain/match/match';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
@@ -13,7 +14,6 @@ import { EventSheet } from './EventSheet';
 import { LineupCard } from './LineupCard';
 import { EmptySlotSheet } from './LineupSheets';
 import { useDragController } from './useDragController';
-import { useShortNames } from './useShortNames';
 
 interface CardLayerProps extends MatchProps {
   boardLayout: BoardLayout;
@@ -21,11 +21,16 @@ interface CardLayerProps extends MatchProps {
   onTouchChange(isAnyCardTouched: boolean): void;
 }
 
+function getPosition({ slotId }: DropTarget) {
+  if (!slotId) return 'bench';
+  return slotId === 'goalkeeper' ? slotId : 'onCourt';
+}
+
 /** Court and bench cards are siblings, so that no parent clips a card that is dragged across. */
 export function CardLayer({ matchId, boardLayout, targets, onTouchChange }: CardLayerProps) {
-  const { openOverlay } = useActions();
+  const { openOverlay, preloadOverlay } = useActions();
   const roster = useMatchValue(matchId, (match) => match.roster);
-  const shortNames = useShortNames(matchId);
+  const shortNames = useMatchValue(matchId, getRosterNames);
   const { controller, sharedTargets, isBeingDropped } = useDragController({
     matchId,
     targets,
@@ -33,6 +38,9 @@ export function CardLayer({ matchId, boardLayout, targets, onTouchChange }: Card
     onTouchChange,
   });
 
+  const preloadEventSheet = useStableCallback((playerId: string) =>
+    preloadOverlay(<EventSheet matchId={matchId} playerId={playerId} />),
+  );
   const openEventSheet = useStableCallback((playerId: string) => {
     if (!isBeingDropped(playerId))
       openOverlay(<EventSheet matchId={matchId} playerId={playerId} />);
@@ -69,7 +77,8 @@ export function CardLayer({ matchId, boardLayout, targets, onTouchChange }: Card
           shirtNumber={shirtNumber}
           name={name}
           shortName={shortNames.get(playerId)!}
-          slotId={target.slotId}
+          position={getPosition(target)}
+          onTouchStart={preloadEventSheet}
           controller={controller}
           onPress={openEventSheet}
           {...target.rect}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 
-import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
 import { type ColorName, colors } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -10,28 +9,23 @@ export interface CardStatus {
   goalCount: number;
   penaltyCard: 'yellow' | 'red' | null;
   suspensionCount: number;
+  suspensionMinutes: number;
   isSuspended: boolean;
-}
-
-interface CardMarksProps extends MatchProps {
-  shirtNumber: number;
-  fontSize: number;
-  status: CardStatus;
   direction: 'on' | 'off' | null;
+  /** The whole minutes that the amber mark shows, or 0 for no mark. */
   owedMinutes: number;
 }
 
+interface CardMarksProps {
+  shirtNumber: number;
+  fontSize: number;
+  status: CardStatus;
+}
+
 /** Draws at most one mark in each corner of a card, so that none covers the name. */
-export function CardMarks({
-  matchId,
-  shirtNumber,
-  fontSize,
-  status,
-  direction,
-  owedMinutes,
-}: CardMarksProps) {
-  const suspensionMinutes = useMatchValue(matchId, (match) => match.suspensionSec / 60);
-  const { goalCount, penaltyCard, suspensionCount } = status;
+export function CardMarks({ shirtNumber, fontSize, status }: CardMarksProps) {
+  const { goalCount, penaltyCard, suspensionCount, suspensionMinutes, direction, owedMinutes } =
+    status;
   const side = fontSize + 2;
   const markSize = {
     minWidth: side,

@@ -12,7 +12,7 @@ import { getCachedReplay } from '@/domain/match/replayCache';
 import { getOwedOrder } from '@/domain/rotation/liveFairness';
 import type { RotationView } from '@/domain/rotation/rotationView';
 import { formatPlayer } from '@/domain/squad/player';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { formatDuration } from '@/domain/time';
 import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
 import { useRotationValue } from '@/hooks/useRotation';
@@ -68,7 +68,7 @@ function Headline({ matchId, ...props }: MatchProps & AppTextProps) {
 }
 
 function listMostOwed({ match, replay, context, deficitsSec }: RotationView): string {
-  const names = getShortNames(replay.players);
+  const names = getRosterNames(match);
   return getOwedOrder(match, replay, context)
     .filter(({ playerId, isSentOff }) => !isSentOff && deficitsSec.get(playerId)! > MIN_OWED_SEC)
     .slice(0, MOST_OWED_COUNT)

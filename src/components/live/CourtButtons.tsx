@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ChevronDownIcon, FlagIcon, SaveIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
-import { useCloseAndRun } from '../ui/OverlayHost';
+import { useCloseAndRun, useOverlayTrigger } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { SaveFormationSheet } from './SaveFormationSheet';
@@ -49,7 +49,7 @@ function FormationSheet({ matchId }: MatchProps) {
 
 export function CourtButtons({ matchId, rect }: MatchProps & { rect: Rect }) {
   const { t } = useLocale();
-  const { openOverlay } = useActions();
+  const getTriggerProps = useOverlayTrigger();
   const { requestEnd } = useEndHalf(matchId);
   const formationLabel = useMatchValue(matchId, (match) =>
     joinParts(getFormatLabel(match.format), match.formationName),
@@ -65,7 +65,7 @@ export function CourtButtons({ matchId, rect }: MatchProps & { rect: Rect }) {
       <Tappable
         testID="change-formation"
         label={joinParts(formationLabel, t('live.changeFormation'))}
-        onPress={() => openOverlay(<FormationSheet matchId={matchId} />)}
+        {...getTriggerProps(<FormationSheet matchId={matchId} />)}
         style={[layout.box, layout.row, layout.shrink, styles.button]}
       >
         <AppText

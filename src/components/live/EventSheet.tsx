@@ -21,7 +21,7 @@ import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { EllipsisVerticalIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
-import { useCloseAndRun } from '../ui/OverlayHost';
+import { useCloseAndRun, useOverlayTrigger } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { Tappable } from '../ui/Tappable';
 import { SubstituteSheet } from './LineupSheets';
@@ -52,7 +52,8 @@ function EventTime({ matchId, detail }: MatchProps & { detail: string | false })
  */
 export function EventSheet({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
-  const { getData, openOverlay } = useActions();
+  const { getData } = useActions();
+  const getTriggerProps = useOverlayTrigger();
   const { runLiveCommand } = useLiveCommands(matchId);
   const closeAndRun = useCloseAndRun();
   const match = useMatch(matchId);
@@ -60,9 +61,10 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
   const [hasSave] = useState(() => canLogSave(match, playerId, getData().nowMs));
   if (!player) return null;
   const { isScoreKept } = match;
+  const substitution = getTriggerProps(<SubstituteSheet matchId={matchId} playerId={playerId} />);
 
   function runAction(type: ActionType): void {
-    if (type === 'sub') openOverlay(<SubstituteSheet matchId={matchId} playerId={playerId} />);
+    if (type === 'sub') substitution.onPress();
     else runLiveCommand({ type: 'logEvent', details: { type, playerId } });
   }
 
@@ -78,6 +80,7 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
         key={type}
         testID={`event-${type}`}
         label={label}
+        onTouchStart={type === 'sub' ? substitution.onTouchStart : undefined}
         onPress={() => closeAndRun(() => runAction(type))}
         style={mainStyle ? [styles.action, styles.mainAction, mainStyle] : styles.action}
       >
@@ -113,7 +116,7 @@ export function EventSheet({ matchId, playerId }: MatchProps & { playerId: strin
           testID="player-menu"
           icon={EllipsisVerticalIcon}
           label={t('common.more')}
-          onPress={() => openOverlay(<PlayerMenu matchId={matchId} playerId={playerId} />)}
+          {...getTriggerProps(<PlayerMenu matchId={matchId} playerId={playerId} />)}
         />
       }
     >

@@ -4,6 +4,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { getSlotIds, type SlotId } from '@/domain/formations/formation';
 import { getEntryConflict, type PlayerState } from '@/domain/match/replayState';
 import { formatDuration } from '@/domain/time';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { type MatchProps, useMatchValue } from '@/hooks/useMatch';
 import { useGetOwedOrder } from '@/hooks/useRotation';
 import { joinParts } from '@/locales/formatters';
@@ -16,14 +17,13 @@ import { useCloseAndRun } from '../ui/OverlayHost';
 import { Sheet } from '../ui/Sheet';
 import { useLiveCommands } from './useLiveCommands';
 import { useReplaySelection } from './useReplaySelection';
-import { useShortNames } from './useShortNames';
 
 /** The order and the court times are those at opening, so that no option moves under a finger. */
 function useLineupOptions(matchId: string) {
   const { t } = useLocale();
   const { runLiveCommand } = useLiveCommands(matchId);
   const format = useMatchValue(matchId, (match) => match.format);
-  const shortNames = useShortNames(matchId);
+  const shortNames = useMatchValue(matchId, getRosterNames);
   const [initialPlayers] = useState(useGetOwedOrder(matchId));
   // Follows the clock, so that a player becomes selectable when their suspension ends.
   const suspendedIds = useReplaySelection(matchId, (replay) =>

@@ -7,7 +7,7 @@ import type { Match } from '@/domain/match/match';
 import { replaceInPairs, resolvePairs } from '@/domain/rotation/pairs';
 import { createEditCommand } from '@/domain/rotation/proposal';
 import type { Change, Pair } from '@/domain/rotation/rotationSettings';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { formatDuration } from '@/domain/time';
 import { useGetOwedOrder, useGetRotationView } from '@/hooks/useRotation';
 import { joinParts } from '@/locales/formatters';
@@ -30,7 +30,7 @@ export function ChangeEditor({ match, change }: { match: Match; change: Change }
   const { openOverlay, runCommand, showUndoToast, syncTime } = useActions();
   const getView = useGetRotationView(match.id);
   const getOwedOrder = useGetOwedOrder(match.id);
-  const names = getShortNames(match.roster);
+  const names = getRosterNames(match);
   const savePairs = (pairs: Pair[]) =>
     runCommand(match.id, createEditCommand(match, change, pairs, syncTime()));
   const getRoleLabel = (role: Role) => t(role === 'inId' ? 'timeline.comesOn' : 'timeline.goesOff');

@@ -4,7 +4,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { sumValues } from '@/domain/math';
 import type { Pair } from '@/domain/rotation/rotationSettings';
 import type { RotationView } from '@/domain/rotation/rotationView';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { useMatchValue } from '@/hooks/useMatch';
 import { useRotationValue } from '@/hooks/useRotation';
 import { colors, fonts } from '@/theme';
@@ -36,7 +36,7 @@ function getListedPairs({ match, replay, pairs, proposal, nextChange }: Rotation
 export function usePairNames(matchId: string): PairNames[] {
   const { t } = useLocale();
   const roster = useMatchValue(matchId, (match) => match.roster);
-  const names = getShortNames(roster);
+  const names = useMatchValue(matchId, getRosterNames);
   // Every tick makes new pair objects, whereas their JSON changes only with their contents.
   const pairsJson = useRotationValue(matchId, (view) => JSON.stringify(getListedPairs(view)));
   return (JSON.parse(pairsJson) as Pair[]).map(({ inId, outId, slotId }) => {

@@ -8,7 +8,7 @@ import { sumValues } from '@/domain/math';
 import type { Change } from '@/domain/rotation/rotationSettings';
 import { getTurns, type Turn } from '@/domain/rotation/turns';
 import { formatPlayer } from '@/domain/squad/player';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { formatDuration } from '@/domain/time';
 import { colors } from '@/theme';
 
@@ -30,7 +30,7 @@ interface PlanChartProps {
 export function PlanChart({ match, replay, changes }: PlanChartProps) {
   const { t } = useLocale();
   const { turnsById, totalSec } = getTurns(match, replay, changes);
-  const names = getShortNames(match.roster);
+  const names = getRosterNames(match);
   const rows = replay.players
     .map(({ playerId, shirtNumber }) => {
       const turns = turnsById.get(playerId)!;

@@ -9,7 +9,7 @@ import { createGoalkeeperCommand, getGoalkeeperCandidates } from '@/domain/rotat
 import { getRemainingHalves } from '@/domain/rotation/remainingHalves';
 import { ROTATION_INTERVALS } from '@/domain/rotation/rotationSettings';
 import { formatPlayer } from '@/domain/squad/player';
-import { getShortNames } from '@/domain/squad/shortNames';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 import { getHalfLabel } from '@/locales/matchLabels';
@@ -79,7 +79,7 @@ export function IntervalField({ match }: { match: Match }) {
 export function GoalkeeperFields({ match, replay }: { match: Match; replay: MatchReplay }) {
   const { t } = useLocale();
   const { getData, openOverlay, runCommand } = useActions();
-  const names = getShortNames(match.roster);
+  const names = getRosterNames(match);
 
   function openPicker(half: number, title: string): void {
     const state = getData();
@@ -129,7 +129,7 @@ function ExclusionSheet({ matchId }: MatchProps) {
   const { closeOverlay, runCommand } = useActions();
   const match = useMatch(matchId);
   const { players } = useReplay(match);
-  const names = getShortNames(match.roster);
+  const names = getRosterNames(match);
   const { excludedIds } = match.rotation;
   const saveIds = (playerIds: string[]) =>
     runCommand(matchId, {
@@ -180,7 +180,7 @@ function ExclusionSheet({ matchId }: MatchProps) {
 export function ExclusionRow({ match }: { match: Match }) {
   const { t } = useLocale();
   const { openOverlay } = useActions();
-  const names = getShortNames(match.roster);
+  const names = getRosterNames(match);
   const excludedNames = match.rotation.excludedIds.flatMap((playerId) => names.get(playerId) ?? []);
   return (
     <View style={styles.topBorder}>

@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  Activity,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useSyncExternalStore,
+} from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
 import { useActions, useStores } from '@/context/appContext';
@@ -34,6 +41,15 @@ export function useOpenPicker(): (element: ReactElement) => void {
   return (element) => openOverlay(element, overlay);
 }
 
+/** Returns a function that gives a control's props to open element, preloaded at touch-down. */
+export function useOverlayTrigger() {
+  const { openOverlay, preloadOverlay } = useActions();
+  return (element: ReactElement) => ({
+    onTouchStart: () => preloadOverlay(element),
+    onPress: () => openOverlay(element),
+  });
+}
+
 interface BackdropProps {
   children: ReactNode;
   /** Handles Android's Back and VoiceOver's escape gesture, which are otherwise ignored. */
@@ -65,14 +81,21 @@ export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
   );
 }
 
-function renderOverlays(overlay?: Overlay | null, isCovered = false): ReactNode[] {
-  if (!overlay) return [];
-  return [
-    ...renderOverlays(overlay.parent, true),
-    <OverlayContext key={overlay.id} value={overlay}>
-      <View style={isCovered ? layout.hidden : layout.fill}>{overlay.element}</View>
-    </OverlayContext>,
-  ];
+function listOverlays(overlay?: Overlay | null): Overlay[] {
+  return overlay ? [...listOverlays(overlay.parent), overlay] : [];
+}
+
+function OverlayStack() {
+  const { overlays, preloadedOverlay } = useStores();
+  const current = useStoreState(overlays);
+  const preloaded = useStoreState(preloadedOverlay);
+  return [...listOverlays(current), ...listOverlays(preloaded)].map((overlay) => (
+    <Activity key={overlay.id} mode={overlay === preloaded ? 'hidden' : 'visible'}>
+      <OverlayContext value={overlay}>
+        <View style={overlay === current ? layout.fill : layout.hidden}>{overlay.element}</View>
+      </OverlayContext>
+    </Activity>
+  ));
 }
 
 /**
@@ -80,12 +103,13 @@ function renderOverlays(overlay?: Overlay | null, isCovered = false): ReactNode[
  * own gesture root on Android, and iOS cannot present one while another is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const overlay = useStoreState(useStores().overlays);
+  const { overlays } = useStores();
+  const isOpen = useSyncExternalStore(overlays.subscribe, () => overlays.getState() !== null);
   return (
     <>
       <View
         collapsable={false}
-        importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
+        importantForAccessibility={isOpen ? 'no-hide-descendants' : 'auto'}
         style={layout.fill}
       >
         {children}
@@ -93,10 +117,10 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {/* Always mounted, because a new KeyboardAvoidingView misses a keyboard that is already open. */}
       <KeyboardAvoidingView
         behavior="padding"
-        accessibilityViewIsModal={overlay !== null}
+        accessibilityViewIsModal={isOpen}
         style={[StyleSheet.absoluteFill, layout.pointerEventsBoxNone]}
       >
-        {renderOverlays(overlay)}
+        <OverlayStack />
       </KeyboardAvoidingView>
     </>
   );

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useActions, useStores } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
-import { useStoreState } from '@/context/store';
 import { runIfCurrent } from '@/hooks/guards';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors, fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -14,31 +15,54 @@ import { layout } from './layout';
 
 const MAX_LARGE_TEXT_LENGTH = 30;
 
+interface ToastButtonsProps {
+  actionLabel: string | undefined;
+  hasUndo: boolean;
+  onPress(isUndo: boolean): void;
+}
+
+function ToastButtons({ actionLabel, hasUndo, onPress }: ToastButtonsProps) {
+  const { t } = useLocale();
+  const undoProps = { testID: 'toast-undo', label: t('common.undo'), onPress: () => onPress(true) };
+  if (!actionLabel)
+    return hasUndo && <Button variant="link" isCompact style={styles.button} {...undoProps} />;
+  return (
+    <>
+      <Button
+        key="action"
+        testID="toast-action"
+        variant="link"
+        isCompact
+        label={actionLabel}
+        onPress={() => onPress(false)}
+        style={styles.button}
+      />
+      {hasUndo && <IconButton icon={UndoIcon} color="accent" {...undoProps} />}
+    </>
+  );
+}
+
 /** Shows the toast while its screen is focused. Only its buttons take touches. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
-  const { t } = useLocale();
   const { toasts } = useStores();
   const { pressToast } = useActions();
-  const toast = useStoreState(toasts);
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
-  const { message, isError, action, onUndo, announcement } = toast;
-
-  const closeAndRun = (callback: () => void) =>
+  const toast = useSyncExternalStore(toasts.subscribe, () =>
+    isFocused ? toasts.getState() : null,
+  );
+  const handlePress = useStableCallback((isUndo: boolean) =>
     runIfCurrent(toasts, toast, () => {
       pressToast();
-      callback();
-    });
+      if (isUndo) toast?.onUndo?.();
+      else toast?.action?.onPress();
+    }),
+  );
+  if (!toast) return null;
+  const { message, isError, action, onUndo, announcement } = toast;
 
-  const undoProps = onUndo && {
-    testID: 'toast-undo',
-    label: t('common.undo'),
-    onPress: () => closeAndRun(onUndo),
-  };
   return (
     <View testID="toast" role="alert" style={[styles.toast, isError && styles.error, style]}>
       <View style={styles.row}>
-        {' '}
         <View style={[layout.row, layout.fill, layout.pointerEventsNone, styles.message]}>
           {isError && <TriangleAlertIcon size={sizes.smallIcon} color={colors.errorText} />}
           <AppText
@@ -50,22 +74,7 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }) {
             {message}
           </AppText>
         </View>
-        {action && (
-          <Button
-            testID="toast-action"
-            variant="link"
-            isCompact
-            label={action.label}
-            onPress={() => closeAndRun(action.onPress)}
-            style={styles.button}
-          />
-        )}
-        {undoProps &&
-          (action ? (
-            <IconButton icon={UndoIcon} color="accent" {...undoProps} />
-          ) : (
-            <Button variant="link" isCompact style={styles.button} {...undoProps} />
-          ))}
+        <ToastButtons actionLabel={action?.label} hasUndo={!!onUndo} onPress={handlePress} />
       </View>
       {!!announcement && (
         <AppText

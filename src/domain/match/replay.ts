@@ -5,19 +5,16 @@ import { sortByShirtNumber } from '../squad/player';
 import { getHalfDurationSec, getHalfStartSec } from './clock';
 import { compareEvents, type EventTime, type MatchEvent } from './events';
 import type { Lineup, Match } from './match';
-import { applyEvent, type EventOutcome } from './replayEvents';
-import { createReplayState, creditTime, type PlayerState, type ReplayState } from './replayState';
+import {
+  createCheckpoint,
+  resumeCheckpoint,
+  type Score,
+  type TimelineEntry,
+} from './replayCheckpoint';
+import { applyEvent } from './replayEvents';
+import { creditTime, type PlayerState, type ReplayState } from './replayState';
 
-export interface Score {
-  ownScore: number;
-  oppScore: number;
-}
-
-/** An event with what replay found at it, and the score after it. */
-export interface TimelineEntry extends EventOutcome, Score {
-  event: MatchEvent;
-  matchSec: number;
-}
+export type { Score, TimelineEntry };
 
 export interface MatchReplay extends Score {
   /** Clock time played, over all halves. */
@@ -57,31 +54,35 @@ function hasAttended(match: Match, player: PlayerState): boolean {
   );
 }
 
+/** Returns the number of events, which are sorted, before the first for which isBefore is false. */
+function countEvents({ events }: Match, isBefore: (event: MatchEvent) => boolean): number {
+  let lowIndex = 0;
+  let highIndex = events.length;
+  while (lowIndex < highIndex) {
+    const index = (lowIndex + highIndex) >> 1;
+    if (isBefore(events[index]!)) lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return lowIndex;
+}
+
 /** Derives the score, lineup, playing time and suspensions at nowMs from the match record. */
-export function replayMatch(match: Match, nowMs: number): MatchReplay {
-  const state = createReplayState(match);
-  const entries: TimelineEntry[] = [];
-  const halfScores = createRange(match.currentHalf).map((half) => {
-    const halfStartSec = state.matchSec;
-    for (const event of match.events) {
-      if (event.half !== half) continue;
-      state.matchSec = halfStartSec + event.clockSec;
-      const { playerId, outId, conflict, conflictPlayerId } = applyEvent(state, event);
-      const { matchSec, ownScore, oppScore } = state;
-      entries.push({
-        event,
-        playerId,
-        outId,
-        conflict,
-        conflictPlayerId,
-        matchSec,
-        ownScore,
-        oppScore,
-      });
-    }
-    state.matchSec = halfStartSec + getHalfDurationSec(match, half, nowMs);
-    return { ownScore: state.ownScore, oppScore: state.oppScore };
+export function replayMatch(
+  match: Match,
+  nowMs: number,
+  getCheckpoint = createCheckpoint,
+): MatchReplay {
+  const { currentHalf } = match;
+  const eventCounts = createRange(currentHalf).map((half) =>
+    countEvents(match, (event) => event.half <= half),
+  );
+  const { state, entries } = getCheckpoint(match, eventCounts.at(-1)!);
+  const halfScores = eventCounts.map((eventCount) => {
+    const { ownScore = 0, oppScore = 0 } = entries[eventCount - 1] ?? {};
+    return { ownScore, oppScore };
   });
+  state.matchSec =
+    getHalfStartSec(match, currentHalf) + getHalfDurationSec(match, currentHalf, nowMs);
   creditTime(state);
   const players = [...state.players.values()].filter((player) => hasAttended(match, player));
   const shareRate = getShareRate(players);
@@ -112,14 +113,17 @@ export function findPlayerState(
 /** Returns the state that a new event at time, or editedEvent moved to time, is applied to. */
 export function replayUntil(match: Match, time: EventTime, editedEvent?: MatchEvent): ReplayState {
   const position = { ...time, sequence: editedEvent?.sequence ?? match.nextSequence };
-  const halfStartsSec = createRange(time.half).map((half) => getHalfStartSec(match, half));
-  const state = createReplayState(match);
-  for (const event of match.events) {
-    if (compareEvents(event, position) >= 0) break;
-    state.matchSec = halfStartsSec[event.half - 1]! + event.clockSec;
-    if (event.id !== editedEvent?.id) applyEvent(state, event);
+  const eventCount = countEvents(match, (event) => compareEvents(event, position) < 0);
+  // An event that is being validated is already at position.
+  const isMoved = editedEvent && match.events[eventCount] !== editedEvent;
+  const editedIndex = isMoved ? match.events.findIndex(({ id }) => id === editedEvent.id) : -1;
+  const skippedIndex = editedIndex < 0 ? eventCount : Math.min(editedIndex, eventCount);
+  const { state } = resumeCheckpoint(match, skippedIndex);
+  for (const event of match.events.slice(skippedIndex + 1, eventCount)) {
+    state.matchSec = getHalfStartSec(match, event.half) + event.clockSec;
+    applyEvent(state, event);
   }
-  state.matchSec = halfStartsSec.at(-1)! + time.clockSec;
+  state.matchSec = getHalfStartSec(match, time.half) + time.clockSec;
   creditTime(state);
   return state;
 }

@@ -109,6 +109,21 @@ export function createReplayState(match: Match): ReplayState {
   };
 }
 
+export function copyReplayState(state: ReplayState): ReplayState {
+  const players = new Map<string, PlayerState>();
+  state.players.forEach((player, playerId) =>
+    players.set(playerId, { ...player, counts: { ...player.counts } }),
+  );
+  return {
+    ...state,
+    players,
+    lineup: { ...state.lineup },
+    vacatedBy: { ...state.vacatedBy },
+    redCardsSec: new Map(state.redCardsSec),
+    oppSuspensionEndsSec: [...state.oppSuspensionEndsSec],
+  };
+}
+
 /** Credits the time up to state.matchSec to every player. Suspended seconds are bench time. */
 export function creditTime(state: ReplayState): void {
   const deltaSec = state.matchSec - state.creditedSec;
