@@ -1,6 +1,6 @@
 import './nativeMocks';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as board from '@/components/live/Board';
@@ -56,6 +56,17 @@ test('a goal re-renders only the card of its scorer', async () => {
   const testIds = tappableSpy.mock.calls.map(([{ testID }]) => testID);
   expect(testIds.filter((testId) => testId?.startsWith('lineup-card'))).toEqual(['lineup-card-7']);
   expect(boardSpy).toHaveBeenCalledTimes(0);
+});
+
+test('the Event sheet renders hidden at touch-down, and the press only shows it', async () => {
+  await launchLiveMatch(createStartedMatch());
+  await fireEvent(screen.getByTestId('lineup-card-7'), 'touchStart');
+  expect(screen.getByTestId('event-goal', { includeHiddenElements: true })).not.toBeVisible();
+  resetRenderCounts();
+  await pressElements('lineup-card-7');
+
+  expect(screen.getByTestId('event-goal')).toBeVisible();
+  expect(tappableSpy).toHaveBeenCalledTimes(0);
 });
 
 test('a stopped clock re-renders nothing', async () => {

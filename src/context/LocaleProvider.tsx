@@ -1,7 +1,7 @@
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, type ReactNode, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatLocalDate } from '@/domain/time';
+import { createDateReader } from '@/domain/time';
 import { createFormatters, type Formatters } from '@/locales/formatters';
 
 import { useData, useI18n } from './appContext';
@@ -13,8 +13,8 @@ export function LocaleProvider({ children }: { children: ReactNode }) {
   const i18n = useI18n();
   const { t } = useTranslation('translation', { i18n });
   const { language } = i18n;
-  const epochMinute = useData((state) => Math.floor(state.nowMs / 60_000));
-  const today = useMemo(() => formatLocalDate(epochMinute * 60_000), [epochMinute]);
+  const [getToday] = useState(createDateReader);
+  const today = useData((state) => getToday(state.nowMs));
   const formatters = useMemo(() => createFormatters(t, language, today), [t, language, today]);
   return <LocaleContext value={formatters}>{children}</LocaleContext>;
 }

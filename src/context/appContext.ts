@@ -53,6 +53,7 @@ export function createAppContextValue(services: Services) {
     pressToast: toasts.pressToast,
     openOverlay: overlays.openOverlay,
     preloadOverlay: overlays.preloadOverlay,
+    discardPreload: overlays.discardPreload,
     closeOverlay: overlays.closeOverlay,
     ...createMatchActions(data, ticker, toasts, i18n),
     ...createSquadActions(data),

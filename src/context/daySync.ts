@@ -3,6 +3,14 @@ import { syncDayDepartures } from '@/domain/schedule/dayDepartures';
 import type { DataState, DataStore } from './dataStore';
 import { selectTeamMatches, selectUnfinishedMatches } from './selectors';
 
+function hasDeparture({ matches }: DataState, date: string): boolean {
+  return [...matches.values()].some(
+    (match) =>
+      match.date === date &&
+      match.events.concat(match.breakEvents ?? []).some(({ type }) => type === 'playerDeparture'),
+  );
+}
+
 /** Applies syncDayDepartures to the prepared matches. Returns the function that stops it. */
 export function startDaySync(data: DataStore): () => void {
   let syncedMatches: DataState['matches'] | undefined;
@@ -11,8 +19,15 @@ export function startDaySync(data: DataStore): () => void {
     // Until the history is loaded, the match that holds a departure may be missing.
     if (state.matches === syncedMatches || !state.isHistoryLoaded) return;
     syncedMatches = state.matches;
-    for (const { id, teamId, state: matchState } of selectUnfinishedMatches(state)) {
-      if (matchState !== 'setup') continue;
+    const preparedMatches = selectUnfinishedMatches(state).filter(
+      (match) => match.state === 'setup',
+    );
+    // selectTeamMatches sorts the whole history, which a day without departures does not need.
+    const departureDates = [...new Set(preparedMatches.map((match) => match.date))].filter((date) =>
+      hasDeparture(state, date),
+    );
+    for (const { id, teamId, date, dayDepartures } of preparedMatches) {
+      if (!dayDepartures && !departureDates.includes(date)) continue;
       const teamMatches = selectTeamMatches(state, teamId);
       data.transformMatches([id], (match) => syncDayDepartures(match, teamMatches, state.nowMs));
     }

@@ -35,6 +35,7 @@ export function createOverlayStore() {
   return {
     ...store,
     preloadedOverlay,
+    discardPreload,
     /** Renders element hidden, so that an openOverlay with the same props only has to show it. */
     preloadOverlay(element: ReactElement): void {
       discardPreload();

@@ -6,7 +6,7 @@ import { resyncClock } from '@/domain/match/clockCommands';
 import type { Match } from '@/domain/match/match';
 import { getCachedReplay } from '@/domain/match/replayCache';
 import { syncMatchDate } from '@/domain/match/setup';
-import { formatLocalDate } from '@/domain/time';
+import { createDateReader } from '@/domain/time';
 
 import type { DataStore } from './dataStore';
 import { selectUnfinishedMatches } from './selectors';
@@ -31,14 +31,7 @@ export function createTicker(
     replay: getCachedReplay(match, nowMs),
   });
 
-  let today = { epochMinute: NaN, date: '' };
-
-  /** Formats the date once a minute; every time zone's midnight falls on a whole minute. */
-  function getToday(nowMs: number): string {
-    const epochMinute = Math.floor(nowMs / 60_000);
-    if (today.epochMinute !== epochMinute) today = { epochMinute, date: formatLocalDate(nowMs) };
-    return today.date;
-  }
+  const getToday = createDateReader();
 
   function syncTime(): number {
     const previousMs = data.getState().nowMs;

@@ -19,7 +19,7 @@ import { getMatchTitle } from '@/locales/matchLabels';
 export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { openOverlay } = useActions();
+  const { openOverlay, preloadOverlay } = useActions();
   const [size, handleLayout] = useLayoutSize();
   const opponent = useMatchValue(matchId, (match) => match.opponent);
   const nextRouteName = useMatchValue(matchId, ({ state, shootout }) =>
@@ -42,6 +42,7 @@ export function LiveMatchScreen({ route, navigation }: ScreenProps<'LiveMatch'>)
           <UndoButton matchId={matchId} />
           <MatchHeaderActions
             matchId={matchId}
+            onMenuTouchStart={() => preloadOverlay(<LiveMenu matchId={matchId} />)}
             onOpenMenu={() => openOverlay(<LiveMenu matchId={matchId} />)}
           />
         </>

@@ -28,7 +28,7 @@ export function useDragController({
   onTouchChange,
 }: DragControllerOptions) {
   const { t } = useLocale();
-  const { reportRefusal } = useActions();
+  const { discardPreload, reportRefusal } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const drag = useSharedValue<Drag | null>(null);
   const raisedPlayerId = useSharedValue<string | null>(null);
@@ -66,8 +66,14 @@ export function useDragController({
   });
 
   const controller = useMemo<DragController>(
-    () => ({ drag, raisedPlayerId, onTouchChange: handleTouchChange, onDrop: handleDrop }),
-    [drag, raisedPlayerId, handleTouchChange, handleDrop],
+    () => ({
+      drag,
+      raisedPlayerId,
+      onTouchChange: handleTouchChange,
+      onDragStart: discardPreload,
+      onDrop: handleDrop,
+    }),
+    [drag, raisedPlayerId, handleTouchChange, discardPreload, handleDrop],
   );
 
   return {

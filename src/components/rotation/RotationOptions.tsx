@@ -10,7 +10,7 @@ import { getRemainingHalves } from '@/domain/rotation/remainingHalves';
 import { ROTATION_INTERVALS } from '@/domain/rotation/rotationSettings';
 import { formatPlayer } from '@/domain/squad/player';
 import { getRosterNames } from '@/domain/match/rosterNames';
-import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
+import { type MatchProps, useMatch, useMatchValue, useReplay } from '@/hooks/useMatch';
 import { joinParts } from '@/locales/formatters';
 import { getHalfLabel } from '@/locales/matchLabels';
 import { colors, sizes, spacing } from '@/theme';
@@ -38,11 +38,13 @@ export function IntervalField({ match }: { match: Match }) {
   const { t } = useLocale();
   const { runCommand } = useActions();
   const enableSignal = useEnableChangeSignal(match.id);
+  // match is that of the latest plan, which is made after the tap's paint.
+  const selectedInterval = useMatchValue(match.id, ({ rotation }) => rotation.interval);
   return (
     <Field label={t('rotation.interval')}>
       <View role="radiogroup" aria-label={t('rotation.interval')} style={styles.intervals}>
         {ROTATION_INTERVALS.map((interval) => {
-          const isChecked = interval === match.rotation.interval;
+          const isChecked = interval === selectedInterval;
           const minutes = typeof interval === 'number' && interval / 60;
           const label =
             typeof interval === 'number'

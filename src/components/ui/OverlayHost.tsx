@@ -1,5 +1,4 @@
 import {
-  Activity,
   createContext,
   type ReactElement,
   type ReactNode,
@@ -50,6 +49,13 @@ export function useOverlayTrigger() {
   });
 }
 
+/** True while the enclosing overlay is rendered hidden, before it opens. */
+export function useIsPreloaded(): boolean {
+  const { subscribe, getState } = useStores().preloadedOverlay;
+  const overlay = useContext(OverlayContext);
+  return useSyncExternalStore(subscribe, () => getState() === overlay);
+}
+
 interface BackdropProps {
   children: ReactNode;
   /** Handles Android's Back and VoiceOver's escape gesture, which are otherwise ignored. */
@@ -59,7 +65,9 @@ interface BackdropProps {
 }
 
 export function Backdrop({ children, onRequestClose, onPress }: BackdropProps) {
+  const isPreloaded = useIsPreloaded();
   useAndroidBack(() => {
+    if (isPreloaded) return false;
     onRequestClose?.();
     return true;
   });
@@ -90,11 +98,9 @@ function OverlayStack() {
   const current = useStoreState(overlays);
   const preloaded = useStoreState(preloadedOverlay);
   return [...listOverlays(current), ...listOverlays(preloaded)].map((overlay) => (
-    <Activity key={overlay.id} mode={overlay === preloaded ? 'hidden' : 'visible'}>
-      <OverlayContext value={overlay}>
-        <View style={overlay === current ? layout.fill : layout.hidden}>{overlay.element}</View>
-      </OverlayContext>
-    </Activity>
+    <OverlayContext key={overlay.id} value={overlay}>
+      <View style={overlay === current ? layout.fill : layout.hidden}>{overlay.element}</View>
+    </OverlayContext>
   ));
 }
 

@@ -13,7 +13,7 @@ import { Confirmation } from './Confirmation';
 import { FormScrollView } from './FormScrollView';
 import { XIcon } from './icons';
 import { layout } from './layout';
-import { Backdrop } from './OverlayHost';
+import { Backdrop, useIsPreloaded } from './OverlayHost';
 
 export interface SheetProps {
   title: string;
@@ -25,6 +25,15 @@ export interface SheetProps {
   /** Closing asks first, and a tap outside the sheet only closes the keyboard. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
+}
+
+/** A component of its own, so that showing a preloaded sheet does not re-render the sheet. */
+function Announcement({ text }: { text: string }) {
+  const isPreloaded = useIsPreloaded();
+  useEffect(() => {
+    if (!isPreloaded) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, isPreloaded]);
+  return null;
 }
 
 export function Sheet({
@@ -42,7 +51,6 @@ export function Sheet({
   const [isCompact, handleLayout] = useIsCompactHeight();
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const heading = isCloseRequested ? t('controls.discardTitle') : title;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(heading), [heading]);
 
   function requestClose(): void {
     if (!hasUnsavedInput) return closeOverlay();
@@ -106,6 +114,7 @@ export function Sheet({
           )}
         </View>
       </View>
+      <Announcement text={heading} />
     </Backdrop>
   );
 }

@@ -29,7 +29,6 @@ function ToastButtons({ actionLabel, hasUndo, onPress }: ToastButtonsProps) {
   return (
     <>
       <Button
-        key="action"
         testID="toast-action"
         variant="link"
         isCompact

@@ -16,6 +16,7 @@ import type { Command } from './commands';
 import { COUNTED_EVENT_TYPES, EVENT_TYPES, type EventType } from './events';
 import { type Match, MATCH_STATES, matchSchema } from './match';
 import { findPlayerState, replayMatch } from './replay';
+import { getCachedReplay } from './replayCache';
 import { hasClockCommand } from './undo';
 
 const RUN_COUNT = 30;
@@ -58,6 +59,15 @@ describe('after every random command, undo and redo, under any device time', () 
       const reloadedMatch = matchSchema.parse(JSON.parse(JSON.stringify(match)));
       expectEqual(reloadedMatch, match);
       expectEqual(replayMatch(reloadedMatch, nowMs), replayMatch(match, nowMs));
+    });
+  });
+
+  it('a replay resumed from a checkpoint equals a full one, and later replays leave it unchanged', () => {
+    assertScenarios(({ transitions }) => {
+      expectEqual(
+        transitions.map(({ after, nowMs }) => getCachedReplay(after.match, nowMs)),
+        transitions.map(({ after, nowMs }) => replayMatch(after.match, nowMs)),
+      );
     });
   });
 
