@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 
-const LAYERS = ['domain', 'services', 'context', 'hooks', 'components', 'screens'];
+const LAYERS = ['domain', 'services', 'context', 'hooks', 'components', 'screens', 'navigation'];
 
 const PACKAGE_ROOT_IMPORTS = ['lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
   name,

@@ -36,7 +36,7 @@ const WEIGHTS: [testIdPattern: RegExp, weight: number][] = [
   [/^delete-match$/, 0],
   [/^(reopen-match|match-row|save-match|fill-slots|select-all-players|end-shootout)$/, 20],
   [
-    /^(sort-|summary-row|export-csv|open-share|share-|send-match|next-match|tab-(?!matches)|restore-backup)/,
+    /^(sort-|summary-row|export-csv|open-share|share-|send-match|next-match|tab-(?!matches)|restore-backup|open-file)/,
     0.05,
   ],
   [/^(end-half|end-match|edit-match|event-red|close-sheet|open-timeline|lineup-card)/, 0.4],

@@ -1,12 +1,11 @@
 import dayjs from 'dayjs';
-import duration from 'dayjs/plugin/duration';
 
-dayjs.extend(duration);
+const padNumber = (value: number) => String(value).padStart(2, '0');
 
 /** 468 gives "7:48". Minutes do not roll over into hours. */
 export function formatDuration(totalSec: number): string {
-  const roundedSec = Math.round(totalSec);
-  return `${Math.floor(roundedSec / 60)}:${String(roundedSec % 60).padStart(2, '0')}`;
+  const wholeSec = Math.round(totalSec);
+  return `${Math.floor(wholeSec / 60)}:${padNumber(wholeSec % 60)}`;
 }
 
 /** 468 gives "07:48". */
@@ -16,30 +15,17 @@ export function formatClock(totalSec: number): string {
 
 /** 13260 gives "3:41". */
 export function formatHoursAndMinutes(totalSec: number): string {
-  const value = dayjs.duration(totalSec, 'seconds');
-  return `${Math.floor(value.asHours())}:${value.format('mm')}`;
+  return formatDuration(Math.floor(totalSec / 60));
 }
 
 /** 468 gives "00:07:48". */
 export function formatTimestamp(totalSec: number): string {
-  const seconds = dayjs.duration(totalSec, 'seconds').format('ss');
-  return `${formatHoursAndMinutes(totalSec)}:${seconds}`.padStart(8, '0');
+  return `${formatHoursAndMinutes(totalSec)}:${padNumber(totalSec % 60)}`.padStart(8, '0');
 }
 
 /** Returns the YYYY-MM-DD date of epochMs in the device's time zone. */
 export function formatLocalDate(epochMs: number): string {
   return dayjs(epochMs).format('YYYY-MM-DD');
-}
-
-/** Returns formatLocalDate, memoised for a minute; every time zone's midnight is a whole minute. */
-export function createDateReader(): (epochMs: number) => string {
-  let cached = { epochMinute: NaN, date: '' };
-  return (epochMs) => {
-    const epochMinute = Math.floor(epochMs / 60_000);
-    if (cached.epochMinute !== epochMinute)
-      cached = { epochMinute, date: formatLocalDate(epochMs) };
-    return cached.date;
-  };
 }
 
 /** Returns the latest 1 August on or before date; handball seasons begin after the summer. */

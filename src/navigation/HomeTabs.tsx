@@ -24,8 +24,38 @@ const TABS = [
   { name: 'Settings', key: 'settings', Icon: SettingsIcon, getComponent: () => SettingsScreen },
 ] as const;
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+function Tab({ tab: { name, key, Icon }, isSelected, navigation }: TabProps) {
   const { t } = useLocale();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Tappable
+      testID={`tab-${key}`}
+      // iOS has no trait for "tab", and would announce plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={isSelected}
+      label={t(`tabs.${key}`)}
+      onPress={() => navigation.navigate(name)}
+      style={[layout.centered, styles.tab]}
+    >
+      <Icon size={22} color={colors[color]} />
+      <AppText
+        variant={isSelected ? 'smallLabel' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+      >
+        {t(`tabs.${key}`)}
+      </AppText>
+    </Tappable>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       style={[
@@ -34,32 +64,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       ]}
     >
       <View role="tablist" style={[layout.page, styles.tabs]}>
-        {TABS.map(({ name, key, Icon }, tabIndex) => {
-          const isSelected = state.index === tabIndex;
-          const color = isSelected ? 'accent' : 'textSecondary';
-          return (
-            <Tappable
-              key={key}
-              testID={`tab-${key}`}
-              // iOS has no trait for "tab", and would announce plain text.
-              role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              aria-selected={isSelected}
-              label={t(`tabs.${key}`)}
-              onPress={() => navigation.navigate(name)}
-              style={[layout.centered, styles.tab]}
-            >
-              <Icon size={22} color={colors[color]} />
-              <AppText
-                variant={isSelected ? 'smallLabel' : 'caption'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={fontScaleLimits.fixed}
-              >
-                {t(`tabs.${key}`)}
-              </AppText>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab, tabIndex) => (
+          <Tab
+            key={tab.key}
+            tab={tab}
+            isSelected={state.index === tabIndex}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PlayerIdentity } from '@/domain/squad/player';
 import { joinParts } from '@/locales/formatters';
-import { sizes, spacing } from '@/theme';
+import { fontScaleLimits, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
@@ -46,7 +46,12 @@ export function PlayerPicker({ title, options, hasShortNames }: PlayerPickerProp
             onPress={() => closeAndRun(onSelect)}
             style={[layout.box, styles.option, hasShortNames && styles.narrowOption]}
           >
-            <AppText variant="panelTitle" numberOfLines={2} style={layout.centeredText}>
+            <AppText
+              variant="panelTitle"
+              numberOfLines={2}
+              maxFontSizeMultiplier={fontScaleLimits.fixed}
+              style={layout.centeredText}
+            >
               {label}
             </AppText>
             {!!caption && (

@@ -79,7 +79,13 @@ export function ChangeEditor({ match, change }: { match: Match; change: Change }
         onPress={() => openPicker(pair, role)}
         style={[layout.box, layout.centered, styles.player]}
       >
-        <AppText variant="label" color={color} numberOfLines={1} style={layout.shrink}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={layout.shrink}
+        >
           {names.get(playerId)}
         </AppText>
         <ChevronDownIcon size={sizes.smallIcon} color={colors[color]} />

@@ -162,7 +162,7 @@ function ExclusionSheet({ matchId }: MatchProps) {
               style={[layout.row, styles.exclusion]}
             >
               <Icon size={sizes.icon} color={isChecked ? colors.accent : colors.textSecondary} />
-              <AppText variant="label" numberOfLines={1} style={layout.fill}>
+              <AppText variant="label" style={layout.fill}>
                 {label}
               </AppText>
             </Choice>
