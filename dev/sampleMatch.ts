@@ -104,8 +104,8 @@ export function playSampleMatch(preparedMatch: Match, options: PlayOptions): Mat
 
   function levelScore(): void {
     const { ownScore, oppScore } = replayMatch(match, timeMs);
-    for (const _ of createRange(Math.abs(ownScore - oppScore)))
-      logEvent(ownScore < oppScore ? 'goal' : 'oppGoal');
+    const type = ownScore < oppScore ? 'goal' : 'oppGoal';
+    createRange(Math.abs(ownScore - oppScore)).forEach(() => logEvent(type));
   }
 
   function settleDraw(): void {

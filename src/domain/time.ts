@@ -32,3 +32,14 @@ export function formatLocalDate(epochMs: number): string {
 export function getSeasonStartDate(date: string): string {
   return `${dayjs(date).subtract(7, 'month').year()}-08-01`;
 }
+
+/** Returns formatLocalDate, memoised for a minute; every time zone's midnight is a whole minute. */
+export function createDateReader(): (epochMs: number) => string {
+  let cached = { epochMinute: NaN, date: '' };
+  return (epochMs) => {
+    const epochMinute = Math.floor(epochMs / 60_000);
+    if (cached.epochMinute !== epochMinute)
+      cached = { epochMinute, date: formatLocalDate(epochMs) };
+    return cached.date;
+  };
+}
