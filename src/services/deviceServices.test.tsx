@@ -14,8 +14,14 @@ const { shareFile, shareText, sharePicture, pickFile, DatePicker } = deviceServi
 beforeEach(() => jest.clearAllMocks());
 
 function expectSharedFile(file: File, mimeType: string): void {
-  if (Platform.OS === 'ios') expect(Share.share).toHaveBeenLastCalledWith({ url: file.uri });
-  else expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType });
+  if (Platform.OS === 'ios') {
+    expect(Share.share).toHaveBeenLastCalledWith(
+      { url: file.uri },
+      { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] },
+    );
+  } else {
+    expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType });
+  }
 }
 
 test.each([

@@ -18,10 +18,13 @@ import type {
   ShareResult,
 } from './services';
 
+// Save Image needs NSPhotoLibraryAddUsageDescription, and can terminate an app that lacks that key.
+const SHARE_OPTIONS = { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] };
+
 async function openShareSheet(
   content: { url: string } | { message: string },
 ): Promise<ShareResult> {
-  const { action } = await Share.share(content);
+  const { action } = await Share.share(content, SHARE_OPTIONS);
   if (Platform.OS === 'android') return 'unknown';
   return action === Share.dismissedAction ? 'cancelled' : 'shared';
 }
