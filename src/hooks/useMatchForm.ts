@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -26,6 +25,7 @@ import { createMatch, type MatchSetup } from '@/domain/match/setup';
 import { formatLocalDate } from '@/domain/time';
 import { createId } from '@/services/createId';
 
+import { createLazyResolver } from './createLazyResolver';
 import { useDescribeError } from './useDescribeError';
 
 type Params = StackParams['MatchSetup'];
@@ -63,8 +63,9 @@ export function useMatchForm(params: Params) {
   });
   const isStarted = !!editedMatch && editedMatch.state !== 'setup';
   const isDateAutomatic = editedMatch?.isDateAutomatic ?? true;
+  const describeError = useDescribeError();
   const form = useForm({
-    resolver: zodResolver(createMatchFormSchema(isStarted, useDescribeError())),
+    resolver: createLazyResolver(() => createMatchFormSchema(isStarted, describeError)),
     defaultValues,
   });
   const { control, subscribe, getValues, setValue } = form;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,6 +13,7 @@ import { createEventFormSchema, getEventValues } from '@/domain/forms/eventForm'
 import type { Command } from '@/domain/match/commands';
 import { getLastPlayedTime } from '@/domain/match/eventCommands';
 import { getUnselectedPlayers } from '@/domain/match/proposals';
+import { createLazyResolver } from '@/hooks/createLazyResolver';
 import { useFocusGuard } from '@/hooks/guards';
 import { useMatch, useReplay } from '@/hooks/useMatch';
 import { useSquad } from '@/hooks/useTeam';
@@ -34,8 +34,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       event,
     ),
   );
+  const formContext = useEventFormContext(match);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createEventFormSchema(useEventFormContext(match), event, absentPlayers)),
+    resolver: createLazyResolver(() => createEventFormSchema(formContext, event, absentPlayers)),
     defaultValues,
   });
   const leaveScreen = useDiscardPrompt(formState.isDirty);

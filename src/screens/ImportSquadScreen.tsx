@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ColumnsPanel } from '@/components/paste/ColumnsPanel';
@@ -15,14 +15,32 @@ import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ScreenProps } from '@/context/routes';
 import { isUndecided } from '@/domain/squadList/columns';
-import type { SquadListDraft } from '@/domain/squadList/draft';
+import type { ColumnSelection, RowEdit, SquadListDraft } from '@/domain/squadList/draft';
 import { MAX_LINE_COUNT, parseSquadList } from '@/domain/squadList/parseSquadList';
-import { reviewSquadList } from '@/domain/squadList/reviewSquadList';
+import { type ReviewedRow, reviewSquadList } from '@/domain/squadList/reviewSquadList';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useSquad } from '@/hooks/useTeam';
 import { joinParts } from '@/locales/formatters';
 import { spacing } from '@/theme';
 
 const EMPTY_DRAFT: SquadListDraft = { text: '', selections: {}, edits: {} };
+
+interface PreviewListProps {
+  rows: ReviewedRow[];
+  header: ReactElement;
+  onEdit(rowKey: string, changes: RowEdit): void;
+}
+
+function PreviewList({ rows, header, onEdit }: PreviewListProps) {
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => row.key}
+      renderItem={({ item }) => <ImportRow row={item} onEdit={onEdit} />}
+      ListHeaderComponent={header}
+    />
+  );
+}
 
 export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
   const { t } = useLocale();
@@ -69,6 +87,13 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
     saveDraft({ ...draft, [kind]: { ...draft[kind], [key]: { ...draft[kind][key], ...changes } } });
   }
 
+  const editRow = useStableCallback((key: string, changes: RowEdit) =>
+    saveCorrection('edits', key, changes),
+  );
+  const selectColumns = useStableCallback((key: string, changes: ColumnSelection) =>
+    saveCorrection('selections', key, changes),
+  );
+
   function importPlayers(): void {
     if (!navigation.isFocused()) return;
     const { undo } = applySquadChanges({ additions, updates });
@@ -100,11 +125,7 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
         <FormError message={t(`paste.${parsed.error}`, { limit: MAX_LINE_COUNT })} />
       )}
       {parsed.tables.map((table) => (
-        <ColumnsPanel
-          key={table.key}
-          table={table}
-          onSelect={(changes) => saveCorrection('selections', table.key, changes)}
-        />
+        <ColumnsPanel key={table.key} table={table} onSelect={selectColumns} />
       ))}
       {rows.length > 0 ? (
         <PanelHeader title={t('paste.preview')} caption={summary} />
@@ -130,14 +151,7 @@ export function ImportSquadScreen({ navigation }: ScreenProps<'ImportSquad'>) {
         </>
       }
     >
-      <List
-        data={rows}
-        keyExtractor={(row) => row.key}
-        renderItem={({ item: row }) => (
-          <ImportRow row={row} onEdit={(changes) => saveCorrection('edits', row.key, changes)} />
-        )}
-        ListHeaderComponent={listHeader}
-      />
+      <PreviewList rows={rows} header={listHeader} onEdit={editRow} />
     </Screen>
   );
 }

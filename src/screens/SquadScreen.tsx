@@ -25,7 +25,7 @@ import { getRecordKind } from '@/services/storage/records';
 import { sizes } from '@/theme';
 
 /** A lower bound for the height of everything but the rows. */
-const SURROUNDING_HEIGHT = 230;
+const SURROUNDING_HEIGHT = 245;
 
 function PlayerRow({ player, isDuplicate }: { player: Player; isDuplicate: boolean }) {
   const { t } = useLocale();
@@ -60,7 +60,7 @@ export function SquadScreen() {
   const teamId = useTeam().id;
   const squad = useSquad();
   const players = getActivePlayers(squad);
-  const mountedPlayers = useMountedRows(players, SURROUNDING_HEIGHT, sizes.row);
+  const mountedPlayers = useMountedRows(players, SURROUNDING_HEIGHT, sizes.row + sizes.border);
   const duplicateNumbers = getDuplicateShirtNumbers(players);
   const isUnreadable = useData((state) =>
     state.unreadableRecords.some(({ key }) => getRecordKind(key) === 'players'),

@@ -50,14 +50,26 @@ export function PlayingTimeRow({
   const details = caption
     ? joinParts(caption, goalkeeperText && t('match.goalkeeperShort'))
     : goalkeeperText;
+  const titleText = (
+    <AppText
+      variant={onPress ? 'body' : 'caption'}
+      color="textPrimary"
+      numberOfLines={2}
+      style={!details && styles.title}
+    >
+      {title}
+    </AppText>
+  );
   const content = (
     <>
-      <View style={styles.title}>
-        <AppText variant={onPress ? 'body' : 'caption'} color="textPrimary" numberOfLines={2}>
-          {title}
-        </AppText>
-        {details && <AppText variant="caption">{details}</AppText>}
-      </View>
+      {details ? (
+        <View style={styles.title}>
+          {titleText}
+          <AppText variant="caption">{details}</AppText>
+        </View>
+      ) : (
+        titleText
+      )}
       <Bar
         ratio={getRatio(courtSec, scaleSec)}
         goalkeeperRatio={getRatio(goalkeeperSec, scaleSec)}

@@ -23,10 +23,10 @@ const FIELDS = [
 
 interface ColumnsPanelProps {
   table: Table;
-  onSelect(changes: ColumnSelection): void;
+  onSelect(tableKey: string, changes: ColumnSelection): void;
 }
 
-export function ColumnsPanel({ table: { columns, selection }, onSelect }: ColumnsPanelProps) {
+export function ColumnsPanel({ table: { key, columns, selection }, onSelect }: ColumnsPanelProps) {
   const { t } = useLocale();
   const createOption = (value: number, title: string, sample = '') => ({
     value,
@@ -65,7 +65,7 @@ export function ColumnsPanel({ table: { columns, selection }, onSelect }: Column
                 label={t(labelKey)}
                 value={value}
                 options={options}
-                onChange={(index) => index !== UNDECIDED_INDEX && onSelect({ [field]: index })}
+                onChange={(index) => index !== UNDECIDED_INDEX && onSelect(key, { [field]: index })}
                 renderValue={() => (
                   <View style={[fieldStyles.input, layout.row, isUndecided && styles.undecided]}>
                     <View style={styles.value}>

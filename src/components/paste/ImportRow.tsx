@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { isDeepEqual } from '@/domain/equality';
 import type { RowEdit } from '@/domain/squadList/draft';
 import { isImported, type ReviewedRow } from '@/domain/squadList/reviewSquadList';
 import { joinParts } from '@/locales/formatters';
@@ -15,11 +17,13 @@ import { describeRow, getSuggestion } from './rowLabels';
 
 interface ImportRowProps {
   row: ReviewedRow;
-  onEdit(changes: RowEdit): void;
+  onEdit(rowKey: string, changes: RowEdit): void;
 }
 
-export function ImportRow({ row, onEdit }: ImportRowProps) {
+// Compared by value, because each edit makes reviewSquadList return new objects for all rows.
+export const ImportRow = memo(function ImportRow({ row, onEdit }: ImportRowProps) {
   const { t } = useLocale();
+  const editRow = (changes: RowEdit) => onEdit(row.key, changes);
   const { edit, error, lineNumber } = row;
   const line = t('paste.line', { number: lineNumber });
   const isChecked = isImported(row);
@@ -48,7 +52,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
         color={isChecked ? 'accent' : 'textSecondary'}
         label={joinParts(line, t('paste.include'))}
         onPress={() =>
-          onEdit({ isIncluded: !isChecked, isNamesake: !isChecked && row.action !== 'excluded' })
+          editRow({ isIncluded: !isChecked, isNamesake: !isChecked && row.action !== 'excluded' })
         }
       />
       {isVerbatim ? (
@@ -66,7 +70,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
               value={edit.numberText ?? row.numberText}
               placeholder={row.numberText}
               isInvalid={!!error && !isNameError}
-              onChangeText={(numberText) => onEdit({ numberText })}
+              onChangeText={(numberText) => editRow({ numberText })}
               style={[styles.input, styles.numberInput]}
             />
             <Input
@@ -74,7 +78,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
               autoCapitalize="words"
               value={edit.name ?? row.name}
               isInvalid={isNameError}
-              onChangeText={(name) => onEdit({ name })}
+              onChangeText={(name) => editRow({ name })}
               style={[styles.input, layout.fill]}
             />
           </View>
@@ -93,7 +97,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
                   isCompact
                   ignoresDoubleTap
                   label={suggestion.label}
-                  onPress={() => onEdit(suggestion.edit)}
+                  onPress={() => editRow(suggestion.edit)}
                   style={styles.suggestion}
                 />
               )}
@@ -103,7 +107,7 @@ export function ImportRow({ row, onEdit }: ImportRowProps) {
       )}
     </View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   row: {

@@ -39,6 +39,12 @@ interface SquadChecklistProps {
   onReuseLastSquad?(): void;
 }
 
+function useSquadPlayers(teamId: string) {
+  const squad = useSquad(teamId);
+  const squadPlayers = getActivePlayers(squad).map(toMatchPlayer);
+  return { squadPlayers, shortNames: getShortNames(squadPlayers) };
+}
+
 export function SquadChecklist({
   teamId,
   slotCount,
@@ -49,12 +55,11 @@ export function SquadChecklist({
   const { t } = useLocale();
   const { openOverlay } = useActions();
   const navigation = useAppNavigation();
+  const { squadPlayers, shortNames } = useSquadPlayers(teamId);
   // A selected player's entry may carry a number for this match only.
-  const players = getActivePlayers(useSquad(teamId)).map(
-    (player) =>
-      selectedPlayers.find(({ playerId }) => playerId === player.id) ?? toMatchPlayer(player),
+  const players = squadPlayers.map(
+    (player) => selectedPlayers.find(({ playerId }) => playerId === player.playerId) ?? player,
   );
-  const shortNames = getShortNames(players);
   const formatShortPlayer = ({ playerId, shirtNumber }: MatchPlayer) =>
     formatPlayer({ shirtNumber, name: shortNames.get(playerId)! });
   const getOtherPlayers = (player: MatchPlayer) =>

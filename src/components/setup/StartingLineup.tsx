@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActions } from '@/context/appContext';
@@ -135,6 +136,7 @@ export function StartingLineup({
 }: StartingLineupProps & { onFillSlots(): void }) {
   const { t } = useLocale();
   const [size, handleLayout] = useLayoutSize();
+  const width = useDeferredValue(size?.width);
   return (
     <Panel
       title={t('setup.startingLineup')}
@@ -149,7 +151,7 @@ export function StartingLineup({
       }
     >
       <View testID="setup-court" onLayout={handleLayout} style={styles.court}>
-        {size && <LineupCourt width={size.width} {...props} />}
+        {!!width && <LineupCourt width={width} {...props} />}
       </View>
     </Panel>
   );

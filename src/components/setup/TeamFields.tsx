@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import type { MatchFormValues, TeamValues } from '@/domain/forms/matchForm';
@@ -25,7 +26,10 @@ export function TeamFields({
   onFillSlots,
   onReuseLastSquad,
 }: TeamFieldsProps) {
-  const [players, lineup] = useWatch({ control, name: ['players', 'startingLineup'] });
+  const players = useWatch({ control, name: 'players' });
+  const lineup = useWatch({ control, name: 'startingLineup' });
+  // A tick is painted before the court's names follow.
+  const courtPlayers = useDeferredValue(players);
   return (
     <>
       <SquadChecklist
@@ -42,7 +46,7 @@ export function TeamFields({
         />
         <StartingLineup
           formation={formation}
-          players={players}
+          players={courtPlayers}
           lineup={lineup}
           onChange={(startingLineup) => onChange({ startingLineup })}
           onFillSlots={onFillSlots}

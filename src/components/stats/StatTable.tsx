@@ -25,7 +25,7 @@ import { BodyRow, HeaderRow, type Sort } from './TableRows';
 
 const DEFAULT_SORT: Sort = { key: 'number', direction: 'ascending' };
 /** Lower bounds for what surrounds the rows in Stats, and for the average width of a column. */
-const SURROUNDING_HEIGHT = 260;
+const SURROUNDING_HEIGHT = 268;
 const COLUMN_WIDTH = 58;
 
 function getSortValue(key: Sort['key'], stats: PlayerStats) {
@@ -91,6 +91,7 @@ export function StatTable({ rows, columnKeys, rowTestId, isScrollable }: StatTab
             stats={stats}
             texts={texts}
             cellCount={rowIndex < completeRowCount ? texts.length : initialCellCount}
+            initialCellCount={initialCellCount}
             tableLayout={tableLayout}
             pinnedStyle={pinnedStyle}
           />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 
@@ -89,11 +90,33 @@ export function HeaderRow({
   );
 }
 
-interface BodyRowProps extends RowProps {
-  testID: string;
-  stats: PlayerStats;
+interface CellsProps {
+  tableLayout: TableLayout;
   /** One text per column. */
   texts: string[];
+  startIndex: number;
+  endIndex: number;
+}
+
+function Cells({ tableLayout, texts, startIndex, endIndex }: CellsProps) {
+  return tableLayout.columns.slice(startIndex, endIndex).map(({ key, width }, index) => (
+    // Text in place of AppText halves the number of components in a table.
+    <Text
+      key={key}
+      testID={`cell-${key}`}
+      maxFontSizeMultiplier={fontScaleLimits.flowing}
+      style={[styles.valueCell, styles.value, { width }]}
+    >
+      {texts[startIndex + index]}
+    </Text>
+  ));
+}
+
+interface BodyRowProps extends RowProps, Pick<CellsProps, 'texts'> {
+  testID: string;
+  stats: PlayerStats;
+  /** The number of columns within the window before it is scrolled. These are updated first. */
+  initialCellCount: number;
 }
 
 export function BodyRow({
@@ -103,10 +126,24 @@ export function BodyRow({
   stats,
   texts,
   cellCount,
+  initialCellCount,
 }: BodyRowProps) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { columns, nameWidth } = tableLayout;
+  const trailingCells = useDeferredValue(
+    <>
+      {cellCount > initialCellCount && (
+        <Cells
+          tableLayout={tableLayout}
+          texts={texts}
+          startIndex={initialCellCount}
+          endIndex={cellCount}
+        />
+      )}
+      {renderSpacer(tableLayout, cellCount)}
+    </>,
+  );
   return (
     <Tappable
       testID={testID}
@@ -134,18 +171,8 @@ export function BodyRow({
           {stats.isFormer && <AppText variant="caption">{t('stats.formerPlayer')}</AppText>}
         </View>
       </Animated.View>
-      {columns.slice(0, cellCount).map(({ key, width }, columnIndex) => (
-        // Text in place of AppText halves the number of components in a table.
-        <Text
-          key={key}
-          testID={`cell-${key}`}
-          maxFontSizeMultiplier={fontScaleLimits.flowing}
-          style={[styles.valueCell, styles.value, { width }]}
-        >
-          {texts[columnIndex]}
-        </Text>
-      ))}
-      {renderSpacer(tableLayout, cellCount)}
+      <Cells tableLayout={tableLayout} texts={texts} startIndex={0} endIndex={initialCellCount} />
+      {trailingCells}
     </Tappable>
   );
 }

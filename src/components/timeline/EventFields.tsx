@@ -65,7 +65,9 @@ export function EventFields({ control, match, entry, absentPlayers }: EventField
   const clockSec = parseTimeText(time.props.value) ?? 0;
   const courtProps = {
     match,
-    lineup: getLineupAt(match, { half: half.props.value, clockSec }, entry?.event),
+    lineup: isLineupType(eventType)
+      ? getLineupAt(match, { half: half.props.value, clockSec }, entry?.event)
+      : {},
     playerIds: sortByShirtNumber(match.roster).map(({ playerId }) => playerId),
   };
   const arrivingPlayers = absentPlayers.filter(

@@ -66,11 +66,13 @@ function RowFrame({
       style={[layout.box, layout.attached, styles.row, style]}
       {...props}
     >
-      <View style={[layout.centered, styles.time]}>
-        <AppText variant="smallLabel" maxFontSizeMultiplier={fontScaleLimits.fixed}>
-          {time}
-        </AppText>
-      </View>
+      <AppText
+        variant="smallLabel"
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
+        style={styles.time}
+      >
+        {time}
+      </AppText>
       <View style={[layout.centered, styles.icon]}>
         <EventIcon type={event.type} size={18} suspensionSec={match.suspensionSec} />
       </View>
@@ -201,12 +203,13 @@ const styles = StyleSheet.create({
   groupAction: { borderLeftWidth: 0 },
   nested: { backgroundColor: colors.background },
   caption: { flexDirection: 'row', flexWrap: 'wrap' },
-  time: {
-    width: 58,
+  time: { width: 57, marginRight: -spacing.tiny, textAlign: 'center' },
+  icon: {
+    width: 37,
     alignSelf: 'stretch',
-    borderRightWidth: sizes.border,
+    paddingLeft: spacing.tiny,
+    borderLeftWidth: sizes.border,
     borderColor: colors.border,
   },
-  icon: { width: 32 },
   texts: { flex: 1, paddingVertical: spacing.small },
 });

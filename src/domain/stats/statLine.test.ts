@@ -1,4 +1,4 @@
-import { createEventCounts } from '../match/events';
+import { COUNTED_EVENT_TYPES, createEventCounts } from '../match/events';
 import {
   countGoals,
   getCourtShare,
@@ -7,6 +7,11 @@ import {
   getShootingRatio,
   sumStatLines,
 } from './statLine';
+
+test.each(COUNTED_EVENT_TYPES)('sumStatLines adds up %s', (type) => {
+  const line = { ...sumStatLines([]), counts: { ...createEventCounts(), [type]: 2 } };
+  expect(sumStatLines([line, line]).counts).toEqual({ ...createEventCounts(), [type]: 4 });
+});
 
 test.each([
   [{ goal: 3, miss: 1, sevenGoal: 1, sevenMiss: 1 }, 4, 2 / 3, 0.5],

@@ -1,4 +1,4 @@
-import { COUNTED_EVENT_TYPES, createEventCounts, type EventCounts } from '../match/events';
+import { createEventCounts, type EventCounts } from '../match/events';
 import { DEFICIT_MARK_SEC, type FairTime, getDeficitSec } from '../rotation/fairShare';
 
 /** A player's figures for one match or the sum over several. */
@@ -45,18 +45,22 @@ export function getMarkedDeficitSec(time: Pick<FairTime, 'courtSec' | 'fairShare
   return deficitSec >= DEFICIT_MARK_SEC ? deficitSec : 0;
 }
 
+/** Names each count, because a loop over the types takes several times as long without a JIT. */
 export function sumStatLines(lines: readonly StatLine[]): StatLine {
-  const total = { courtSec: 0, benchSec: 0, goalkeeperSec: 0, counts: createEventCounts() };
-  for (const line of lines) {
-    total.courtSec += line.courtSec;
-    total.benchSec += line.benchSec;
-    total.goalkeeperSec += line.goalkeeperSec;
-  }
-  // Without a JIT, one indexed pass per type takes half the time of a loop nested in the above.
-  for (const type of COUNTED_EVENT_TYPES) {
-    let count = 0;
-    for (let index = 0; index < lines.length; index += 1) count += lines[index]!.counts[type];
-    total.counts[type] = count;
+  const totalCounts = createEventCounts();
+  const total = { courtSec: 0, benchSec: 0, goalkeeperSec: 0, counts: totalCounts };
+  for (const { courtSec, benchSec, goalkeeperSec, counts } of lines) {
+    total.courtSec += courtSec;
+    total.benchSec += benchSec;
+    total.goalkeeperSec += goalkeeperSec;
+    totalCounts.goal += counts.goal;
+    totalCounts.sevenGoal += counts.sevenGoal;
+    totalCounts.sevenMiss += counts.sevenMiss;
+    totalCounts.miss += counts.miss;
+    totalCounts.save += counts.save;
+    totalCounts.twoMin += counts.twoMin;
+    totalCounts.yellow += counts.yellow;
+    totalCounts.red += counts.red;
   }
   return total;
 }
