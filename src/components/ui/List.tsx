@@ -1,8 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-
-import { useIncrementalCount } from '@/hooks/useIncrementalCount';
 
 import { layout } from './layout';
 
@@ -29,19 +27,35 @@ const STEP_ROW_COUNT = 2;
 /** Enough steps of STEP_ROW_COUNT to fill a phone's window and DRAW_DISTANCE. */
 const OFFSCREEN_STEP_COUNT = 12;
 
+/**
+ * Counts from 0 to totalCount, once per frame. It uses no transition, because FlashList changes its
+ * state while rendering and does not restore it when React discards that render.
+ */
+function useFrameCount(totalCount: number): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count >= totalCount) return;
+    const requestId = requestAnimationFrame(() => setCount(count + 1));
+    return () => cancelAnimationFrame(requestId);
+  }, [count, totalCount]);
+  return count;
+}
+
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The header fills the window, so the first frame needs no row. */
   startsOffscreen?: boolean;
 }
 
 /** Mounts the rows outside the window in steps, where FlashList would mount all in one task. */
-export function List<Item>({ data, startsOffscreen, ...props }: ListProps<Item>) {
+export function List<Item>({ data, renderItem, startsOffscreen, ...props }: ListProps<Item>) {
   const stepCount = startsOffscreen ? OFFSCREEN_STEP_COUNT : DRAW_DISTANCE / DRAW_DISTANCE_STEP;
-  const step = useIncrementalCount(data?.length ? stepCount : 0, 1);
+  const step = useFrameCount(data?.length ? stepCount : 0);
   return (
     <FlashList
       data={startsOffscreen && step < stepCount ? data?.slice(0, step * STEP_ROW_COUNT) : data}
       drawDistance={Math.min(step * DRAW_DISTANCE_STEP, DRAW_DISTANCE)}
+      // After a discarded render of deferred data, FlashList asks for indices beyond the current data.
+      renderItem={(info) => (info.item === undefined ? null : renderItem!(info))}
       CellRendererComponent={ListCell}
       contentContainerStyle={layout.pagePadding}
       keyboardShouldPersistTaps="handled"
