@@ -92,7 +92,10 @@ async function restoreText(app: App, text: string): Promise<void> {
   await jest.runAllTimersAsync();
 }
 
-beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
 beforeEach(() => jest.useFakeTimers({ now: BASE_MS }));
 afterEach(() => jest.useRealTimers());
 

@@ -94,7 +94,7 @@ describe('launch', () => {
     const { data, getItem } = await launchStore(await createSeasonEntries(600));
     expect(getContents(data).matchIds).toEqual(['m002']);
     expect(getItem).toHaveBeenCalledTimes(6);
-    await jest.advanceTimersByTimeAsync(500);
+    await jest.advanceTimersByTimeAsync(502);
     expect(getContents(data).matchIds.join(' ')).toBe(
       'm002 m593 m594 m595 m596 m597 m598 m599 m600',
     );
@@ -105,7 +105,7 @@ describe('launch', () => {
 
   it('keeps changes made while the history loads', async () => {
     const { data } = await launchStore(await createSeasonEntries(60));
-    await jest.advanceTimersByTimeAsync(500);
+    await jest.advanceTimersByTimeAsync(502);
     expect(data.getState().isHistoryLoaded).toBe(false);
     data.setMatch('m002', createMatchInState('paused', { id: 'm002' }));
     data.setMatch('m060', null);

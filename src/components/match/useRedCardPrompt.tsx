@@ -20,7 +20,7 @@ export function useRedCardPrompt(): (previousMatch: Match, result: Acceptance) =
         title={t('match.redCardTitle')}
         message={t('match.redCardMessage', { player: getPlayerLabel(match, draft.playerId) })}
         confirmLabel={t('match.giveRedCard')}
-        cancelLabel={t('match.keepSuspension')}
+        cancelLabel={t(match.suspensionSec === 60 ? 'events.oneMin' : 'match.keepSuspension')}
         isDestructive
         onConfirm={() => {
           if (runCommand(match.id, { type: 'addEvent', draft })) showUndoToast(match.id);

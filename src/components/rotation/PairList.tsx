@@ -80,8 +80,11 @@ export function PairList({
   });
 
   const renderTexts = (items: PairNames[], index: number, separator: string) =>
-    items.flatMap(({ name, texts }, itemIndex) => {
-      const text = texts[index]!;
+    items.flatMap((item, itemIndex) => {
+      // In a running list, a line may break only between two pairs.
+      const joinWords = (words: string) =>
+        separator === '\n' ? words : words.replaceAll(' ', '\u00A0');
+      const [name, text] = [joinWords(item.name), joinWords(item.texts[index]!)];
       return [
         (itemIndex > 0 ? separator : '') + text.slice(0, text.indexOf(name)),
         <Text key={itemIndex} style={styles.incoming}>
@@ -93,7 +96,7 @@ export function PairList({
 
   if (textIndex === undefined) {
     const lineCount = Math.max(1, Math.floor(height / NAME_ROW_HEIGHT));
-    const length = sumValues(pairs.map(({ texts }) => texts[1].length + 2));
+    const length = sumValues(pairs.map(({ texts }) => texts[1].length + 4));
     return (
       <AppText
         testID="next-change-names"

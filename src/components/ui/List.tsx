@@ -41,21 +41,30 @@ function useFrameCount(totalCount: number): number {
   return count;
 }
 
+/** Returns count as of the last commit, so that a deferred render gives FlashList no new row. */
+function useCommittedCount(count: number): number {
+  const [committedCount, setCommittedCount] = useState(count);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the render must be synchronous.
+  useLayoutEffect(() => setCommittedCount(count), [count]);
+  return committedCount;
+}
+
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The header fills the window, so the first frame needs no row. */
   startsOffscreen?: boolean;
 }
 
 /** Mounts the rows outside the window in steps, where FlashList would mount all in one task. */
-export function List<Item>({ data, renderItem, startsOffscreen, ...props }: ListProps<Item>) {
+export function List<Item>({ data, startsOffscreen, ...props }: ListProps<Item>) {
   const stepCount = startsOffscreen ? OFFSCREEN_STEP_COUNT : DRAW_DISTANCE / DRAW_DISTANCE_STEP;
   const step = useFrameCount(data?.length ? stepCount : 0);
+  const rowCount = data?.length ?? 0;
+  const committedCount = useCommittedCount(rowCount);
+  const maxCount = startsOffscreen && step < stepCount ? step * STEP_ROW_COUNT : committedCount;
   return (
     <FlashList
-      data={startsOffscreen && step < stepCount ? data?.slice(0, step * STEP_ROW_COUNT) : data}
+      data={maxCount < rowCount ? data?.slice(0, maxCount) : data}
       drawDistance={Math.min(step * DRAW_DISTANCE_STEP, DRAW_DISTANCE)}
-      // After a discarded render of deferred data, FlashList asks for indices beyond the current data.
-      renderItem={(info) => (info.item === undefined ? null : renderItem!(info))}
       CellRendererComponent={ListCell}
       contentContainerStyle={layout.pagePadding}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,11 @@
 import { isDeepEqual } from '../equality';
-import type { RotationSettings } from '../rotation/rotationSettings';
+import { rotationSchema, type RotationSettings } from '../rotation/rotationSettings';
 import { applyClockCommand, type ClockCommand } from './clockCommands';
 import {
   acceptCommand,
   applyInSequence,
   type CommandResult,
+  refuseCommand,
   validateResult,
 } from './commandResult';
 import { applyEventCommand, type EventCommand } from './eventCommands';
@@ -63,7 +64,8 @@ function routeCommand(match: Match, command: Command, nowMs: number): CommandRes
       return validateResult(updateSetup(match, command.setup, nowMs));
     case 'setRotation': {
       const rotation = { ...match.rotation, ...command.changes };
-      return validateResult(acceptCommand({ ...match, rotation }));
+      const isValid = rotationSchema.safeParse(rotation).success;
+      return isValid ? acceptCommand({ ...match, rotation }) : refuseCommand('notApplicable');
     }
     case 'batch':
       return applyInSequence(match, command.commands, (current, part) =>

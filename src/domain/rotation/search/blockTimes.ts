@@ -58,6 +58,7 @@ export function fitChangeTimes(problem: BlockProblem, blocks: Block[], owedSec: 
     };
   });
   for (let pass = 1; pass <= FIT_PASS_COUNT; pass += 1) {
+    let hasMoved = false;
     for (const { block, next, outgoing, incoming, segment, earliestSec } of changes) {
       let gradient = 0;
       let weight = 1e-9;
@@ -79,11 +80,14 @@ export function fitChangeTimes(problem: BlockProblem, blocks: Block[], owedSec: 
         ),
         next.endSec - MIN_BLOCK_SEC,
       );
+      if (endSec === block.endSec) continue;
+      hasMoved = true;
       for (let pairIndex = 0; pairIndex < outgoing.length; pairIndex += 1) {
         owedSec[outgoing[pairIndex]!]! -= endSec - block.endSec;
         owedSec[incoming[pairIndex]!]! += endSec - block.endSec;
       }
       block.endSec = next.startSec = endSec;
     }
+    if (!hasMoved) pass = Math.max(pass, FIT_PASS_COUNT - 1);
   }
 }
