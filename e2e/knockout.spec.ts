@@ -32,7 +32,9 @@ test('a knock-out with extra time and a shoot-out survives a restart in each par
   await app.logEvent(1, 'save');
   await app.tap('end-half', 'toggle-clock');
   await playFor(180);
-  await app.tap('end-half', 'start-shootout', 'thrower-7');
+  await app.tap('end-half');
+  await app.advanceTime(25);
+  await app.tap('start-shootout', 'thrower-7');
   await app.doubleTapElement('shootout-goal');
   await logThrows('goal', 'goal', 'goal', 'miss', 'goal');
   await playFor(20);

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+export const APP_NAME = 'Sevenline';
+
 export const colors = {
   background: '#121619',
   surface: '#1B2226',

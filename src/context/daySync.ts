@@ -1,4 +1,5 @@
 import { syncDayDepartures } from '@/domain/schedule/dayDepartures';
+import { syncRotationChoices } from '@/domain/schedule/rotationChoices';
 
 import type { DataState, DataStore } from './dataStore';
 import { selectTeamMatches, selectUnfinishedMatches } from './selectors';
@@ -11,15 +12,23 @@ function hasDeparture({ matches }: DataState, date: string): boolean {
   );
 }
 
-/** Applies syncDayDepartures to the prepared matches. Returns the function that stops it. */
+/** Carries departures and rotation choices into prepared matches. Returns the function that stops it. */
 export function startDaySync(data: DataStore): () => void {
   let syncedMatches: DataState['matches'] | undefined;
   return data.subscribe(() => {
     const state = data.getState();
     // Until the history is loaded, the match that holds a departure may be missing.
     if (state.matches === syncedMatches || !state.isHistoryLoaded) return;
+    const previousMatches = syncedMatches;
     syncedMatches = state.matches;
-    const preparedMatches = selectUnfinishedMatches(state).filter(
+    const unfinishedMatches = selectUnfinishedMatches(state);
+    for (const source of unfinishedMatches) {
+      const previous = previousMatches?.get(source.id);
+      // A restore replaces the matches and clears the logs; it is no choice of the coach.
+      if (!previous || previous.rotation === source.rotation || !state.undoLogs[source.id]) continue;
+      data.transformMatches(state.unfinishedIds, (match) => syncRotationChoices(match, previous, source));
+    }
+    const preparedMatches = unfinishedMatches.filter(
       (match) => match.state === 'setup',
     );
     // selectTeamMatches sorts the whole history, which a day without departures does not need.

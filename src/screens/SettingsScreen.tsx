@@ -15,9 +15,8 @@ import { useActions, useData } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import { LANGUAGES, type Settings } from '@/domain/settings';
 import { LOCALES } from '@/locales/i18n';
-import { colors, sizes } from '@/theme';
+import { APP_NAME, colors, sizes } from '@/theme';
 
-const APP_NAME = 'Sevenline';
 
 export function SettingsScreen() {
   const { t } = useLocale();

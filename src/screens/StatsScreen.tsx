@@ -26,6 +26,7 @@ function PeriodStats({ teamId }: { teamId: string }) {
   const { updateTeam } = useActions();
   const { period, fromDate } = useStatsPeriod();
   const { rows, matches } = useSeasonStats();
+  const unreadableCount = useData((state) => state.unreadableRecords.length);
   const isScoreKept = matches.some((match) => match.isScoreKept);
   const columnKeys = isScoreKept ? COLUMN_KEYS : omitEmptyColumns(COLUMN_KEYS, rows);
   return (
@@ -46,6 +47,7 @@ function PeriodStats({ teamId }: { teamId: string }) {
           <AppText variant="caption">{t('stats.goalsHint')}</AppText>
         )}
       </View>
+      {unreadableCount > 0 && (<AppText variant="caption" color="warning">{t('storage.unreadableCount', { count: unreadableCount })}</AppText>)}
       {matches.length === 0 ? (
         <EmptyState
           icon={ChartColumnIcon}

@@ -3,6 +3,7 @@ import { useLocale } from '@/context/LocaleProvider';
 import { findPlayerState } from '@/domain/match/replay';
 import { canMarkAbsent } from '@/domain/match/rosterCommands';
 import { formatPlayer } from '@/domain/squad/player';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type MatchProps, useMatch, useReplay } from '@/hooks/useMatch';
 
 import { useMarkAbsent } from '../match/MarkAbsentSheet';
@@ -13,6 +14,7 @@ import { useLiveCommands } from './useLiveCommands';
 
 export function PlayerMenu({ matchId, playerId }: MatchProps & { playerId: string }) {
   const { t } = useLocale();
+  const navigation = useAppNavigation();
   const { openOverlay } = useActions();
   const { runLiveCommand } = useLiveCommands(matchId);
   const markAbsent = useMarkAbsent(matchId);
@@ -45,6 +47,14 @@ export function PlayerMenu({ matchId, playerId }: MatchProps & { playerId: strin
           icon: UserXIcon,
           title: t('match.markAbsent'),
           onPress: () => markAbsent(playerId),
+        },
+        !canMarkAbsent(match, playerId) && !player.isLateArrival && !Object.values(player.counts).some(Boolean) && {
+          testID: 'review-absence',
+          icon: UserXIcon,
+          color: 'textSecondary',
+          title: t('match.markAbsent'),
+          caption: t('refusals.playerHasEvents', { player: player.name }),
+          onPress: () => navigation.navigate('Timeline', { matchId }),
         },
         match.state !== 'setup' && {
           testID: 'event-playerDeparture',

@@ -23,7 +23,7 @@ export function useEndHalf(matchId: string) {
     const match = getMatch(matchId);
     const elapsedSec = getElapsedSec(match, endedAtMs);
 
-    function keepTime(): void {
+    function endAtElapsedTime(): void {
       const deltaSec = elapsedSec - readClockSec(matchId);
       runLiveCommand(
         deltaSec < 0
@@ -32,20 +32,19 @@ export function useEndHalf(matchId: string) {
       );
     }
 
-    if (!shouldOfferTrim(match, endedAtMs)) return keepTime();
+    if (!shouldOfferTrim(match, endedAtMs)) return endAtElapsedTime();
     openOverlay(
       <EndDialog
         match={match}
         isFinal={isFinal(command)}
-        overtime={{ elapsedSec, onKeep: keepTime }}
+        overtime={{ elapsedSec, onKeep: endAtElapsedTime }}
         tieBreak={tieBreak}
         onConfirm={() => runLiveCommand({ ...command, isTrimmed: true })}
       />,
     );
   }
 
-  function openExtraTimeSheet(): void {
-    const nowMs = syncTime();
+  function openExtraTimeSheet(nowMs: number): void {
     openOverlay(
       <ExtraTimeSheet
         match={getMatch(matchId)}
@@ -61,8 +60,8 @@ export function useEndHalf(matchId: string) {
       return;
     return {
       score: formatScore(replay),
-      onExtraTime: openExtraTimeSheet,
-      onShootout: () => endHalfAt(syncTime(), { type: 'startShootout' }),
+      onExtraTime: () => openExtraTimeSheet(nowMs),
+      onShootout: () => endHalfAt(nowMs, { type: 'startShootout' }),
     };
   }
 
@@ -80,7 +79,7 @@ export function useEndHalf(matchId: string) {
         match={match}
         isFinal
         tieBreak={tieBreak}
-        onConfirm={() => endHalfAt(syncTime(), command)}
+        onConfirm={() => endHalfAt(nowMs, command)}
       />,
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Report, ReportRow } from '@/domain/sharing/report';
 import { joinParts } from '@/locales/formatters';
-import { colors, sizes, spacing } from '@/theme';
+import { APP_NAME, colors, sizes, spacing } from '@/theme';
 
 import { Bar } from '../charts/Bar';
 import { AppText, type AppTextProps } from '../ui/AppText';
@@ -15,7 +15,6 @@ import {
   ScoreSparkline,
 } from './PictureGraphics';
 
-const APP_NAME = 'Sevenline';
 /** The longest title that fits one line in the display variant. */
 const MAX_DISPLAY_TITLE_LENGTH = 11;
 /** A word that does not fit half of the picture in the heading variant. */

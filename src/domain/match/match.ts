@@ -84,8 +84,9 @@ const matchFieldsSchema = z.object({
   slots: z.array(slotSchema),
   roster: z.array(rosterEntrySchema).max(MAX_ROSTER_SIZE),
   startingLineup: lineupSchema,
-  // Before Start: the players who left another match of that day, and the lineup that had them.
-  dayDepartures: z.object({ playerIds: z.array(idSchema), lineup: lineupSchema }).nullable(),
+  // Before Start: the players who left another match of that day, the lineup that had them,
+  // and the goalkeeper chosen in place of one.
+  dayDepartures: z.object({ playerIds: z.array(idSchema), lineup: lineupSchema, goalkeeperId: idSchema.optional() }).nullable(),
   state: z.enum(MATCH_STATES),
   currentHalf: halfSchema,
   clockSec: clockSecSchema,

@@ -35,6 +35,7 @@ export function remapPlayerIds(match: Match, playerIds: ReadonlyMap<string, stri
     dayDepartures: dayDepartures && {
       playerIds: dayDepartures.playerIds.map(mapId),
       lineup: mapLineup(dayDepartures.lineup),
+      ...(dayDepartures.goalkeeperId && { goalkeeperId: mapId(dayDepartures.goalkeeperId) }),
     },
     rotation: {
       ...rotation,

@@ -34,7 +34,18 @@ export function syncDayDepartures(match: Match, matches: readonly Match[], nowMs
   const playerIds = match.roster.flatMap(({ playerId, isLateArrival }) =>
     departures.has(playerId) && (!isLateArrival || appliedIds.includes(playerId)) ? playerId : [],
   );
-  if (isDeepEqual(playerIds, appliedIds)) return match;
+  const findReplacementId = (goalkeeperId = '', candidateIds: readonly string[]) => {
+    const departureMatch = departures.get(goalkeeperId);
+    return departureMatch && getMainGoalkeeperId(departureMatch, nowMs, candidateIds);
+  };
+  // A goalkeeper is replaced after leaving, so the one chosen at the departure can become outdated.
+  const { goalkeeper: currentId } = match.startingLineup;
+  const presentIds = match.roster.flatMap((entry) => (entry.isLateArrival ? [] : entry.playerId));
+  const isGoalkeeperOutdated =
+    !!currentId &&
+    currentId === match.dayDepartures?.goalkeeperId &&
+    (findReplacementId(match.dayDepartures.lineup.goalkeeper, presentIds) ?? currentId) !== currentId;
+  if (isDeepEqual(playerIds, appliedIds) && !isGoalkeeperOutdated) return match;
 
   const roster = match.roster.map((entry) => {
     const hasLeft = playerIds.includes(entry.playerId);
@@ -53,20 +64,18 @@ export function syncDayDepartures(match: Match, matches: readonly Match[], nowMs
   ];
   const lineup = restoreLineup(match);
   const slotIds = Object.keys(lineup) as SlotId[];
-  const departureMatch = departures.get(lineup.goalkeeper ?? '');
   const goalkeeperIds = getCandidateIds(
-    match.startingLineup.goalkeeper,
-    departureMatch && getMainGoalkeeperId(departureMatch, nowMs, owedIds),
+    isGoalkeeperOutdated ? undefined : currentId,
+    findReplacementId(lineup.goalkeeper, owedIds),
   );
   let startingLineup = filterLineup(lineup, slotIds, owedIds);
-  if (lineup.goalkeeper && !startingLineup.goalkeeper && goalkeeperIds[0]) {
-    startingLineup = moveInLineup(startingLineup, goalkeeperIds[0], 'goalkeeper');
-  }
+  const goalkeeperId = lineup.goalkeeper && !startingLineup.goalkeeper ? goalkeeperIds[0] : undefined;
+  if (goalkeeperId) startingLineup = moveInLineup(startingLineup, goalkeeperId, 'goalkeeper');
   const candidateIds = getCandidateIds(...Object.values(match.startingLineup));
   return {
     ...match,
     roster,
     startingLineup: fillLineup(startingLineup, slotIds, candidateIds),
-    dayDepartures: playerIds.length > 0 ? { playerIds, lineup } : null,
+    dayDepartures: playerIds.length > 0 ? { playerIds, lineup, ...(goalkeeperId && { goalkeeperId }) } : null,
   };
 }
