@@ -102,17 +102,17 @@ export function playSampleMatch(preparedMatch: Match, options: PlayOptions): Mat
     return durationMs === lengthMs;
   }
 
-  function levelScore(): void {
+  function equalizeScore(): void {
     const { ownScore, oppScore } = replayMatch(match, timeMs);
     const type = ownScore < oppScore ? 'goal' : 'oppGoal';
     createRange(Math.abs(ownScore - oppScore)).forEach(() => logEvent(type));
   }
 
-  function settleDraw(): void {
-    levelScore();
+  function playTieBreak(): void {
+    equalizeScore();
     runCommand({ type: 'addExtraTime', periodCount: 1, lengthSec: 180 });
     playHalf(3);
-    levelScore();
+    equalizeScore();
     runCommand({ type: 'startShootout' });
     [true, true, true, false, false, true, true, false].forEach((isGoal, throwIndex) =>
       runCommand({ type: 'logThrow', isGoal, playerId: match.roster[throwIndex + 1]!.playerId }),
@@ -121,7 +121,7 @@ export function playSampleMatch(preparedMatch: Match, options: PlayOptions): Mat
 
   for (const half of createRange(match.halves)) {
     if (!playHalf(Math.round(options.eventCount / match.halves))) break;
-    if (options.isKnockout && half === match.halves) settleDraw();
+    if (options.isKnockout && half === match.halves) playTieBreak();
     runCommand({ type: 'endHalf' });
     timeMs += BREAK_SEC * 1000;
   }

@@ -370,13 +370,13 @@ test('deleteMatches removes the records in one state update', async () => {
 });
 
 describe('a read that hangs', () => {
-  const neverSettle = () => new Promise<never>(() => {});
+  const createPendingPromise = () => new Promise<never>(() => {});
 
   it.each(['getAllKeys', 'getItem'] as const)(
     'in %s fails the launch within 10 s, which a retry opens',
     async (method) => {
       const storage = createMemoryStorage(await createEntries());
-      const spy = jest.spyOn(storage, method).mockImplementation(neverSettle);
+      const spy = jest.spyOn(storage, method).mockImplementation(createPendingPromise);
       const data = createDataStore(storage);
       void data.loadData();
       await jest.advanceTimersByTimeAsync(10_000);
@@ -391,7 +391,7 @@ describe('a read that hangs', () => {
     const entries = await createEntries();
     const data = createDataStore({
       ...createMemoryStorage(entries),
-      getItem: async (key) => (key.endsWith('m2') ? neverSettle() : entries[key]!),
+      getItem: async (key) => (key.endsWith('m2') ? createPendingPromise() : entries[key]!),
     });
     void data.loadData();
     await jest.advanceTimersByTimeAsync(10_000);
@@ -416,7 +416,7 @@ describe('a read that hangs', () => {
 
   it('in the history is reported within 10 s, and a retry loads the rest', async () => {
     const { data, getItem } = await launchStore(await createSeasonEntries(20));
-    getItem.mockImplementationOnce(neverSettle);
+    getItem.mockImplementationOnce(createPendingPromise);
     const onRejected = jest.fn();
     data.loadAllData().catch(onRejected);
     await jest.advanceTimersByTimeAsync(10_000);

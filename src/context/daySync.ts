@@ -25,12 +25,13 @@ export function startDaySync(data: DataStore): () => void {
     for (const source of unfinishedMatches) {
       const previous = previousMatches?.get(source.id);
       // A restore replaces the matches and clears the logs; it is no choice of the coach.
-      if (!previous || previous.rotation === source.rotation || !state.undoLogs[source.id]) continue;
-      data.transformMatches(state.unfinishedIds, (match) => syncRotationChoices(match, previous, source));
+      if (!previous || previous.rotation === source.rotation || !state.undoLogs[source.id])
+        continue;
+      data.transformMatches(state.unfinishedIds, (match) =>
+        syncRotationChoices(match, previous, source),
+      );
     }
-    const preparedMatches = unfinishedMatches.filter(
-      (match) => match.state === 'setup',
-    );
+    const preparedMatches = unfinishedMatches.filter((match) => match.state === 'setup');
     // selectTeamMatches sorts the whole history, which a day without departures does not need.
     const departureDates = [...new Set(preparedMatches.map((match) => match.date))].filter((date) =>
       hasDeparture(state, date),

@@ -1,8 +1,13 @@
 import type en from './en';
 
-export type English = typeof en;
+type English = typeof en;
+type PluralStem<Key> = Key extends `${infer Stem}_other` ? Stem : never;
 
-export type Translation = Record<string, Record<string, string>>;
+type Group<Keys extends PropertyKey> = Record<Exclude<Keys, `${string}_one`>, string> &
+  Partial<Record<`${PluralStem<Keys>}_${'zero' | 'one' | 'few' | 'many'}`, string>>;
+
+/** Every key of English. Which plural forms a language needs is checked by locales.test.ts. */
+export type Translation = { [Name in keyof English]: Group<keyof English[Name]> };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -17,7 +17,6 @@ import { LANGUAGES, type Settings } from '@/domain/settings';
 import { LOCALES } from '@/locales/i18n';
 import { APP_NAME, colors, sizes } from '@/theme';
 
-
 export function SettingsScreen() {
   const { t } = useLocale();
   const { updateSettings } = useActions();

@@ -28,8 +28,8 @@ export function ShootoutScreen({ route, navigation }: ScreenProps<'Shootout'>) {
   const [throwerId, setThrowerId] = useState<string | null>(null);
   const { shootout } = match;
   const isFinished = match.state === 'finished';
-  const [wasFinishedAtOpening] = useState(isFinished);
-  const isOver = !shootout || isFinished !== wasFinishedAtOpening;
+  const [wasFinishedAtMount] = useState(isFinished);
+  const isOver = !shootout || isFinished !== wasFinishedAtMount;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

@@ -47,7 +47,11 @@ function PeriodStats({ teamId }: { teamId: string }) {
           <AppText variant="caption">{t('stats.goalsHint')}</AppText>
         )}
       </View>
-      {unreadableCount > 0 && (<AppText variant="caption" color="warning">{t('storage.unreadableCount', { count: unreadableCount })}</AppText>)}
+      {unreadableCount > 0 && (
+        <AppText variant="caption" color="warning">
+          {t('storage.unreadableCount', { count: unreadableCount })}
+        </AppText>
+      )}
       {matches.length === 0 ? (
         <EmptyState
           icon={ChartColumnIcon}

@@ -28,7 +28,7 @@ interface RestoreSheetProps {
 /** Previews the merge of a backup or a sent match. */
 export function RestoreSheet({ file, snapshot, onMerge, onReplace, onRetry }: RestoreSheetProps) {
   const { t } = useLocale();
-  const openAbove = useOpenPicker();
+  const openNestedOverlay = useOpenPicker();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const { device, keptMatches, nowMs } = snapshot;
   const isBackup = file.kind === 'backup';
@@ -39,7 +39,7 @@ export function RestoreSheet({ file, snapshot, onMerge, onReplace, onRetry }: Re
       variant="link"
       label={t('backup.replace')}
       onPress={() =>
-        openAbove(<ReplaceSheet file={file} snapshot={snapshot} onConfirm={onReplace} />)
+        openNestedOverlay(<ReplaceSheet file={file} snapshot={snapshot} onConfirm={onReplace} />)
       }
     />
   );

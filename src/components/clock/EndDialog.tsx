@@ -26,7 +26,7 @@ interface EndDialogProps {
   /** True if onConfirm finishes the match. */
   isFinal: boolean;
   /** Given when the half ran over: onConfirm then ends it at its length, and onKeep keeps elapsedSec. */
-  overtime?: { elapsedSec: number; isForgotten?: boolean; onKeep(): void };
+  overtime?: { elapsedSec: number; isOverrun?: boolean; onKeep(): void };
   tieBreak?: TieBreak;
   onConfirm(): void;
 }
@@ -71,12 +71,12 @@ export function EndDialog({ match, isFinal, overtime, tieBreak, onConfirm }: End
   const overtimeLines = [
     t('live.overtimeQuestion', { elapsed, length }),
     count > 0 && t('live.eventsAfterLength', { count, length }),
-    isFinal && t(overtime?.isForgotten ? 'live.trimEndsMatch' : 'live.eitherEndsMatch', { length }),
+    isFinal && t(overtime?.isOverrun ? 'live.trimEndsMatch' : 'live.eitherEndsMatch', { length }),
   ];
   return (
     <Sheet
       isDialog
-      title={t(isFinal && !overtime?.isForgotten ? 'live.endTitle' : 'live.overtimeTitle')}
+      title={t(isFinal && !overtime?.isOverrun ? 'live.endTitle' : 'live.overtimeTitle')}
       caption={joinParts(getMatchTitle(t, match), getHalfLabel(t, match, match.currentHalf))}
     >
       {tieBreak && <TieBreakButtons {...tieBreak} />}

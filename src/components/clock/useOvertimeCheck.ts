@@ -7,7 +7,7 @@ import { isOvertimeExcessive } from '@/domain/match/clock';
 import type { Match } from '@/domain/match/match';
 
 import { useLiveCommands } from '../live/useLiveCommands';
-import { offerTrim } from './forgottenClocks';
+import { openTrimDialog } from './overrunDialogs';
 
 /** Asks about a half that has run far over, on opening and whenever the app becomes active. */
 export function useOvertimeCheck(matchId: string): void {
@@ -24,7 +24,7 @@ export function useOvertimeCheck(matchId: string): void {
     const match = app.getMatch(matchId);
     if (!isOvertimeExcessive(match, nowMs) || askedMatch.current === match) return;
     askedMatch.current = match;
-    offerTrim(app, match, runLiveCommand);
+    openTrimDialog(app, match, runLiveCommand);
   });
 
   useEffect(() => {

@@ -48,14 +48,16 @@ export function PlayerMenu({ matchId, playerId }: MatchProps & { playerId: strin
           title: t('match.markAbsent'),
           onPress: () => markAbsent(playerId),
         },
-        !canMarkAbsent(match, playerId) && !player.isLateArrival && !Object.values(player.counts).some(Boolean) && {
-          testID: 'review-absence',
-          icon: UserXIcon,
-          color: 'textSecondary',
-          title: t('match.markAbsent'),
-          caption: t('refusals.playerHasEvents', { player: player.name }),
-          onPress: () => navigation.navigate('Timeline', { matchId }),
-        },
+        !canMarkAbsent(match, playerId) &&
+          !player.isLateArrival &&
+          !Object.values(player.counts).some(Boolean) && {
+            testID: 'review-absence',
+            icon: UserXIcon,
+            color: 'textSecondary',
+            title: t('match.markAbsent'),
+            caption: t('refusals.playerHasEvents', { player: player.name }),
+            onPress: () => navigation.navigate('Timeline', { matchId }),
+          },
         match.state !== 'setup' && {
           testID: 'event-playerDeparture',
           icon: UserMinusIcon,

@@ -8,7 +8,7 @@ import type { Command } from '@/domain/match/commands';
 import { playHaptic } from '@/services/haptics';
 
 import { createToastPresenter } from '../clock/commandToast';
-import { checkOtherClocks } from '../clock/forgottenClocks';
+import { checkOtherClocks } from '../clock/overrunDialogs';
 import { EmptySlotsDialog, StartAndLogDialog } from '../clock/StartDialogs';
 import { useRedCardPrompt } from '../match/useRedCardPrompt';
 

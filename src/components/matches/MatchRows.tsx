@@ -55,14 +55,14 @@ function ClockStatus({ matchId }: MatchProps) {
 export function LiveMatchCard({ match, ...pressProps }: MatchRowProps) {
   const { t, formatDate } = useLocale();
   const team = useTeam(match.teamId);
-  const hasSeveralTeams = useData((state) => state.teams.length > 1);
+  const hasMultipleTeams = useData((state) => state.teams.length > 1);
   const isOverrun = useMatchValue(match.id, isOvertimeExcessive);
   const replay = useReplay(match);
   const scoreText = match.isScoreKept && formatResult(match, replay);
   const warning = isOverrun && t('matches.clockLeftRunning');
   const title = getOpponentLabel(t, match);
   const caption = joinParts(
-    hasSeveralTeams && getTeamLabel(t, team),
+    hasMultipleTeams && getTeamLabel(t, team),
     formatDate(match.date),
     getFormatLabel(match.format),
   );

@@ -7,9 +7,9 @@ import {
   getShootingRatio,
 } from '@/domain/stats/statLine';
 import { type Formatters, NO_VALUE } from '@/locales/formatters';
-import type { English } from '@/locales/translation';
+import type { Translation } from '@/locales/translation';
 
-export type ColumnKey = keyof English['columns'];
+export type ColumnKey = keyof Translation['columns'];
 
 interface Column {
   /** The value to sort by; null is shown as a dash and sorts last. */

@@ -28,11 +28,26 @@ export function RecentEvents({
   const navigation = useAppNavigation();
   const rowCount = Math.floor((rect.height - sizes.touchTarget) / sizes.row);
   if (rowCount < 1) return null;
-  const rows = getTimelineRows(match, replay, { order: 'newestFirst' }).filter((row) => row.kind === 'event' || row.kind === 'group').slice(0, rowCount);
+  const rows = getTimelineRows(match, replay, { order: 'newestFirst' })
+    .filter((row) => row.kind === 'event' || row.kind === 'group')
+    .slice(0, rowCount);
   return (
     <View style={[styles.panel, rect]}>
       <PanelHeader title={t('timeline.title')} />
-      {rows.map((row) => row.kind === 'event' ? <EventRow key={row.key} match={match} entry={row.entry} /> : <SubstitutionGroupRow key={row.key} match={match} entries={row.entries} shortNames={getRosterNames(match.roster)} isExpanded={false} onPress={() => navigation.navigate('Timeline', { matchId: match.id })} />)}
+      {rows.map((row) =>
+        row.kind === 'event' ? (
+          <EventRow key={row.key} match={match} entry={row.entry} />
+        ) : (
+          <SubstitutionGroupRow
+            key={row.key}
+            match={match}
+            entries={row.entries}
+            shortNames={getRosterNames(match)}
+            isExpanded={false}
+            onPress={() => navigation.navigate('Timeline', { matchId: match.id })}
+          />
+        ),
+      )}
       <View style={[layout.box, layout.attached, layout.fill]}>
         {rows.length === 0 && (
           <AppText color="textSecondary" style={layout.panelPadding}>

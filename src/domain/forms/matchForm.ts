@@ -54,9 +54,12 @@ function findTeamError(
   if (players.length < slotIds.length) {
     return describeError('tooFewPlayers', { count: slotIds.length });
   }
-  const holder = players.find((player) => findShirtNumberConflict(players, player));
-  if (holder)
-    return describeError('numberTaken', { number: holder.shirtNumber, name: holder.name });
+  const conflictingPlayer = players.find((player) => findShirtNumberConflict(players, player));
+  if (conflictingPlayer)
+    return describeError('numberTaken', {
+      number: conflictingPlayer.shirtNumber,
+      name: conflictingPlayer.name,
+    });
   if (!startingLineup.goalkeeper) return describeError('goalkeeperMissing');
   return slotIds.every((slotId) => startingLineup[slotId]) ? null : describeError('slotsEmpty');
 }

@@ -86,7 +86,13 @@ const matchFieldsSchema = z.object({
   startingLineup: lineupSchema,
   // Before Start: the players who left another match of that day, the lineup that had them,
   // and the goalkeeper chosen in place of one.
-  dayDepartures: z.object({ playerIds: z.array(idSchema), lineup: lineupSchema, goalkeeperId: idSchema.optional() }).nullable(),
+  dayDepartures: z
+    .object({
+      playerIds: z.array(idSchema),
+      lineup: lineupSchema,
+      goalkeeperId: idSchema.optional(),
+    })
+    .nullable(),
   state: z.enum(MATCH_STATES),
   currentHalf: halfSchema,
   clockSec: clockSecSchema,

@@ -41,10 +41,10 @@ export function getReusablePlayers(
   const departures = getDayDepartures(history.matches, date);
   // One who went home earlier on the day of match was left out of it for that day alone.
   const earlierDepartures = getDayDepartures(history.matches, match.date);
-  const wasLeftOut = (playerId: string) =>
+  const wasOmitted = (playerId: string) =>
     earlierDepartures.get(playerId)?.roster.some((entry) => findRosterEntry(match, entry.playerId));
   return getActivePlayers(history.squad)
-    .filter(({ id }) => (findRosterEntry(match, id) || wasLeftOut(id)) && !departures.has(id))
+    .filter(({ id }) => (findRosterEntry(match, id) || wasOmitted(id)) && !departures.has(id))
     .map(toMatchPlayer);
 }
 

@@ -108,18 +108,18 @@ export function transformLoggedMatch(
   transform: (match: Match) => Match,
 ): LoggedMatch {
   const results = new Map<Match, Match>();
-  function transformOnce(record: Match): Match {
+  function transformRecord(record: Match): Match {
     if (!results.has(record)) results.set(record, transform(record));
     return results.get(record)!;
   }
-  const transformAll = (transactions: readonly Transaction[]) =>
+  const transformTransactions = (transactions: readonly Transaction[]) =>
     transactions.map((transaction) => ({
       ...transaction,
-      before: transformOnce(transaction.before),
-      after: transformOnce(transaction.after),
+      before: transformRecord(transaction.before),
+      after: transformRecord(transaction.after),
     }));
   return {
-    match: transformOnce(match),
-    log: { applied: transformAll(log.applied), undone: transformAll(log.undone) },
+    match: transformRecord(match),
+    log: { applied: transformTransactions(log.applied), undone: transformTransactions(log.undone) },
   };
 }

@@ -203,7 +203,7 @@ describe('players', () => {
 });
 
 describe('teams', () => {
-  const strangers = createPlayerFixtures().map((player, index) =>
+  const unrelatedPlayers = createPlayerFixtures().map((player, index) =>
     index ? { ...player, name: `Boy ${index}` } : player,
   );
 
@@ -223,14 +223,16 @@ describe('teams', () => {
   });
 
   it('adds a team that shares one first name as a new team with a distinct label', () => {
-    const { data } = mergeFile(createOtherDevice(strangers), { matches: [FINISHED] });
+    const { data } = mergeFile(createOtherDevice(unrelatedPlayers), { matches: [FINISHED] });
     expect(data.teams).toEqual([createTeam('other'), createTeam('t1', 'My team 2')]);
     expect([data.matches, data.settings]).toEqual([[FINISHED], DEFAULT_SETTINGS]);
   });
 
   it('follows the chosen team, and makes the team of a sent match current', () => {
     const file = createSentFile(createDevice(), FINISHED);
-    const joined = mergeFile(createOtherDevice(strangers), file, { teamIds: { t1: 'other' } }).data;
+    const joined = mergeFile(createOtherDevice(unrelatedPlayers), file, {
+      teamIds: { t1: 'other' },
+    }).data;
     expect([joined.teams.length, joined.players.length]).toEqual([1, 19]);
     const separate = mergeFile(createOtherDevice(), file, { teamIds: { t1: 't1' } }).data;
     expect([separate.players.length, separate.settings]).toEqual([

@@ -94,7 +94,7 @@ const mergeArbitrary = fc
   }));
 
 /** Returns the recorded play of match, without ids. */
-function getFigures(match: Match) {
+function getMatchStatistics(match: Match) {
   const { ownScore, oppScore, players } = replayMatch(match, NOW_MS);
   return [
     match.startedAt,
@@ -143,7 +143,8 @@ it('a merge removes nothing and loses no played match', () => {
           const merged = data.matches.find(({ id }) => id === match.id)!;
           const selectedSource =
             conflicts.find((conflict) => conflict.file.id === match.id)?.selectedSource ?? source;
-          if (selectedSource === source) expect(getFigures(merged)).toEqual(getFigures(match));
+          if (selectedSource === source)
+            expect(getMatchStatistics(merged)).toEqual(getMatchStatistics(match));
           else if (source === 'device') {
             // The file's copy is preselected only if it has all of the device's events.
             const getEventIds = ({ events }: Match) => events.map(({ id }) => id);

@@ -35,7 +35,7 @@ function getBenchNumbers(match: Match, offsetSec: number, teamMatches: Match[] =
 const repeatText = (text: string, count: number) => Array<string>(count).fill(text);
 
 describe('fair shares in 6+1', () => {
-  const twoKeeperMatch = createStartedMatch([[1200, createMoveCommand('p13', 'goalkeeper')]], {
+  const twoGoalkeeperMatch = createStartedMatch([[1200, createMoveCommand('p13', 'goalkeeper')]], {
     playerCount: 13,
   });
 
@@ -44,12 +44,12 @@ describe('fair shares in 6+1', () => {
   });
 
   it('gives 13 players with two keepers 21:32 each', () => {
-    expect(getShares(twoKeeperMatch, 2400)).toEqual(repeatText('21:32', 13));
+    expect(getShares(twoGoalkeeperMatch, 2400)).toEqual(repeatText('21:32', 13));
   });
 
   it('owes a keeper nothing who is past an equal share', () => {
-    expect(getShares(twoKeeperMatch, 1380)).toEqual(['20:00', ...repeatText('11:45', 12)]);
-    expect(getBenchNumbers(twoKeeperMatch, 1380)).toEqual([8, 9, 10, 11, 12, 1]);
+    expect(getShares(twoGoalkeeperMatch, 1380)).toEqual(['20:00', ...repeatText('11:45', 12)]);
+    expect(getBenchNumbers(twoGoalkeeperMatch, 1380)).toEqual([8, 9, 10, 11, 12, 1]);
   });
 
   it('counts a late player from their arrival', () => {

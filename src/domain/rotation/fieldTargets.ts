@@ -7,7 +7,7 @@ import { MIN_BLOCK_SEC } from './search/blocks';
 /** A plan can miss a minimum by about this much. */
 const HALF_SHARE_MARGIN_SEC = 20;
 
-interface Claim {
+interface TimeAllocation {
   /** The eligible time at full-time. */
   eligibleSec: number;
   /** The court time so far, with the planned time in goal. */
@@ -16,11 +16,15 @@ interface Claim {
   maxSec: number;
 }
 
-/** Divides totalSec so that, within its bounds, every claim ends on one rate of its eligibleSec. */
-function divideTime(claims: readonly Claim[], totalSec: number): number[] {
+/** Divides totalSec so that, within its bounds, every allocation ends on one rate of its eligibleSec. */
+function divideTime(allocations: readonly TimeAllocation[], totalSec: number): number[] {
   const getPartsSec = (rate: number) =>
-    claims.map((claim) =>
-      clamp(rate * claim.eligibleSec - claim.courtSec, claim.minSec, claim.maxSec),
+    allocations.map((allocation) =>
+      clamp(
+        rate * allocation.eligibleSec - allocation.courtSec,
+        allocation.minSec,
+        allocation.maxSec,
+      ),
     );
   let rate = 0.5;
   for (let step = 0.25; step > 1e-5; step /= 2) {
@@ -70,7 +74,7 @@ export function getFieldTargets(
     };
   });
   const matchRate = getShareRate(finalTimes);
-  const claims = players.map((player, index): Claim => {
+  const allocations = players.map((player, index): TimeAllocation => {
     const { eligibleSec, plannedSec, maxSec } = finalTimes[index]!;
     const courtSec = player.courtSec + plannedSec;
     const earlier = dayTimes.find(({ playerId }) => playerId === player.playerId);
@@ -86,8 +90,8 @@ export function getFieldTargets(
       maxSec,
     };
   });
-  return divideTime(claims, fieldSec).map((targetSec, index) => ({
+  return divideTime(allocations, fieldSec).map((targetSec, index) => ({
     targetSec,
-    minSec: claims[index]!.minSec,
+    minSec: allocations[index]!.minSec,
   }));
 }

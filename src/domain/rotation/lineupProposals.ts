@@ -85,7 +85,7 @@ export function proposeRefills(
         findPlayerState(replay, lineup.goalkeeper)?.suspensionRemainingSec ?? 0,
       )
     : 0;
-  let relievedId = goalkeeper && lineup.goalkeeper;
+  let replacedGoalkeeperId = goalkeeper && lineup.goalkeeper;
   if (goalkeeper) addRefill(goalkeeper.playerId, 'goalkeeper', returnSec);
   for (const slotId of getSlotIds(match.format)) {
     // A slot that a fixed change has yet to empty is planned for after that change.
@@ -93,10 +93,11 @@ export function proposeRefills(
     const vacancySec =
       slotId === fieldPlayer?.slotId ? goalVacancySec : getVacancySec(replay, slotId);
     const player = findPlayer(slotId, false);
-    if (relievedId) addRefill(relievedId, slotId, Math.max(vacancySec, returnSec));
+    if (replacedGoalkeeperId)
+      addRefill(replacedGoalkeeperId, slotId, Math.max(vacancySec, returnSec));
     else if (player)
       addRefill(player.playerId, slotId, Math.max(vacancySec, player.suspensionRemainingSec));
-    relievedId = undefined;
+    replacedGoalkeeperId = undefined;
   }
   return refills;
 }

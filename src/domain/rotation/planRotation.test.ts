@@ -22,7 +22,7 @@ describe.each([
   [4, 10, 90],
 ])('%i x %i minutes in every format', (halves, minutes, maxSpreadSec) => {
   const halfLengthSec = minutes * 60;
-  const playAll = (getDelaySec?: () => number) =>
+  const simulateAllCases = (getDelaySec?: () => number) =>
     SQUAD_CASES.map((options) =>
       new RotationSimulation(createMatchFixture({ ...options, halves, halfLengthSec })).playMatch(
         getDelaySec,
@@ -30,7 +30,7 @@ describe.each([
     );
 
   it(`ends within ${maxSpreadSec} s, with changes 2:00 apart and from a break`, () => {
-    for (const { match, replay } of playAll()) {
+    for (const { match, replay } of simulateAllCases()) {
       expect(getSpreadSec(replay.players)).toBeLessThanOrEqual(maxSpreadSec);
       const times = getChangeTimes(match);
       if (minutes === 20) expect(times.length).toBeLessThanOrEqual(10);
@@ -45,7 +45,7 @@ describe.each([
 
   it('ends within 2:00 in 95% of the runs whose changes are up to 30 s late', () => {
     const getDelaySec = createDelayGenerator(30);
-    const runs = createRange(LATE_RUN_COUNT).flatMap(() => playAll(getDelaySec));
+    const runs = createRange(LATE_RUN_COUNT).flatMap(() => simulateAllCases(getDelaySec));
     const evenRuns = runs.filter(({ replay }) => getSpreadSec(replay.players) <= 120);
     expect(evenRuns.length / runs.length).toBeGreaterThanOrEqual(0.95);
   });

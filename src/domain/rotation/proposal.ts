@@ -15,7 +15,7 @@ import type { RotationContext } from './rotationContext';
 import type { Change, FixedChange, Pair } from './rotationSettings';
 
 /** A change stays fixed until it is this much overdue. */
-const GRACE_SEC = 60;
+const MAX_OVERDUE_SEC = 60;
 // prettier-ignore
 const ROTATION_EVENT_TYPES: EventType[] = ['sub', 'slotSwap', 'twoMin', 'red', 'playerArrival', 'playerDeparture'];
 
@@ -57,10 +57,10 @@ function getOpenPairs(
   const movedIds = match.events.flatMap((event) =>
     event.type === 'sub' && event.sequence >= sequence ? getEventPlayerIds(event) : [],
   );
-  const unmadePairs = pairs.filter(
+  const unappliedPairs = pairs.filter(
     ({ inId, outId }) => !movedIds.includes(inId) || !movedIds.includes(outId ?? inId),
   );
-  return resolvePairs(replay, unmadePairs, delaySec);
+  return resolvePairs(replay, unappliedPairs, delaySec);
 }
 
 function findNextChange({ match, changes: [change] }: Proposal): FixedChange | undefined {
@@ -74,7 +74,8 @@ function findFrozenChange(previous: Proposal, match: Match, clockSec: number) {
   if (match.state === 'halftime' && isBreakChangePending(match)) return undefined;
   const isSamePlan =
     previous.match.rotation === match.rotation && previous.match.nextSequence <= match.nextSequence;
-  const isDue = clockSec >= change.clockSec - NOTICE_SEC && clockSec <= change.clockSec + GRACE_SEC;
+  const isDue =
+    clockSec >= change.clockSec - NOTICE_SEC && clockSec <= change.clockSec + MAX_OVERDUE_SEC;
   return isSamePlan && isDue ? change : undefined;
 }
 

@@ -23,13 +23,13 @@ export function isBreakChangePending({ events, currentHalf }: Match): boolean {
   return currentHalf > 1 && !events.some(isChange);
 }
 
-function isGoalUnchanged({ events, currentHalf }: Match): boolean {
-  const changesGoal = (event: MatchEvent) =>
+function isGoalkeeperUnchanged({ events, currentHalf }: Match): boolean {
+  const isGoalkeeperChange = (event: MatchEvent) =>
     event.half === currentHalf &&
     'slotId' in event &&
     (event.slotId === 'goalkeeper' ||
       (event.type === 'slotSwap' && event.otherSlotId === 'goalkeeper'));
-  return currentHalf > 1 && !events.some(changesGoal);
+  return currentHalf > 1 && !events.some(isGoalkeeperChange);
 }
 
 /** A named goalkeeper takes over at a break, if both they and the previous one may change then. */
@@ -45,7 +45,7 @@ export function getRemainingHalves(match: Match, replay: MatchReplay): Remaining
         named.suspensionRemainingSec,
         goalkeeper?.suspensionRemainingSec ?? getVacancySec(replay, 'goalkeeper'),
       );
-      const hasBreak = index > 0 || isGoalUnchanged(match);
+      const hasBreak = index > 0 || isGoalkeeperUnchanged(match);
       if (hasBreak && suspendedSec <= startSec - replay.matchSec) goalkeeper = named;
     }
     const endSec = Math.max(startSec, originSec + lengthSec);

@@ -19,7 +19,7 @@ export function getTurns(match: Match, replay: MatchReplay, changes: readonly Ch
   const turnsById = new Map(match.roster.map(({ playerId }) => [playerId, [] as Turn[]]));
   const state = createReplayState(match);
 
-  function advanceTo(endSec: number, isPlanned: boolean): void {
+  function advanceTurns(endSec: number, isPlanned: boolean): void {
     if (endSec <= state.matchSec) return;
     for (const [slotId, playerId] of Object.entries(state.lineup)) {
       const turns = turnsById.get(playerId)!;
@@ -39,15 +39,15 @@ export function getTurns(match: Match, replay: MatchReplay, changes: readonly Ch
   }
 
   for (const { event, matchSec } of replay.entries) {
-    advanceTo(matchSec, false);
+    advanceTurns(matchSec, false);
     applyEvent(state, event);
   }
-  advanceTo(replay.matchSec, false);
+  advanceTurns(replay.matchSec, false);
   const halves = getRemainingHalves(match, replay);
   for (const { half, clockSec, pairs } of changes) {
-    advanceTo(halves[half - match.currentHalf]!.originSec + clockSec, true);
+    advanceTurns(halves[half - match.currentHalf]!.originSec + clockSec, true);
     state.lineup = applyPairs(state.lineup, pairs);
   }
-  advanceTo(halves.at(-1)!.endSec, true);
+  advanceTurns(halves.at(-1)!.endSec, true);
   return { turnsById, totalSec: state.matchSec };
 }

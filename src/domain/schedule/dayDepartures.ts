@@ -44,7 +44,8 @@ export function syncDayDepartures(match: Match, matches: readonly Match[], nowMs
   const isGoalkeeperOutdated =
     !!currentId &&
     currentId === match.dayDepartures?.goalkeeperId &&
-    (findReplacementId(match.dayDepartures.lineup.goalkeeper, presentIds) ?? currentId) !== currentId;
+    (findReplacementId(match.dayDepartures.lineup.goalkeeper, presentIds) ?? currentId) !==
+      currentId;
   if (isDeepEqual(playerIds, appliedIds) && !isGoalkeeperOutdated) return match;
 
   const roster = match.roster.map((entry) => {
@@ -69,13 +70,15 @@ export function syncDayDepartures(match: Match, matches: readonly Match[], nowMs
     findReplacementId(lineup.goalkeeper, owedIds),
   );
   let startingLineup = filterLineup(lineup, slotIds, owedIds);
-  const goalkeeperId = lineup.goalkeeper && !startingLineup.goalkeeper ? goalkeeperIds[0] : undefined;
+  const goalkeeperId =
+    lineup.goalkeeper && !startingLineup.goalkeeper ? goalkeeperIds[0] : undefined;
   if (goalkeeperId) startingLineup = moveInLineup(startingLineup, goalkeeperId, 'goalkeeper');
   const candidateIds = getCandidateIds(...Object.values(match.startingLineup));
   return {
     ...match,
     roster,
     startingLineup: fillLineup(startingLineup, slotIds, candidateIds),
-    dayDepartures: playerIds.length > 0 ? { playerIds, lineup, ...(goalkeeperId && { goalkeeperId }) } : null,
+    dayDepartures:
+      playerIds.length > 0 ? { playerIds, lineup, ...(goalkeeperId && { goalkeeperId }) } : null,
   };
 }

@@ -63,7 +63,7 @@ export function detectTable(header: string[], rows: string[][]): Table {
     exactIndices ? [] : findRole('lastName', true),
     findRole('firstName').includes(firstIndex) ? findRole('name') : [],
   ].filter(({ length }) => length > 0 && !findRole('fullName').includes(firstIndex));
-  const isLastNameCertain = titledIndices || hasFullNames || textIndices.length < 2;
+  const isLastNameUnambiguous = titledIndices || hasFullNames || textIndices.length < 2;
 
   // A "No." column that counts 1, 2, 3 may be a row index beside an unknown shirt number header.
   const isShirtColumn = (index: number) =>
@@ -76,10 +76,10 @@ export function detectTable(header: string[], rows: string[][]): Table {
     numberIndices.length > 0 || header.length === 0 ? [...numberIndices, ...untitledIndices] : [],
   ].filter(({ length }) => length > 0);
 
-  const isNameCertain = candidateIndices.length === 1 || !(titledIndices || hasFullNames);
+  const isNameUnambiguous = candidateIndices.length === 1 || !(titledIndices || hasFullNames);
   const selection = {
-    name: isNameCertain ? candidateIndices[0] : undefined,
-    lastName: lastNameIndices || isLastNameCertain ? getOnly(lastNameIndices ?? []) : undefined,
+    name: isNameUnambiguous ? candidateIndices[0] : undefined,
+    lastName: lastNameIndices || isLastNameUnambiguous ? getOnly(lastNameIndices ?? []) : undefined,
     number: getOnly(shirtIndices),
   };
   return { key: `${columnCount}:${header}:${textIndices}`, columns, selection, candidateIndices };

@@ -79,7 +79,7 @@ function classifyRows(rows: SquadListRow[], precedesHeader: boolean): void {
   const isLowerCase = (text = '') => isCapitalized && /\p{Ll}/u.test(text) && !hasUpperCase(text);
   // An age group, a year or a count marks a title, unless most lines have one.
   const hasTag = (row: SquadListRow) => !row.isTableRow && TAG_PATTERN.test(row.sourceText);
-  const isTagUnusual = !isMajority(rows, hasTag) && !isMajority(rows, hasNumber);
+  const isTagOutlier = !isMajority(rows, hasTag) && !isMajority(rows, hasNumber);
   const hasFullNames = rows.length > 3 && rows.slice(1).every(({ name }) => name.includes(' '));
 
   function isTitle(row: SquadListRow): boolean {
@@ -91,7 +91,7 @@ function classifyRows(rows: SquadListRow[], precedesHeader: boolean): void {
     if (words.length > 6 || (words.length > 2 && isLowerCase(words.at(-1)))) return true;
     if (row === rows[0] && hasFullNames && words.length === 1 && !hasNumber(row)) return true;
     if (isTableRow) return false;
-    if (isTagUnusual && hasTag(row)) return true;
+    if (isTagOutlier && hasTag(row)) return true;
     const tokens = sourceText.split(/\s/);
     const isHinted = tokens.length > 1 && hasKeyword('titleHint', name);
     if (hasNumber(row)) return isNumberLeading && (isHinted || tokens.some(isLowerCase));

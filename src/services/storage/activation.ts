@@ -65,7 +65,7 @@ async function writeHead(
     return nextHead;
   } catch (error) {
     state.highestRevision = revision + 1;
-    // A write that is still pending must be outranked. A rejected one may have been applied, and
+    // A write that is still pending must be superseded. A rejected one may have been applied, and
     // is removed, which works on a full disk too.
     const [key, value] =
       error instanceof TimeoutError
@@ -91,12 +91,13 @@ export async function activateDataset(
   let head: Head | undefined;
 
   // Keys that remain are never read, and the next activation removes them.
-  async function cleanUp(): Promise<void> {
+  async function cleanUpStorage(): Promise<void> {
     const { highestDatasetId, pendingRollback } = state;
     await pendingRollback;
     if (head) await removeUnusedKeys(storage, head, highestDatasetId);
   }
-  const waitForCleanup = () => applyTimeout(cleanUp(), CLEANUP_TIMEOUT_MS).catch(console.error);
+  const waitForCleanup = () =>
+    applyTimeout(cleanUpStorage(), CLEANUP_TIMEOUT_MS).catch(console.error);
 
   try {
     if (state.pendingRollback) await applyTimeout(state.pendingRollback);

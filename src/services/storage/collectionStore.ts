@@ -65,7 +65,7 @@ export function createCollectionStore(reader: RecordReader, { writeRecord }: Rec
     writeCollection<Name extends CollectionName>(name: Name, value: Collections[Name]): void {
       const mainName = getMainRecordName(name);
       const isOwnRecord = (recordName: string) => getRecordKind(recordName) === name;
-      // The temporary record wins the merge with an unreadable one that is read later.
+      // The temporary record takes precedence over an unreadable one that is read later.
       const hasUnreadableRecord = [...reader.unreadableRecords.keys()].some(isOwnRecord);
       const targetName = hasUnreadableRecord ? `${name}:${temporarySuffix}` : mainName;
       const mergedNames = [...records.keys()].filter(

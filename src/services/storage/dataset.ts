@@ -56,10 +56,10 @@ export async function openDataset(storage: KeyValueStorage, writeQueue: WriteQue
     indexedIds = parseIndexText(rawIndex.rawText);
     const matches = await loadUnread(indexedIds.map(getMatchRecordName));
     // A match in progress does not wait for the recent ones, unless they are all that is left.
-    const isUrgent =
+    const skipsRecentMatches =
       matches.some((match) => match.state !== 'setup') &&
       unreadMatchNames.size > RECENT_MATCH_COUNT;
-    return isUrgent || rawIndex.hasTimedOut
+    return skipsRecentMatches || rawIndex.hasTimedOut
       ? matches
       : [...matches, ...(await loadUnread(recentNames))];
   }

@@ -18,14 +18,14 @@ async function readActiveIds(entries: StorageEntries): Promise<string[]> {
   return [...data.getState().matches.keys()];
 }
 
-/** Restores "late" over "old". The first hangCount writes of a key with keyPart hang until released. */
-async function startHungRestore(keyPart: string, hangCount = 1) {
+/** Restores "late" over "old". The first blockedWriteCount writes of a key with keyPart hang until released. */
+async function startBlockedRestore(keyPart: string, blockedWriteCount = 1) {
   const entries = await createStorageEntries(createBackup('old'));
   const storage = createMemoryStorage(entries);
   const { setItem } = storage;
   const pendingWrites: (() => void)[] = [];
   storage.setItem = (key, value) =>
-    key.includes(keyPart) && pendingWrites.length < hangCount
+    key.includes(keyPart) && pendingWrites.length < blockedWriteCount
       ? new Promise((resolve) => pendingWrites.push(() => resolve(setItem(key, value))))
       : setItem(key, value);
   const onRejected = jest.fn();
@@ -44,14 +44,14 @@ afterEach(() => jest.useRealTimers());
 
 describe.each(['match', 'head'])('a restore whose %s write hangs', (keyPart) => {
   it('fails within 10 s, and changes nothing when the write is applied later', async () => {
-    const { entries, error, releaseWrites } = await startHungRestore(keyPart);
+    const { entries, error, releaseWrites } = await startBlockedRestore(keyPart);
     expect(error).toMatchObject({ hasTimedOut: true, mayHaveChanged: false });
     releaseWrites();
     expect(await readActiveIds(entries)).toEqual(['old']);
   });
 
   it('does not affect the next restore', async () => {
-    const { entries, storage, releaseWrites } = await startHungRestore(keyPart);
+    const { entries, storage, releaseWrites } = await startBlockedRestore(keyPart);
     await restoreDataset(storage, createBackup('new'));
     releaseWrites();
     await jest.runAllTimersAsync();
@@ -61,7 +61,7 @@ describe.each(['match', 'head'])('a restore whose %s write hangs', (keyPart) => 
 });
 
 test('a restore whose rollback hangs too may have changed the data, until that is stored', async () => {
-  const { entries, storage, error, releaseWrites } = await startHungRestore('head', Infinity);
+  const { entries, storage, error, releaseWrites } = await startBlockedRestore('head', Infinity);
   expect(error).toMatchObject({ mayHaveChanged: true });
   releaseWrites();
   await jest.runAllTimersAsync();

@@ -32,7 +32,7 @@ export function getSpreadSec({ candidates }: BlockProblem, owedSec: number[]): n
 }
 
 /** Returns how much more a player whom the next change benches is owed than one who plays on. */
-function getDisorderSec({ candidates, isAtBreak }: BlockProblem, blocks: Block[]): number {
+function getOrderInversionSec({ candidates, isAtBreak }: BlockProblem, blocks: Block[]): number {
   const nextBlock = blocks[isAtBreak ? 0 : 1];
   let benchSec = -Infinity;
   let courtSec = Infinity;
@@ -74,7 +74,7 @@ export function getPlanCost(problem: BlockProblem, blocks: Block[], owedSec: num
       turnEndsSec[index] = block.endSec;
     }
   }
-  cost += COSTS.disorder * getDisorderSec(problem, blocks);
+  cost += COSTS.disorder * getOrderInversionSec(problem, blocks);
   candidates.forEach(({ weight, targetSec, minSec }, index) => {
     if (weight < 1)
       cost += COSTS.goalkeeperError * Math.max(0, Math.abs(owedSec[index]!) - intervalSec / 2);

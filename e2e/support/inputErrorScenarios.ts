@@ -1,14 +1,17 @@
 import type { AppDriver } from './AppDriver';
 import { expect } from './test';
 
-/** No slip takes more device time than this. */
-export const MAX_SLIP_SEC = 18;
+/** No scenario takes more device time than this. */
+export const MAX_SCENARIO_DURATION_SEC = 18;
 
 /** Makes a mistake while the clock runs at clockSec, and corrects it. */
-type Slip = (app: AppDriver, context: { clockSec: number; shirtNumber: number }) => Promise<void>;
+type InputErrorScenario = (
+  app: AppDriver,
+  context: { clockSec: number; shirtNumber: number },
+) => Promise<void>;
 
 /** Leaves a second between the taps, so that none counts as a double tap. */
-async function tapSlowly(app: AppDriver, ...testIds: string[]): Promise<void> {
+async function tapWithDelay(app: AppDriver, ...testIds: string[]): Promise<void> {
   for (const testId of testIds) {
     await app.advanceTime(1);
     await app.tap(testId);
@@ -23,8 +26,8 @@ export async function saveTime(app: AppDriver, totalSec: number): Promise<void> 
   if (await app.getElement('dialog-confirm').isVisible()) await app.tap('dialog-confirm');
 }
 
-async function undoLater(app: AppDriver, testId: string, expectedName: string): Promise<void> {
-  await tapSlowly(app, testId);
+async function undoAfterDelay(app: AppDriver, testId: string, expectedName: string): Promise<void> {
+  await tapWithDelay(app, testId);
   await app.advanceTime(16);
   await app.tap('undo');
   await expect(app.page.getByRole('dialog')).toContainText(expectedName);
@@ -32,25 +35,39 @@ async function undoLater(app: AppDriver, testId: string, expectedName: string): 
 }
 
 /** The first needs a half that is not the last. */
-export const SLIPS: Record<string, Slip> = {
+export const INPUT_ERROR_SCENARIOS: Record<string, InputErrorScenario> = {
   async 'Half-time by mistake, then Start'(app) {
     await app.tap('end-half', 'toggle-clock');
-    await tapSlowly(app, 'match-menu', 'previous-half', 'dialog-confirm');
+    await tapWithDelay(app, 'match-menu', 'previous-half', 'dialog-confirm');
   },
-  'Stop, undone 16 s later': (app) => undoLater(app, 'toggle-clock', 'Stop'),
-  'Timeout, undone 16 s later': (app) => undoLater(app, 'call-timeout', 'timeout'),
+  'Stop, undone 16 s later': (app) => undoAfterDelay(app, 'toggle-clock', 'Stop'),
+  'Timeout, undone 16 s later': (app) => undoAfterDelay(app, 'call-timeout', 'timeout'),
   async 'a wrong shirt number'(app, { shirtNumber }) {
     await app.tap(`lineup-card-${shirtNumber}`, 'player-menu', 'change-number');
     await app.fillFields({ 'field-input': 96 });
     await app.tap('save-field');
     await expect(app.getElement('lineup-card-96')).toBeVisible();
-    await tapSlowly(app, 'undo');
+    await tapWithDelay(app, 'undo');
   },
   'two steps undone and redone': (app) =>
-    tapSlowly(app, 'add-minute', 'subtract-minute', 'undo', 'undo', 'toast-action', 'toast-action'),
+    tapWithDelay(
+      app,
+      'add-minute',
+      'subtract-minute',
+      'undo',
+      'undo',
+      'toast-action',
+      'toast-action',
+    ),
   async 'a deleted goal'(app) {
-    await tapSlowly(app, 'log-opponent-goal', 'open-timeline', 'timeline-oppGoal', 'delete-event');
-    await tapSlowly(app, 'toast-undo', 'undo', 'header-back');
+    await tapWithDelay(
+      app,
+      'log-opponent-goal',
+      'open-timeline',
+      'timeline-oppGoal',
+      'delete-event',
+    );
+    await tapWithDelay(app, 'toast-undo', 'undo', 'header-back');
   },
   '−1 min and +1 min': (app) => app.tap('subtract-minute', 'add-minute'),
   async 'the clock set to 1230 minutes and to 1:30, with a restart'(app, { clockSec }) {

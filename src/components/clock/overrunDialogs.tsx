@@ -12,14 +12,18 @@ import { Dialog } from '../ui/Dialog';
 import { EndDialog } from './EndDialog';
 
 /** Asks whether a half that has run far over ends at its length or goes on. */
-export function offerTrim(app: Actions, match: Match, onAnswer: (command: Command) => void): void {
+export function openTrimDialog(
+  app: Actions,
+  match: Match,
+  onAnswer: (command: Command) => void,
+): void {
   app.openOverlay(
     <EndDialog
       match={match}
       isFinal={isLastHalf(match)}
       overtime={{
         elapsedSec: getElapsedSec(match, app.getData().nowMs),
-        isForgotten: true,
+        isOverrun: true,
         onKeep: () => onAnswer({ type: 'confirmOvertime' }),
       }}
       onConfirm={() => onAnswer({ type: 'endHalf', isTrimmed: true })}
@@ -31,10 +35,10 @@ export function offerTrim(app: Actions, match: Match, onAnswer: (command: Comman
 export function checkOtherClocks(app: Actions, t: TFunction, matchId: string): void {
   const state = app.getData();
   const otherMatches = selectUnfinishedMatches(state).filter(({ id }) => id !== matchId);
-  const forgottenMatch = otherMatches.find((match) => isOvertimeExcessive(match, state.nowMs));
-  if (forgottenMatch) {
-    return offerTrim(app, forgottenMatch, (command) => {
-      if (app.runCommand(forgottenMatch.id, command)) checkOtherClocks(app, t, matchId);
+  const overrunMatch = otherMatches.find((match) => isOvertimeExcessive(match, state.nowMs));
+  if (overrunMatch) {
+    return openTrimDialog(app, overrunMatch, (command) => {
+      if (app.runCommand(overrunMatch.id, command)) checkOtherClocks(app, t, matchId);
     });
   }
   const runningMatches = otherMatches.filter((match) => match.state === 'running');

@@ -1,6 +1,0 @@
-export const tabs = {
-  matches: 'Matches',
-  squad: 'Squad',
-  stats: 'Stats',
-  settings: 'Settings',
-} as const;
