@@ -61,7 +61,7 @@ const el: Translation = {
   refusals: {
     matchNotStarted: 'Ο αγώνας δεν έχει αρχίσει. Πατήστε πρώτα «Έναρξη».',
     saveByFieldPlayer: '{{player}}: δεν είναι στο τέρμα εκείνη τη στιγμή.',
-    playerSuspended: '{{player}}: έχει δίλεπτη αποβολή.',
+    playerSuspended: '{{player}}: είναι σε αποβολή.',
     playerSentOff: '{{player}}: έχει κόκκινη κάρτα.',
     playerAbsent: '{{player}}: δεν είναι στον αγώνα εκείνη τη στιγμή.',
     playerAlreadyPresent: '{{player}}: είναι ήδη στον αγώνα.',
@@ -661,7 +661,7 @@ const el: Translation = {
     noChanges: 'Δεν χρειάζονται αλλαγές',
     starters: 'Προτεινόμενη σύνθεση',
     isOff: 'Χωρίς ροτέισον',
-    change: 'Αλλαγή {{number}}',
+    change: 'Αλλαγή ×{{number}}',
     swapBack: 'Όπως πριν',
     pair: '{{name}} αντί {{outName}}',
     pairInGoal: '{{name}} στο τέρμα',
