@@ -49,7 +49,7 @@ test.describe('device time', () => {
     await app.resumeAppAfter(3600);
     await app.tap('dialog-cancel', 'log-opponent-goal', 'match-menu', 'set-clock');
     await app.fillTime(5, 30);
-    await app.tap('save-time');
+    await app.tap('save-time', 'dialog-confirm');
     await app.expectTexts({ 'match-clock': '05:30', 'court-time-7': '5:30' });
     await app.expectStoredMatch({ state: 'running', events: [{ clockSec: 330 }] });
   });

@@ -7,7 +7,7 @@ import { VIEW_TRAVERSALS } from './support/views';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-for (const language of process.env.FULL_TESTS ? LANGUAGES : (['en'] as const)) {
+for (const language of LANGUAGES) {
   for (const visitViews of VIEW_TRAVERSALS) {
     test(`no label is clipped in ${language} at 360x640 in ${visitViews.name}`, async ({
       app,

@@ -46,7 +46,7 @@ export function useRestore() {
     );
   }
 
-  function switchData<Result>(
+  function runDatasetSwitch<Result>(
     operation: () => Promise<Result>,
     getMessage: (result: Result) => string,
   ): void {
@@ -66,13 +66,13 @@ export function useRestore() {
           snapshot={snapshot}
           onRetry={() => reviewFile(file)}
           onMerge={(options) =>
-            switchData(
+            runDatasetSwitch(
               () => actions.mergeBackup(file, options),
               (hasChanges) => t(RESULT_KEYS[file.kind][hasChanges ? 'changed' : 'unchanged']),
             )
           }
           onReplace={() =>
-            switchData(
+            runDatasetSwitch(
               () => actions.restoreBackup(file),
               () => i18n.t('backup.restored'),
             )
@@ -105,7 +105,7 @@ export function useRestore() {
     );
   }
 
-  const offerToggle = (action: 'undo' | 'redo') =>
+  const confirmDatasetSwap = (action: 'undo' | 'redo') =>
     actions.openOverlay(
       <Dialog
         title={t(`backup.${action}Restore`)}
@@ -113,12 +113,12 @@ export function useRestore() {
         message={t('backup.swapHint')}
         confirmLabel={t('backup.confirmRestore')}
         onConfirm={() =>
-          switchData(actions.toggleRestore, () =>
+          runDatasetSwitch(actions.toggleRestore, () =>
             i18n.t(action === 'undo' ? 'backup.restoreUndone' : 'backup.restored'),
           )
         }
       />,
     );
 
-  return { openFile, offerToggle };
+  return { openFile, confirmDatasetSwap };
 }

@@ -13,7 +13,7 @@ import { PanelHeader } from '../ui/Panel';
 export function BackupPanel() {
   const { t, formatDate } = useLocale();
   const { exportBackup, isExporting } = useExportBackup();
-  const { openFile, offerToggle } = useRestore();
+  const { openFile, confirmDatasetSwap } = useRestore();
   const lastBackupAt = useData((state) => state.settings.lastBackupAt);
   const restoreAction = useData((state) => state.restoreAction);
   const backupStatus = lastBackupAt
@@ -43,7 +43,7 @@ export function BackupPanel() {
           icon={HistoryIcon}
           title={t(`backup.${restoreAction}Restore`)}
           caption={t(`backup.${restoreAction}RestoreHint`)}
-          onPress={() => offerToggle(restoreAction)}
+          onPress={() => confirmDatasetSwap(restoreAction)}
         />
       )}
     </View>
