@@ -33,6 +33,23 @@ test('two teams both have a number 7, and one is renamed and deleted', async ({ 
   await expect(app.getElement('team-picker')).toHaveCount(0);
 });
 
+test("another team's match is still listed after it has ended", async ({ app }) => {
+  await app.launchApp({ data: { matches: [createMatchInState('running')] } });
+  await app.tap('tab-settings', 'add-team');
+  await app.fillFields({ 'team-name-input': 'Boys 2013' });
+  await app.tap(
+    'save-team',
+    'tab-matches',
+    'match-row',
+    'match-menu',
+    'end-match',
+    'dialog-confirm',
+  );
+  await expect(app.getElement('export-csv')).toBeVisible();
+  await app.tap('header-back');
+  await app.expectRows('match-row', [/Fjellhammer/]);
+});
+
 test('players who left at a new season are restored by list and by name', async ({ app, page }) => {
   const rows = page.getByTestId(/^player-row-/);
   await app.launchApp({ data: { players: createPlayerFixtures(3) } });

@@ -22,6 +22,7 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { useActions, useServices } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
+import { selectTeam } from '@/context/selectors';
 import { canMarkAbsent } from '@/domain/match/rosterCommands';
 import { type CsvDialect, getCsvFileName, serializeMatchCsv } from '@/domain/reports/matchCsv';
 import { useExclusiveAction } from '@/hooks/guards';
@@ -31,7 +32,7 @@ import type { ScreenProps } from '@/context/routes';
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { matchId } = route.params;
   const { t } = useLocale();
-  const { openOverlay, runCommand } = useActions();
+  const { getData, openOverlay, runCommand, updateSettings } = useActions();
   const services = useServices();
   const runExclusively = useExclusiveAction();
   const getCommonItems = useMatchMenuItems();
@@ -44,6 +45,12 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   useEffect(() => {
     if (!isFinished) navigation.replace('LiveMatch', { matchId });
   }, [isFinished, matchId, navigation]);
+
+  // Matches lists another team's match only while it is in progress, so Back would not show it.
+  const { teamId } = match;
+  useEffect(() => {
+    if (selectTeam(getData()).id !== teamId) updateSettings({ currentTeamId: teamId });
+  }, [getData, teamId, updateSettings]);
 
   function shareCsv(dialect: CsvDialect): void {
     const text = serializeMatchCsv(match, Date.now(), dialect);
