@@ -56,9 +56,12 @@ for (const [playerCount, maxTapCount] of [
       if (index === FIXTURES.length - 1) break;
       await tapElements('save-and-add-match');
       await app.expectToast(`Saved: vs ${opponent} · Sat 22 Mar`);
+      await expect(app.getText(/^Opponent$/)).toBeInViewport({ ratio: 1 });
     }
     await tapElements('save-match');
     expect(tapCount).toBeLessThanOrEqual(maxTapCount);
+    await expect(app.getText(/^vs Oppsal$/)).toBeVisible();
+    await app.expectToast('Saved: vs Ullern');
     await app.tap('header-back');
     await app.expectRows(
       'match-row',
@@ -72,6 +75,26 @@ for (const [playerCount, maxTapCount] of [
     );
   });
 }
+
+test("the form hides an earlier import's Undo, and follows the Undo of its own", async ({
+  app,
+}) => {
+  const squadText = '1 Ada\n2 Ben\n3 Cleo\n4 Dina';
+  await app.launchApp();
+  await app.tap('new-match');
+  await app.fillFields({ 'format-picker': 3 });
+  await app.getText('Paste a list').tap();
+  await app.fillFields({ 'import-text-input': squadText });
+  await app.tap('confirm-import', 'select-all-players', 'fill-slots', 'toast-undo', 'save-match');
+  await expect(app.getElement('form-error')).toBeVisible();
+  await expect(app.getText('Cleo')).toHaveCount(0);
+  expect(await app.readStoredMatches()).toEqual([]);
+
+  await app.tap('header-back');
+  await app.importSquad(squadText);
+  await app.tap('new-match', 'select-all-players');
+  expect(await app.getElement('toast-undo').count()).toBe(0);
+});
 
 test('a form left open over midnight saves once, for the new day, with its rules', async ({
   app,

@@ -27,6 +27,7 @@ import { createId } from '@/services/createId';
 
 import { createLazyResolver } from './createLazyResolver';
 import { useDescribeError } from './useDescribeError';
+import { useStableCallback } from './useStableCallback';
 
 type Params = StackParams['MatchSetup'];
 
@@ -113,6 +114,18 @@ export function useMatchForm(params: Params) {
     }
     if (form.getFieldState('startingLineup').invalid) void form.trigger();
   }
+
+  // An import, or its Undo, changes the squad while the form is open.
+  const squad = useData((state) => selectSquad(state, teamId));
+  const previousSquad = useRef(squad);
+  const syncPlayers = useStableCallback(() => {
+    const draft = { previousMatchId, values: getValues(), today, squad: previousSquad.current };
+    updateTeam({ players: restoreDraft(draft, selectContext(getData(), params)).players });
+  });
+  useEffect(() => {
+    if (!isStarted && squad !== previousSquad.current) syncPlayers();
+    previousSquad.current = squad;
+  }, [isStarted, squad, syncPlayers]);
 
   function fillSlots(): void {
     const context = selectContext(getData(), params);

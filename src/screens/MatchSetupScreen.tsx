@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -14,11 +14,14 @@ import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useActions } from '@/context/appContext';
 import { useLocale } from '@/context/LocaleProvider';
 import type { ScreenProps } from '@/context/routes';
+import { selectTeamMatches } from '@/context/selectors';
 import { isDeepEqual } from '@/domain/equality';
 import type { Format } from '@/domain/formations/formation';
 import { getDefaultFormation } from '@/domain/formations/presets';
 import type { MatchFormValues } from '@/domain/forms/matchForm';
+import type { Match } from '@/domain/match/match';
 import type { MatchSetup } from '@/domain/match/setup';
+import { findNextPreparedMatch } from '@/domain/schedule/schedule';
 import { isDoubleTap } from '@/hooks/guards';
 import { useMatchForm } from '@/hooks/useMatchForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -28,7 +31,7 @@ import { getMatchTitle } from '@/locales/matchLabels';
 export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'>) {
   const { matchId, previousMatchId } = route.params;
   const { t, formatDate } = useLocale();
-  const { runCommand, setDraft, showToast, hideToast, showUndoToast } = useActions();
+  const { getData, runCommand, setDraft, showToast, hideToast, showUndoToast } = useActions();
   const {
     form,
     teamId,
@@ -46,18 +49,29 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
   const openLiveMatch = useOpenLiveMatch();
   const lastReset = useRef<{ atMs: number; values: MatchFormValues }>(undefined);
 
+  // The previous screen's toast would put an unrelated Undo directly above Save match.
+  useEffect(() => hideToast(), [hideToast]);
+
   const selectFormat = useStableCallback((format: Format) => {
     if (format !== formation.format) updateTeam({ formation: getDefaultFormation(format) });
   });
+
+  function showSavedToast(match: Match): void {
+    const description = joinParts(getMatchTitle(t, match), formatDate(match.date), match.startTime);
+    showToast({ message: t('setup.saved', { match: description }) });
+  }
 
   function saveMatch(setup: MatchSetup): void {
     // The screen loses focus with the first save, so a double tap saves once.
     if (!navigation.isFocused()) return;
     if (!matchId) {
-      const { id } = addNewMatch(setup);
+      const match = addNewMatch(setup);
       setDraft('newMatch', null);
-      if (lastReset.current) hideToast();
-      return openLiveMatch(id);
+      if (!lastReset.current) return openLiveMatch(match.id);
+      // After Save and add another, Start must belong to the day's first match, not its last.
+      showSavedToast(match);
+      const matches = selectTeamMatches(getData(), teamId);
+      return openLiveMatch(findNextPreparedMatch(matches, match.date)!.id);
     }
     const command = { type: 'updateSetup', setup: syncSetupDate(setup) } as const;
     const result = runCommand(matchId, command, (_refusal, message) => {
@@ -79,8 +93,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<'MatchSetup'
     form.reset(values, { keepFieldsRef: true });
     form.setFocus('opponent');
     setDraft('newMatch', null);
-    const description = joinParts(getMatchTitle(t, match), formatDate(match.date), match.startTime);
-    showToast({ message: t('setup.saved', { match: description }) });
+    showSavedToast(match);
   }
 
   return (

@@ -3,6 +3,9 @@ import { ScrollView, type ScrollViewProps, type TextInput, View } from 'react-na
 
 import { spacing } from '@/theme';
 
+/** The height above an input of its label and a margin. */
+const LABEL_HEIGHT = spacing.section + spacing.page;
+
 export const FormScrollContext = createContext<{
   /** input is null after a blur. */
   setFocusedInput(input: TextInput | null): void;
@@ -20,8 +23,10 @@ export function FormScrollView({ children, contentContainerStyle, ...props }: Sc
     if (!view || !content.current) return;
     view.measureLayout(content.current, (_left, viewTop, _width, viewHeight) => {
       const { top, height } = viewport.current;
-      // The top edge has priority when the view is taller than the viewport.
-      const y = Math.min(viewTop, Math.max(top, viewTop + viewHeight + spacing.small - height));
+      const labelOffset = Math.min(top, Math.max(0, viewTop - LABEL_HEIGHT));
+      const bottomOffset = viewTop + viewHeight + spacing.small - height;
+      // In a short viewport the top edge has priority, then the bottom edge, then the label.
+      const y = Math.min(viewTop, Math.max(labelOffset, bottomOffset));
       if (y !== top) scrollView.current?.scrollTo({ y, animated: false });
     });
   }
