@@ -130,7 +130,7 @@ export function ShootoutScreen({ route, navigation }: ScreenProps<'Shootout'>) {
           title={t('shootout.ownThrow', { number: getSideThrows(shootout, 'own').length + 1 })}
           caption={t('shootout.throwerOptional')}
         >
-          <ThrowerGrid match={match} selectedId={throwerId} onChange={setThrowerId} />
+          <ThrowerGrid matchId={matchId} selectedId={throwerId} onChange={setThrowerId} />
         </Panel>
       </ScrollContent>
     </Screen>

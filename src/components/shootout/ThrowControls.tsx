@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import type { Match } from '@/domain/match/match';
 import { getParticipationConflict } from '@/domain/match/replayState';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import type { Side } from '@/domain/match/shootout';
 import { formatPlayer } from '@/domain/squad/player';
-import { getShortNames } from '@/domain/squad/shortNames';
-import { useReplay } from '@/hooks/useMatch';
+import { type MatchProps, useMatchValue, useReplayValue } from '@/hooks/useMatch';
 import { colors, sizes, spacing } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -16,15 +15,23 @@ import { VolleyballIcon, XIcon } from '../ui/icons';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 
-interface ThrowerGridProps {
-  match: Match;
+interface ThrowerGridProps extends MatchProps {
   selectedId: string | null;
   onChange(playerId: string | null): void;
 }
 
-export function ThrowerGrid({ match, selectedId, onChange }: ThrowerGridProps) {
-  const players = useReplay(match).players.filter((player) => !getParticipationConflict(player));
-  const names = getShortNames(match.roster);
+export function ThrowerGrid({ matchId, selectedId, onChange }: ThrowerGridProps) {
+  const roster = useMatchValue(matchId, (match) => match.roster);
+  const names = useMatchValue(matchId, getRosterNames);
+  // A string, so that a throw does not re-render the grid. An id holds no space.
+  const eligibleIds = useReplayValue(matchId, (replay) =>
+    replay.players
+      .flatMap((player) => (getParticipationConflict(player) ? [] : player.playerId))
+      .join(' '),
+  );
+  const players = eligibleIds
+    .split(' ')
+    .flatMap((id) => roster.filter(({ playerId }) => playerId === id));
   return (
     <Grid columnCount={3}>
       {players.map(({ playerId, shirtNumber }) => {

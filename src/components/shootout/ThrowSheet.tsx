@@ -29,7 +29,7 @@ export function ThrowSheet({ title, match, throwIndex }: ThrowSheetProps) {
     <Sheet title={title} caption={t(attempt.isGoal ? 'events.goal' : 'shootout.miss')}>
       {attempt.side === 'own' && (
         <ThrowerGrid
-          match={match}
+          matchId={match.id}
           selectedId={attempt.playerId}
           onChange={(playerId) => editThrow({ playerId })}
         />
