@@ -74,8 +74,9 @@ export function createRotationStore(data: ReadableStore<DataState>) {
     const state = data.getState();
     if (!observed?.match) return;
     if (state.matches === observed.matches) return signalChange(observed.match, state);
-    // Another match has changed, or the history has loaded.
-    if (state.matches.get(observed.match.id) === observed.match) cache = null;
+    const match = state.matches.get(observed.match.id);
+    // Another match has changed, the history has loaded, or a restore has replaced the data.
+    if (!match || match === observed.match) cache = null;
     observeMatch(observed.match.id);
   });
 

@@ -72,7 +72,6 @@ export type UnreadableRecord = z.infer<typeof unreadableRecordSchema>;
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupResult =
   ParseResult<Backup> | { ok: false; reason: 'tooLarge' | 'unknownFormat' };
-export type BackupError = Extract<BackupResult, { ok: false }>['reason'];
 
 /** Throws rather than return a file that a restore would refuse: a RangeError if it is too large. */
 export function serializeBackup(backup: Backup): string {
