@@ -6,8 +6,8 @@ import { useLocale } from '@/context/LocaleProvider';
 import type { Match } from '@/domain/match/match';
 import { getPeriod } from '@/domain/match/periods';
 import { formatScore, type MatchReplay } from '@/domain/match/replay';
+import { getRosterNames } from '@/domain/match/rosterNames';
 import { getTimelineRows, type TimelineRow } from '@/domain/reports/timelineRows';
-import { getShortNames } from '@/domain/squad/shortNames';
 import { getMatchResult } from '@/domain/stats/matchSummary';
 import { formatClock } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -82,7 +82,7 @@ export function TimelineList({ match, replay, order, isReview, header }: Timelin
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const navigation = useAppNavigation();
   const rows = getTimelineRows(match, replay, { order, expandedKeys, isReview });
-  const shortNames = getShortNames(match.roster);
+  const shortNames = getRosterNames(match);
 
   function toggleGroup(key: string): void {
     setExpandedKeys((keys) =>

@@ -61,6 +61,9 @@ type OmitBase<T> = T extends unknown ? Omit<T, keyof z.infer<typeof baseSchema>>
 export type EventDetails = OmitBase<MatchEvent>;
 export type EventDraft = EventDetails & EventTime;
 
+/** Consecutive substitutions with no groupId, at most this far apart, are one change. */
+export const CHANGE_GAP_SEC = 20;
+
 export function isGoalType(type: EventType): type is (typeof GOAL_TYPES)[number] {
   return type === 'goal' || type === 'sevenGoal';
 }

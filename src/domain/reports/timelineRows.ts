@@ -1,10 +1,7 @@
-import { isGoalType } from '../match/events';
+import { CHANGE_GAP_SEC, isGoalType } from '../match/events';
 import type { Match } from '../match/match';
 import type { MatchReplay, Score, TimelineEntry } from '../match/replay';
 import { getShootoutScore } from '../match/shootout';
-
-/** Consecutive substitutions at most this far apart were made together. */
-const GROUP_GAP_SEC = 20;
 
 export type TimelineRow = { key: string } & (
   | { kind: 'half'; half: number; durationSec: number | null; score: Score }
@@ -27,7 +24,9 @@ function isFoldable({ event, conflict }: TimelineEntry): boolean {
 function isSameGroup(previous: TimelineEntry, entry: TimelineEntry): boolean {
   if (entry.event.groupId) return entry.event.groupId === previous.event.groupId;
   return (
-    isFoldable(previous) && isFoldable(entry) && entry.matchSec - previous.matchSec <= GROUP_GAP_SEC
+    isFoldable(previous) &&
+    isFoldable(entry) &&
+    entry.matchSec - previous.matchSec <= CHANGE_GAP_SEC
   );
 }
 

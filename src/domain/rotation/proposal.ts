@@ -122,11 +122,11 @@ export function proposeRotation(
     if (change?.half !== match.currentHalf) continue;
     const delaySec = Math.max(0, change.clockSec - clockSec);
     const openPairs = getOpenPairs(match, replay, change, delaySec);
+    if (openPairs.length === 0) continue;
     const refillPairs =
       delaySec <= NOTICE_SEC ? getRefillPairs(match, replay, context, openPairs) : [];
     const pairs = resolvePairs(replay, [...refillPairs, ...openPairs], delaySec);
-    if (openPairs.length > 0)
-      return { match, changes: planRotation(match, replay, context, { ...change, pairs }) };
+    return { match, changes: planRotation(match, replay, context, { ...change, pairs }) };
   }
   const { editedChange } = match.rotation;
   const skippedChange =

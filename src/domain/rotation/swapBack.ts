@@ -1,9 +1,7 @@
+import { CHANGE_GAP_SEC } from '../match/events';
 import type { MatchReplay } from '../match/replay';
 import { resolvePairs } from './pairs';
 import type { Pair } from './rotationSettings';
-
-/** Substitutions made by hand at most this far apart are one change. */
-const CHANGE_GAP_SEC = 20;
 
 /** Returns the pairs that reverse the latest change. */
 export function getSwapBackPairs(replay: MatchReplay): Pair[] {
