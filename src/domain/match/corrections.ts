@@ -48,15 +48,18 @@ export function correctEventTimes(
   return { ...match, clockCuts, events };
 }
 
+/** Returns a copy of event without originalClockSec. */
+export function commitEventTime(event: MatchEvent): MatchEvent {
+  const { originalClockSec: _originalClockSec, ...committedEvent } = event;
+  return committedEvent;
+}
+
 /** Makes the current event times of half final, so that no later correction moves them forward. */
 export function commitCorrections(match: Match, half: number): Match {
   if (match.clockCuts.every((cut) => cut.half !== half)) return match;
   return {
     ...match,
     clockCuts: match.clockCuts.filter((cut) => cut.half !== half),
-    events: match.events.map((event) => {
-      const { originalClockSec: _originalClockSec, ...committedEvent } = event;
-      return event.half === half ? committedEvent : event;
-    }),
+    events: match.events.map((event) => (event.half === half ? commitEventTime(event) : event)),
   };
 }

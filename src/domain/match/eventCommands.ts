@@ -6,7 +6,7 @@ import {
   setClock,
 } from './clock';
 import { acceptCommand, type CommandResult, refuseCommand } from './commandResult';
-import { commitCorrections } from './corrections';
+import { commitCorrections, commitEventTime } from './corrections';
 import {
   type CountedEventType,
   type EventDraft,
@@ -130,7 +130,7 @@ function changeEvents(match: Match, command: EventCommand, nowMs: number): Comma
       const { half, clockSec } = command.time;
       const events = match.events
         .filter(({ id }) => command.eventIds.includes(id))
-        .map(({ originalClockSec: _originalClockSec, ...event }) => ({ ...event, half, clockSec }));
+        .map((event) => ({ ...commitEventTime(event), half, clockSec }));
       if (events.length === 0) return refuseCommand('notApplicable');
       return saveEvents(commitCorrections(match, half), events, nowMs);
     }

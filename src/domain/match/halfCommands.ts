@@ -1,5 +1,5 @@
 import { getElapsedMs, getElapsedSec, getTrimmedSec, setClock } from './clock';
-import { commitCorrections, correctEventTimes } from './corrections';
+import { commitCorrections, commitEventTime, correctEventTimes } from './corrections';
 import { isLineupType, type MatchEvent, moveEvents } from './events';
 import type { Match } from './match';
 import { isLastHalf } from './periods';
@@ -82,8 +82,8 @@ export function reopenMatch({ breakEvents, ...fields }: Match, nowMs: number): M
     );
   const restoredEvents = breakEvents
     .flatMap((event) => (isLineupType(event.type) ? event : findAtEnd(event)))
-    .map(({ originalClockSec: _originalClockSec, ...event }, eventIndex) => ({
-      ...event,
+    .map((event, eventIndex) => ({
+      ...commitEventTime(event),
       half: currentHalf + 1,
       clockSec: 0,
       sequence: nextSequence + eventIndex,

@@ -13,6 +13,7 @@ import {
 } from './replayCheckpoint';
 import { applyEvent } from './replayEvents';
 import { creditTime, type PlayerState, type ReplayState } from './replayState';
+import { hasPlayerThrow } from './shootout';
 
 export type { Score, TimelineEntry };
 
@@ -50,7 +51,7 @@ function hasAttended(match: Match, player: PlayerState): boolean {
     player.courtSec + player.benchSec > 0 ||
     (player.isAvailable && (match.state !== 'finished' || player.slotId !== null)) ||
     Object.values(player.counts).some(Boolean) ||
-    !!match.shootout?.throws.some((attempt) => attempt.playerId === player.playerId)
+    hasPlayerThrow(match.shootout, player.playerId)
   );
 }
 

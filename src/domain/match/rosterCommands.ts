@@ -8,6 +8,7 @@ import { findPlayerState } from './replay';
 import { getCachedReplay } from './replayCache';
 import { findIdsAbsentAtStart } from './replayState';
 import { findShirtNumberConflict, type MatchPlayer } from './setup';
+import { hasPlayerThrow } from './shootout';
 
 export type RosterCommand =
   /** Adds a late arrival to the roster, or brings back a player who left. time defaults to now. */
@@ -22,7 +23,7 @@ export function canMarkAbsent(match: Match, playerId: string): boolean {
   return (
     findRosterEntry(match, playerId)?.isLateArrival === false &&
     match.events.every((event) => getEventPlayerId(event) !== playerId) &&
-    !match.shootout?.throws.some((attempt) => attempt.playerId === playerId)
+    !hasPlayerThrow(match.shootout, playerId)
   );
 }
 

@@ -24,6 +24,10 @@ export function getSideThrows({ throws }: Shootout, side: Side): ShootoutThrow[]
   return throws.filter((attempt) => attempt.side === side);
 }
 
+export function hasPlayerThrow(shootout: Shootout | null, playerId: string): boolean {
+  return !!shootout?.throws.some((attempt) => attempt.playerId === playerId);
+}
+
 /** The side with fewer throws is next, and firstSide opens each round. */
 export function getNextSide(shootout: Shootout): Side {
   const lead = getSideThrows(shootout, 'own').length - getSideThrows(shootout, 'opponent').length;
